@@ -1,0 +1,10 @@
+export interface PickedPicture {
+  /** A temporary URI. */
+  uri: string;
+  name: string;
+}
+
+export interface Gallery {
+  /** Resolves to no pictures when cancelled. `limit` is at least one. */
+  pick(limit: number): Promise<PickedPicture[]>;
+}

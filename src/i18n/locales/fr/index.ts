@@ -1,0 +1,35 @@
+import account from './account.json';
+import auth from './auth.json';
+import availability from './availability.json';
+import common from './common.json';
+import dates from './dates.json';
+import documents from './documents.json';
+import errors from './errors.json';
+import expert from './expert.json';
+import file from './file.json';
+import orientation from './orientation.json';
+import owner from './owner.json';
+import photos from './photos.json';
+import property from './property.json';
+import sending from './sending.json';
+import terms from './terms.json';
+import wizard from './wizard.json';
+
+export const fr = {
+  account,
+  auth,
+  availability,
+  common,
+  dates,
+  documents,
+  errors,
+  expert,
+  file,
+  orientation,
+  owner,
+  photos,
+  property,
+  sending,
+  terms,
+  wizard,
+};

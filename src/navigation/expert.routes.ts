@@ -1,0 +1,3 @@
+export type ExpertRoutes = {
+  ExpertFile: {fileId: string};
+};

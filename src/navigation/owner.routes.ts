@@ -1,0 +1,3 @@
+export type OwnerRoutes = {
+  FileDetail: {fileId: string};
+};

@@ -1,0 +1,3 @@
+export type WizardRoutes = {
+  Wizard: {draftId: string};
+};
