@@ -1,0 +1,21 @@
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+
+export function ProgressBar({fraction, label}: {fraction: number; label: string}) {
+  const percent = Math.round(fraction * 100);
+  const filled = useAnimatedStyle(() => ({width: withTiming(`${percent}%` as const)}), [percent]);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-line">
+      <Animated.View style={filled}>
+        <View className="h-1.5 rounded-full bg-gold" />
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {use, useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBackButton} from '../../hooks/useBackButton';
+import {IconButton} from './IconButton';
+import {COLUMN} from './Screen';
+import {CoverPage} from './SheetHost';
+import {Text} from './Text';
+
+const TOP_GAP = 24;
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+}
+
+function Backdrop({style}: BottomSheetBackdropProps) {
+  const {close} = useBottomSheet();
+  return (
+    <View
+      style={style}
+      className="bg-navy-deep/50"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => close()}
+    />
+  );
+}
+
+function Background({style}: BottomSheetBackgroundProps) {
+  return <View style={style} className="pointer-events-none rounded-t-card bg-white" />;
+}
+
+/** The library's own handle speaks English to screen readers. */
+function Handle() {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-line-strong" />;
+}
+
+/** Open for as long as it is rendered. Its content is drawn at the root, outside the screen's contexts. */
+export function Sheet({title, onClose, children}: SheetProps & {children: ReactNode}) {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const coverPage = use(CoverPage);
+
+  useBackButton(onClose);
+  useEffect(() => {
+    modal.current?.present();
+    return coverPage();
+  }, [coverPage]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + TOP_GAP}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // The library also reports the slide-out that follows unmounting, when another sheet may be open.
+      onDismiss={() => modal.current && onClose()}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className={`${COLUMN} gap-3.5`}
+          style={{paddingBottom: bottom + 20}}>
+          <View className="flex-row items-center gap-3">
+            <Text role="heading" variant="title" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
