@@ -1,3 +1,4 @@
+import {TERMS} from '@heemfolio/contract';
 import account from './account.json';
 import auth from './auth.json';
 import availability from './availability.json';
@@ -12,7 +13,6 @@ import owner from './owner.json';
 import photos from './photos.json';
 import property from './property.json';
 import sending from './sending.json';
-import terms from './terms.json';
 import wizard from './wizard.json';
 
 export const pt = {
@@ -30,6 +30,6 @@ export const pt = {
   photos,
   property,
   sending,
-  terms,
+  terms: TERMS.pt,
   wizard,
 };
