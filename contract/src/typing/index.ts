@@ -1,1 +1,5 @@
-export {};
+export * from './days';
+export * from './holidays';
+export * from './numbers';
+export * from './phone';
+export * from './postcode';
