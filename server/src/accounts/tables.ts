@@ -1,0 +1,34 @@
+import {LANGUAGES, ROLES} from '@heemfolio/contract';
+import {isNotNull, isNull, sql} from 'drizzle-orm';
+import {check, index, pgEnum, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns';
+
+export const languageEnum = pgEnum('language', LANGUAGES);
+export const roleEnum = pgEnum('role', ROLES);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull(),
+    name: text(),
+    phone: text(),
+    language: languageEnum().notNull(),
+    role: roleEnum().notNull().default('owner'),
+    createdAt: instant().notNull().defaultNow(),
+    /** The last sign-in or refresh. */
+    lastActiveAt: instant().notNull().defaultNow(),
+    /** A deleted account waits here for its files' erasure; its address is free at once. */
+    deletedAt: instant(),
+  },
+  table => [
+    uniqueIndex('users_email').on(table.email).where(isNull(table.deletedAt)),
+    index('users_experts')
+      .on(table.id)
+      .where(sql`${table.role} = 'expert'`),
+    index('users_last_active').on(table.lastActiveAt),
+    index('users_deleted').on(table.deletedAt).where(isNotNull(table.deletedAt)),
+    check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
+  ],
+);
+export type UserRow = typeof users.$inferSelect;
