@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {BUILDING_TYPES, CONDITIONS, ENERGY_CLASSES, PROPERTY_TYPES} from '../enums';
 import type {FaultCode} from '../errors';
+import {isInLuxembourg} from '../geo';
 import {LIMITS} from '../limits';
 import {luxembourgYear} from '../time';
 import {addressSchema} from './address';
@@ -81,5 +82,6 @@ export type Property = z.infer<typeof propertySchema>;
 
 export const propertyInputSchema = z
   .discriminatedUnion('type', [land, building])
+  .refine(isInLuxembourg, {path: ['addressLine'], error: 'outside_luxembourg'})
   .transform((property): Property => ({...NO_BUILDING, ...property}));
 export type PropertyInput = z.input<typeof propertyInputSchema>;
