@@ -24,13 +24,13 @@ export const typedAddressSchema = z.object({
   postcode: textSchema(LIMITS.nameLength),
   locality: textSchema(LIMITS.nameLength),
 });
+export type TypedAddress = z.infer<typeof typedAddressSchema>;
 
-export const placementSchema = z.object({
-  place: z
-    .object({
-      lat: z.number(),
-      lon: z.number(),
-      precision: z.enum(['house', 'street', 'postcode', 'locality']),
-    })
-    .nullable(),
+const placeSchema = z.object({
+  lat: z.number(),
+  lon: z.number(),
+  precision: z.enum(['house', 'street', 'postcode', 'locality']),
 });
+export type Place = z.infer<typeof placeSchema>;
+
+export const placementSchema = z.object({place: placeSchema.nullable()});
