@@ -1,1 +1,6 @@
-SELECT 1;
+-- A proposal holds its time too, so that accepting it cannot fail. It may overlap the visit that it would move.
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_no_overlap" EXCLUDE USING gist (
+	"expert_id" WITH =,
+	tstzrange("starts_at", "ends_at") WITH &&,
+	"file_id" WITH <>
+);
