@@ -1,0 +1,32 @@
+import {eq} from 'drizzle-orm';
+import type {Context} from '../context';
+import type {Transaction} from '../database/connect';
+import {files} from '../files/tables';
+import {announce} from '../notifications/announce';
+import {appointments} from './tables';
+import {isVisit, timeOf} from './visits';
+
+/** Frees the expert's time, and takes a visit still to come out of the owner's calendar. */
+export async function callOffVisits(
+  tx: Transaction,
+  context: Context,
+  fileId: string,
+): Promise<void> {
+  const removed = await tx.delete(appointments).where(eq(appointments.fileId, fileId)).returning();
+  const coming = removed.find(
+    visit => visit.state === 'confirmed' && visit.startsAt > context.clock.now(),
+  );
+  const [file] = await tx.select({version: files.version}).from(files).where(eq(files.id, fileId));
+  if (coming && file) {
+    await announce(tx, context, {
+      kind: 'visit_cancelled',
+      fileId,
+      visit: timeOf(coming),
+      calendarSequence: file.version + 1,
+    });
+  }
+}
+
+export async function withdrawProposal(tx: Transaction, fileId: string): Promise<void> {
+  await tx.delete(appointments).where(isVisit({fileId, state: 'proposed'}));
+}

@@ -1,0 +1,41 @@
+import {createTransport} from 'nodemailer';
+import type {Mailer} from './mailer';
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+const CONNECT_TIMEOUT_MS = 10_000;
+const SILENCE_TIMEOUT_MS = 20_000;
+
+export interface SmtpMailer extends Mailer {
+  /** Connects and signs in without sending anything. */
+  verify(): Promise<void>;
+  close(): void;
+}
+
+export function createSmtpMailer(settings: {smtpUrl: string; mailFrom: string}): SmtpMailer {
+  const staysOnHost = LOOPBACK_HOSTS.includes(new URL(settings.smtpUrl).hostname);
+  const transport = createTransport({
+    url: settings.smtpUrl,
+    // Nodemailer lets no option in the URL switch this off.
+    requireTLS: !staysOnHost,
+    // A relay on the same host seldom has a certificate for its loopback name.
+    ignoreTLS: staysOnHost,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: CONNECT_TIMEOUT_MS,
+    socketTimeout: SILENCE_TIMEOUT_MS,
+  });
+
+  return {
+    async send({calendar, ...mail}) {
+      await transport.sendMail({
+        ...mail,
+        from: settings.mailFrom,
+        headers: {'Auto-Submitted': 'auto-generated'},
+        icalEvent: calendar && {...calendar, filename: 'visit.ics'},
+      });
+    },
+    async verify() {
+      await transport.verify();
+    },
+    close: () => transport.close(),
+  };
+}

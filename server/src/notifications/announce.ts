@@ -1,0 +1,91 @@
+import {luxembourgDay} from '@heemfolio/contract';
+import {and, eq, isNull, or} from 'drizzle-orm';
+import {users} from '../accounts/tables';
+import type {Context} from '../context';
+import type {Transaction} from '../database/connect';
+import {files} from '../files/tables';
+import {queueMails} from '../mail/outbox';
+import type {Notice, NoticeKind} from '../texts/notice';
+import {sendPushes, type Push} from './push';
+
+interface Audiences {
+  owner?: NoticeKind;
+  experts?: NoticeKind;
+}
+
+/** What each side is told when something happens to a file. */
+const EVENTS = {
+  received: {owner: 'received', experts: 'new_file'},
+  in_progress: {owner: 'in_progress'},
+  report_ready: {owner: 'report_ready'},
+  report_replaced: {owner: 'report_replaced'},
+  closed: {owner: 'closed'},
+  deletion_requested: {owner: 'deletion_requested', experts: 'file_withdrawn'},
+  erasure_warning: {owner: 'erasure_warning'},
+  document_requested: {owner: 'document_requested'},
+  document_rejected: {owner: 'document_rejected'},
+  document_added: {experts: 'document_added'},
+  message_from_expert: {owner: 'message_from_expert'},
+  message_from_owner: {experts: 'message_from_owner'},
+  slots_changed: {experts: 'slots_changed'},
+  visit_proposed: {owner: 'visit_proposed'},
+  proposal_withdrawn: {owner: 'proposal_withdrawn'},
+  appointment_confirmed: {owner: 'appointment_confirmed'},
+  visit_moved: {owner: 'visit_moved'},
+  visit_cancelled: {owner: 'visit_cancelled'},
+  visit_reminder: {owner: 'visit_reminder'},
+  visit_accepted: {experts: 'visit_accepted'},
+  other_time_asked: {experts: 'other_time_asked'},
+} satisfies Record<string, Audiences>;
+
+export interface FileEvent extends Omit<Notice, 'kind' | 'fileNumber' | 'day'> {
+  kind: keyof typeof EVENTS;
+  fileId: string;
+  /** The expert whose visit it is, who hears of it even after a colleague took the file over. */
+  visitorId?: string;
+}
+
+async function noticesFor(
+  tx: Transaction,
+  {kind, fileId, visitorId, ...details}: FileEvent,
+): Promise<Push[]> {
+  const people = await tx
+    .select({
+      id: users.id,
+      role: users.role,
+      assigneeId: files.assigneeId,
+      fileNumber: files.fileNumber,
+      eraseAt: files.eraseAt,
+    })
+    .from(files)
+    .innerJoin(users, or(eq(users.id, files.ownerId), eq(users.role, 'expert')))
+    .where(and(eq(files.id, fileId), isNull(users.deletedAt)));
+
+  const audiences: Audiences = EVENTS[kind];
+  const isAssigned = people.some(
+    ({id, role, assigneeId}) => id === assigneeId && role === 'expert',
+  );
+
+  return people.flatMap(({id, role, assigneeId, fileNumber, eraseAt}) => {
+    const isConcerned = fileNumber && (!isAssigned || id === assigneeId || id === visitorId);
+    const told = role === 'owner' ? audiences.owner : isConcerned && audiences.experts;
+    const day = told === 'erasure_warning' && eraseAt ? luxembourgDay(eraseAt) : undefined;
+    return told ? [{userId: id, fileId, notice: {...details, kind: told, fileNumber, day}}] : [];
+  });
+}
+
+/**
+ * Writes push and mail in the transaction that causes them. Experts' news goes to the file's
+ * assignee, or to all of them while it has none.
+ */
+export async function announce(tx: Transaction, context: Context, event: FileEvent): Promise<void> {
+  const notices = await noticesFor(tx, event);
+  if (notices.length === 0) {
+    return;
+  }
+  await queueMails(tx, context, notices);
+  // Under a savepoint, so that a failed push stops neither the mail nor the change.
+  await tx
+    .transaction(savepoint => sendPushes(savepoint, context, notices))
+    .catch((err: unknown) => context.logger.error({err}, 'Could not send a push'));
+}

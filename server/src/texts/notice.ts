@@ -1,0 +1,31 @@
+import {TERMS, type Language, type RejectionReason} from '@heemfolio/contract';
+import {FORMATS, joinFacts, type DocumentKind, type VisitTime} from './formats';
+import {TEXTS, type Texts} from './texts';
+
+export type NoticeKind = keyof Texts['notices'];
+
+/**
+ * What a push or a mail tells, worded only on delivery, in the language that its reader has by then.
+ * It has no room for free text, so a valuation's reason, a note or a message cannot get into one.
+ */
+export interface Notice {
+  kind: NoticeKind;
+  fileNumber?: string | null;
+  visit?: VisitTime;
+  /** Set when the reader's calendar must follow; it rises with each change of a file's visit. */
+  calendarSequence?: number;
+  document?: DocumentKind;
+  rejection?: RejectionReason;
+  day?: string;
+}
+
+export function wordNotice(notice: Notice, language: Language) {
+  const format = FORMATS[language];
+  const detail = joinFacts(
+    notice.visit && format.visit(notice.visit),
+    notice.document && format.documentKind(notice.document),
+    notice.rejection && TERMS[language].rejection[notice.rejection],
+    notice.day && format.day(notice.day),
+  );
+  return {...TEXTS[language].notices[notice.kind], detail};
+}
