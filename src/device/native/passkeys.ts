@@ -1,0 +1,35 @@
+import {
+  Passkey,
+  type PasskeyCreateRequest,
+  type PasskeyCreateResult,
+  type PasskeyError,
+  type PasskeyGetRequest,
+  type PasskeyGetResult,
+} from 'react-native-passkey';
+import type {PasskeyOptions, PasskeyOutcome, Passkeys} from '../passkeys';
+
+const OUTCOME_OF_ERROR: Record<string, 'cancelled' | 'none'> = {
+  UserCancelled: 'cancelled',
+  NoCredentials: 'none',
+  NoCreateOption: 'none',
+};
+
+async function outcomeOf(
+  request: Promise<PasskeyCreateResult | PasskeyGetResult>,
+): Promise<PasskeyOutcome> {
+  try {
+    // The server requires both fields; the platforms may leave them out.
+    const response = {type: 'public-key', clientExtensionResults: {}, ...(await request)};
+    return {outcome: 'done', response};
+  } catch (failure) {
+    return {outcome: OUTCOME_OF_ERROR[(failure as PasskeyError).error] ?? 'failed'};
+  }
+}
+
+export const passkeys: Passkeys = {
+  isSupported: () => Passkey.isSupported(),
+  create: options =>
+    outcomeOf(Passkey.createPlatformKey(options as PasskeyOptions & PasskeyCreateRequest)),
+  // With no passkey on this phone, `get` would show a QR code; this goes straight to the e-mail code.
+  get: options => outcomeOf(Passkey.getImmediate(options as PasskeyOptions & PasskeyGetRequest)),
+};
