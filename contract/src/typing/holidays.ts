@@ -1,21 +1,7 @@
 import {addDays, daysBetween, weekdayOf} from '../time';
 
-const ON_A_DATE = {
-  '01-01': 'new_year',
-  '05-01': 'labour_day',
-  '05-09': 'europe_day',
-  '06-23': 'national_day',
-  '08-15': 'assumption',
-  '11-01': 'all_saints',
-  '12-25': 'christmas',
-  '12-26': 'st_stephen',
-} as const;
-
-const DAYS_AFTER_EASTER = {1: 'easter_monday', 39: 'ascension', 50: 'whit_monday'} as const;
-
-export type Holiday =
-  | (typeof ON_A_DATE)[keyof typeof ON_A_DATE]
-  | (typeof DAYS_AFTER_EASTER)[keyof typeof DAYS_AFTER_EASTER];
+const ON_A_DATE = ['01-01', '05-01', '05-09', '06-23', '08-15', '11-01', '12-25', '12-26'];
+const DAYS_AFTER_EASTER = {easterMonday: 1, ascension: 39, whitMonday: 50};
 
 /** The Sunday after the Gregorian calendar's first full moon of spring. */
 function easterSunday(year: number): string {
@@ -28,9 +14,11 @@ function easterSunday(year: number): string {
   return addDays(fullMoon, 7 - (weekdayOf(fullMoon) % 7));
 }
 
-/** Luxembourg's public holiday on that day, if any. */
-export function holidayOn(day: string): Holiday | null {
-  const holidays: Partial<Record<string, Holiday>> = {...ON_A_DATE, ...DAYS_AFTER_EASTER};
+/** Why Luxembourg does not work on that day, or null on a working day. */
+export function dayOffOn(day: string): 'holiday' | 'weekend' | null {
   const sinceEaster = daysBetween(easterSunday(Number(day.slice(0, 4))), day);
-  return holidays[day.slice(5)] ?? holidays[sinceEaster] ?? null;
+  if (ON_A_DATE.includes(day.slice(5)) || Object.values(DAYS_AFTER_EASTER).includes(sinceEaster)) {
+    return 'holiday';
+  }
+  return weekdayOf(day) > 5 ? 'weekend' : null;
 }

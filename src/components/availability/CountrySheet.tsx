@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {searchCountries, type CallingCountry} from '../../utils/callingCountries';
+import {Divided} from '../ui/Divided';
+import {Icon} from '../ui/Icon';
+import {Sheet} from '../ui/Sheet';
+import {Text} from '../ui/Text';
+import {TextField} from '../ui/TextField';
+import {Touchable} from '../ui/Touchable';
+
+/** Enough for every country that shares +1. */
+const MOST_SHOWN = 25;
+
+interface CountrySheetProps {
+  countries: CallingCountry[];
+  chosenCode: string;
+  onChoose(code: string): void;
+  onClose(): void;
+}
+
+export function CountrySheet({countries, chosenCode, onChoose, onClose}: CountrySheetProps) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = searchCountries(countries, query).slice(0, MOST_SHOWN);
+  const title = t('availability.country.title');
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        hideLabel
+        icon="magnify"
+        label={t('availability.country.search')}
+        placeholder={t('availability.country.search')}
+        autoCorrect={false}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {/* The least height keeps the sheet still while the list shrinks. */}
+      <View role="radiogroup" aria-label={title} className="min-h-[320px]">
+        <Divided>
+          {matches.map(({code, name, prefix}) => (
+            <Touchable
+              key={code}
+              role="radio"
+              aria-label={`${name} ${prefix}`}
+              aria-checked={code === chosenCode}
+              onPress={() => onChoose(code)}
+              className="min-h-[52px] flex-row items-center gap-3 px-1 py-2">
+              <Icon
+                name={code === chosenCode ? 'radiobox-marked' : 'radiobox-blank'}
+                color={code === chosenCode ? 'navy' : 'outline'}
+              />
+              <Text variant="strong" className="flex-1">
+                {name}
+              </Text>
+              <Text>{prefix}</Text>
+            </Touchable>
+          ))}
+        </Divided>
+        {matches.length === 0 && (
+          <Text className="p-4 text-center">{t('availability.country.none')}</Text>
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,108 @@
+import {HALF_DAY_HOURS, HALVES, LIMITS, dayOffOn, type Slot} from '@heemfolio/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import {showToast} from '../../utils/showToast';
+import {openSlots, slotKey, slotWeeks} from '../../utils/slotCalendar';
+import {Chip} from '../ui/Chip';
+import {Divider} from '../ui/Divided';
+import {IconButton} from '../ui/IconButton';
+import {Text} from '../ui/Text';
+import {SlotDay} from './SlotDay';
+
+interface SlotPickerProps {
+  value: readonly Slot[];
+  onChange(slots: Slot[]): void;
+}
+
+/** Brings no surface of its own: put it in a card or a sheet. */
+export function SlotPicker({value, onChange}: SlotPickerProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = Date.now();
+  const weeks = slotWeeks(now);
+  const chosen = openSlots(value, now);
+  const [shownDay, setShownDay] = useState(
+    () => chosen[0]?.date ?? weeks.flat().find(day => !dayOffOn(day)),
+  );
+  const weekIndex = Math.max(
+    0,
+    weeks.findIndex(days => days.some(day => day === shownDay)),
+  );
+  const week = weeks[weekIndex] ?? [];
+  const weekEnds = week.filter((_, index) => index === 0 || index === week.length - 1);
+
+  function toggle(slot: Slot) {
+    const others = chosen.filter(each => slotKey(each) !== slotKey(slot));
+    if (others.length < chosen.length) {
+      onChange(others);
+    } else if (chosen.length < LIMITS.slots) {
+      onChange(openSlots([...chosen, slot], now));
+    } else {
+      showToast('info', t('availability.full', {most: LIMITS.slots}));
+    }
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="mb-1 flex-row items-center gap-2">
+        <IconButton
+          icon="chevron-left"
+          label={t('availability.previousWeek')}
+          disabled={weekIndex === 0}
+          onPress={() => setShownDay(weeks[weekIndex - 1]?.[0])}
+        />
+        <View aria-live="polite" className="flex-1">
+          <Text variant="strong" className="text-center">
+            {weekEnds.map(day => format.day(day, 'short')).join(' – ')}
+          </Text>
+          <Text variant="caption" className="text-center">
+            {t('availability.chosen', {chosen: chosen.length, most: LIMITS.slots})}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={t('availability.nextWeek')}
+          disabled={weekIndex === weeks.length - 1}
+          onPress={() => setShownDay(weeks[weekIndex + 1]?.[0])}
+        />
+      </View>
+      {week.map(date => (
+        <SlotDay key={date} date={date} chosen={chosen} onToggle={toggle} />
+      ))}
+      <Text variant="caption" className="py-1 text-center">
+        {format.facts(
+          ...HALVES.map(
+            half =>
+              `${t(`terms.half.${half}`)}\u00a0${HALF_DAY_HOURS[half].from}\u2060–\u2060${HALF_DAY_HOURS[half].until}`,
+          ),
+          t('terms.luxembourgTime'),
+        )}
+      </Text>
+      {chosen.length > 0 && (
+        <>
+          <Divider />
+          <View className="mt-1 flex-row flex-wrap gap-2">
+            {chosen.map(slot => {
+              const label = format.facts(
+                format.day(slot.date, 'short'),
+                t(`terms.half.${slot.half}`),
+              );
+              return (
+                <Chip
+                  key={slotKey(slot)}
+                  tone="success"
+                  icon="close"
+                  label={label}
+                  spokenLabel={t('wizard.removeNamed', {name: label})}
+                  onPress={() => toggle(slot)}
+                />
+              );
+            })}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {WIZARD_STEPS, type WizardStep} from '../../types/draft.types';
+import {Banner} from '../ui/Banner';
+import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
+import {COLUMN} from '../ui/Screen';
+import {Text} from '../ui/Text';
+
+interface WizardHeaderProps {
+  step: WizardStep;
+  hasSaveFailed: boolean;
+  onRetrySave(): void;
+  onClose(): void;
+  onDelete(): void;
+}
+
+export function WizardHeader({
+  step,
+  hasSaveFailed,
+  onRetrySave,
+  onClose,
+  onDelete,
+}: WizardHeaderProps) {
+  const {t} = useTranslation();
+  const position = WIZARD_STEPS.indexOf(step) + 1;
+  const progress = t('wizard.progress', {position, total: WIZARD_STEPS.length});
+  const saveColor = hasSaveFailed ? 'error' : 'muted';
+  return (
+    <View className={`${COLUMN} gap-3 pb-2.5 pt-4`}>
+      <View className="flex-row items-center gap-3">
+        <IconButton icon="close" label={t('wizard.close')} onPress={onClose} />
+        <View className="-mr-3 flex-1 gap-0.5">
+          <Text variant="overline">{progress}</Text>
+          <View className="flex-row items-center gap-1">
+            <Icon
+              name={hasSaveFailed ? 'alert-circle-outline' : 'check'}
+              size={14}
+              color={saveColor}
+            />
+            <Text variant="caption" color={saveColor} className="shrink">
+              {t(hasSaveFailed ? 'wizard.notSaved' : 'wizard.saved')}
+            </Text>
+          </View>
+        </View>
+        <View className="-mr-3">
+          <IconButton
+            icon="trash-can-outline"
+            tone="bare"
+            label={t('wizard.delete.action')}
+            onPress={onDelete}
+          />
+        </View>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={progress}
+        aria-valuemin={1}
+        aria-valuemax={WIZARD_STEPS.length}
+        aria-valuenow={position}
+        className="flex-row gap-1">
+        {WIZARD_STEPS.map((each, index) => (
+          <View
+            key={each}
+            className={`h-1.5 flex-1 rounded-full ${each === step ? 'bg-gold' : index < position ? 'bg-navy' : 'bg-line'}`}
+          />
+        ))}
+      </View>
+      {hasSaveFailed && (
+        <Banner
+          tone="error"
+          message={t('wizard.saveFailed')}
+          action={{label: t('common.retry'), onPress: onRetrySave}}
+        />
+      )}
+    </View>
+  );
+}
