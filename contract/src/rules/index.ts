@@ -1,1 +1,6 @@
-export {};
+export * from './documentStates';
+export * from './draftContent';
+export * from './fileChanges';
+export * from './fileSearch';
+export * from './redaction';
+export * from './uploads';

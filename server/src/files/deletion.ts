@@ -1,0 +1,50 @@
+import {eraseDateAfterRequest, searchTermsOf} from '@heemfolio/contract';
+import {eq} from 'drizzle-orm';
+import {callOffVisits} from '../appointments/callOff';
+import type {Context} from '../context';
+import type {Transaction} from '../database/connect';
+import type {JsonText} from '../http/handlers';
+import {changeFile, recordChange} from './changeFile';
+import type {FileHead} from './findFile';
+import type {Reader} from './readFile';
+import {files, type FileRow} from './tables';
+
+/** From now on a search finds the file by its number alone. */
+async function withdraw(
+  tx: Transaction,
+  context: Context,
+  file: FileHead,
+): Promise<Partial<FileRow>> {
+  const {id, fileNumber} = file;
+  await callOffVisits(tx, context, id);
+  const [dates] = await tx.select({purgeAt: files.purgeAt}).from(files).where(eq(files.id, id));
+  return {
+    eraseAt: eraseDateAfterRequest(context.clock.now(), dates?.purgeAt ?? null),
+    searchTerms: fileNumber === null ? null : searchTermsOf({fileNumber}),
+  };
+}
+
+/** A deletion request without its mail, for the locked files of an account that is being deleted. */
+export async function markForDeletion(
+  tx: Transaction,
+  context: Context,
+  file: FileHead,
+): Promise<void> {
+  if (file.status !== 'deletion_requested') {
+    const set = await withdraw(tx, context, file);
+    await recordChange(tx, context, file, {by: 'owner', status: 'deletion_requested', set});
+  }
+}
+
+export function requestDeletion(
+  context: Context,
+  viewer: Reader,
+  fileId: string,
+): Promise<JsonText> {
+  const action = (_tx: Transaction, file: FileHead) =>
+    file.status === 'deletion_requested' ? null : 'requestDeletion';
+  return changeFile(context, {viewer, fileId, action}, async (tx, file) => ({
+    set: await withdraw(tx, context, file),
+    announcement: {fileId, kind: 'deletion_requested'},
+  }));
+}

@@ -1,0 +1,82 @@
+import {
+  LIMITS,
+  idSchema,
+  parseOrRefuse,
+  redactedSummary,
+  searchWords,
+  type CallAnswer,
+  type FileSummary,
+  type Role,
+} from '@heemfolio/contract';
+import {and, arrayContains, desc, eq, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../context';
+import {visibleTo} from '../files/readFile';
+import {statement} from '../files/statement';
+import {files} from '../files/tables';
+import type {Call} from '../http/handlers';
+import {summaryJson} from './summaryJson';
+
+const placeSchema = z.object({
+  cursor: z
+    .string()
+    .transform(cursor => cursor.split('_'))
+    .refine(parts => z.tuple([z.iso.datetime().startsWith('2'), idSchema]).safeParse(parts).success)
+    .optional(),
+});
+
+/** Planned afresh each time: the best index depends on how common the searched words are. */
+function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
+  const listedAt = viewer.role === 'expert' ? files.submittedAt : files.createdAt;
+  const {cursor} = parseOrRefuse(placeSchema, query);
+  const words = searchWords(query.q ?? '');
+  return db
+    .select({id: files.id, listedAt})
+    .from(files)
+    .where(
+      and(
+        visibleTo(viewer.role, viewer.id),
+        query.status && eq(files.status, query.status),
+        query.scope === 'mine' && viewer.role === 'expert'
+          ? eq(files.assigneeId, viewer.id)
+          : undefined,
+        words.length > 0 ? arrayContains(files.searchTerms, words) : undefined,
+        cursor && sql`(${listedAt}, ${files.id}) < ${cursor}`,
+      ),
+    )
+    .orderBy(desc(listedAt), desc(files.id))
+    .limit(LIMITS.pageSize + 1);
+}
+
+function summariesStatement(role: Role) {
+  const readerId = sql.placeholder('readerId');
+  return statement<{ids: string[]; readerId: string}, {summary: FileSummary}>(
+    `${role}_summaries`,
+    () => sql`select ${summaryJson(role, readerId)} as summary
+      from unnest(${sql.placeholder('ids')}::uuid[]) with ordinality page(id, place)
+      join ${files} on ${files.id} = page.id where ${visibleTo(role, readerId)} order by page.place`,
+  );
+}
+
+const selectSummaries = {owner: summariesStatement('owner'), expert: summariesStatement('expert')};
+
+export async function listFiles(
+  context: Context,
+  call: Call<'listFiles'>,
+): Promise<CallAnswer<'listFiles'>> {
+  const found = await findPage(context, call);
+  const page = found.slice(0, LIMITS.pageSize);
+  const last = found.length > page.length ? page.at(-1) : undefined;
+  const rows = await selectSummaries[call.viewer.role](context.db, {
+    ids: page.map(file => file.id),
+    readerId: call.viewer.id,
+  });
+  return {
+    items: rows.map(({summary}) =>
+      summary.audience === 'expert' && summary.status === 'deletion_requested'
+        ? redactedSummary(summary)
+        : summary,
+    ),
+    nextCursor: last ? `${last.listedAt?.toISOString()}_${last.id}` : null,
+  };
+}

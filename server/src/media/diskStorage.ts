@@ -1,0 +1,69 @@
+import {mkdir, open, readdir, rm, rmdir, type FileHandle} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {MB} from '@heemfolio/contract';
+import type {Storage} from './storage';
+
+function ignoring(...codes: string[]) {
+  return (error: NodeJS.ErrnoException): undefined => {
+    if (!codes.includes(error.code ?? '')) {
+      throw error;
+    }
+  };
+}
+
+/** A folder goes with its last object, which may happen between making it and using it. */
+async function createWithFolder(path: string): Promise<FileHandle> {
+  for (;;) {
+    const handle = await open(path, 'w', 0o600).catch(ignoring('ENOENT'));
+    if (handle) {
+      return handle;
+    }
+    await mkdir(dirname(path), {recursive: true, mode: 0o700});
+  }
+}
+
+async function syncFolder(path: string): Promise<void> {
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+async function namesIn(path: string): Promise<string[]> {
+  return (await readdir(path).catch(ignoring('ENOENT', 'ENOTDIR'))) ?? [];
+}
+
+export function createDiskStorage(root: string): Storage {
+  async function remove(key: string) {
+    const path = join(root, key);
+    await rm(path, {force: true});
+    await rmdir(dirname(path)).catch(ignoring('ENOENT', 'ENOTEMPTY'));
+  }
+
+  return {
+    async write(key, content) {
+      const path = join(root, key);
+      const handle = await createWithFolder(path);
+      try {
+        await pipeline(content, handle.createWriteStream({highWaterMark: MB, flush: true}));
+        await Promise.all([syncFolder(dirname(path)), syncFolder(root)]);
+      } catch (error) {
+        await remove(key);
+        throw error;
+      }
+    },
+
+    async read(key) {
+      const handle = await open(join(root, key), 'r');
+      return handle.createReadStream();
+    },
+
+    async *list(onlyFolder) {
+      for (const folder of onlyFolder ? [onlyFolder] : await namesIn(root)) {
+        yield* (await namesIn(join(root, folder))).map(name => `${folder}/${name}`);
+      }
+    },
+
+    remove,
+    removeFolder: folder => rm(join(root, folder), {recursive: true, force: true}),
+  };
+}

@@ -1,0 +1,87 @@
+import {once} from 'node:events';
+import type {IncomingMessage} from 'node:http';
+import type {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
+import {LIMITS, Refusal, parseOrRefuse} from '@heemfolio/contract';
+import busboy, {type Busboy} from 'busboy';
+import type {z} from 'zod';
+
+/** What fields, part headers and boundaries may add to the file. */
+const ENVELOPE_BYTES = 65_536;
+const PART_LIMITS = {fields: 20, fieldSize: 2_048, files: 1};
+
+export interface Multipart<Fields> {
+  fields: Fields;
+  /** The least that the file can weigh, going by Content-Length. */
+  leastBytes: number;
+  /** Ends only once the whole body has proved well formed. */
+  content: AsyncIterable<Buffer>;
+}
+
+function refuseMalformed(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal('malformed_multipart');
+}
+
+function createParser({headers}: IncomingMessage): Busboy {
+  try {
+    return busboy({headers, limits: PART_LIMITS});
+  } catch (error) {
+    return refuseMalformed(error);
+  }
+}
+
+/** Not `pipeline`, which would destroy the request, and the way back for a refusal with it. */
+function feed(req: IncomingMessage, parser: Busboy): () => void {
+  let bytesLeft = LIMITS.mediaBytes + ENVELOPE_BYTES;
+  function count(chunk: Buffer) {
+    bytesLeft -= chunk.length;
+    if (bytesLeft < 0) {
+      parser.destroy(new Refusal('media_too_large'));
+    }
+  }
+  const fail = () => parser.destroy(new Refusal('malformed_multipart'));
+  parser.on('error', fail).on('fieldsLimit', fail).on('filesLimit', fail);
+  parser.on('file', (_name, file) => file.on('error', fail));
+  finished(req).catch(fail);
+  req.on('data', count).pipe(parser);
+  return () => {
+    req.off('data', count).unpipe(parser);
+    parser.destroy();
+  };
+}
+
+async function* contentOf(file: Readable, parsed: Promise<void>): AsyncGenerator<Buffer> {
+  try {
+    yield* file;
+    await parsed;
+  } catch (error) {
+    refuseMalformed(error);
+  }
+}
+
+/** Hands `use` the checked fields and the `file` part that follows them, still unread. */
+export async function withMultipart<Schema extends z.ZodType, Result>(
+  req: IncomingMessage,
+  schema: Schema,
+  use: (multipart: Multipart<z.output<Schema>>) => Promise<Result>,
+): Promise<Result> {
+  const parser = createParser(req);
+  const fields = new Map<string, string>();
+  parser.on('field', (name, value) => fields.set(name, value));
+  const parsed = finished(parser);
+  const stopFeeding = feed(req, parser);
+  try {
+    const [name, file] =
+      (await Promise.race([once(parser, 'file'), parsed]).catch(refuseMalformed)) ?? [];
+    if (name !== 'file') {
+      throw new Refusal('validation_failed', {fields: [{path: 'file', code: 'required'}]});
+    }
+    return await use({
+      fields: parseOrRefuse(schema, Object.fromEntries(fields)),
+      leastBytes: Number(req.headers['content-length'] ?? 0) - ENVELOPE_BYTES,
+      content: contentOf(file, parsed),
+    });
+  } finally {
+    stopFeeding();
+  }
+}
