@@ -28,7 +28,7 @@ CREATE TABLE "users" (
 	"language" "language" NOT NULL,
 	"role" "role" DEFAULT 'owner' NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"last_active_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_active_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
 );
@@ -66,15 +66,16 @@ CREATE TABLE "passkeys" (
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
-	"key_hash" text PRIMARY KEY NOT NULL,
-	"count" integer NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
+	"token_id" uuid,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -366,7 +367,6 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_session_id_devices_ses
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "users_experts" ON "users" USING btree ("id") WHERE "users"."role" = 'expert';--> statement-breakpoint
-CREATE INDEX "users_last_active" ON "users" USING btree ("last_active_at");--> statement-breakpoint
 CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "appointments_calendar" ON "appointments" USING btree ("expert_id","starts_at","file_id");--> statement-breakpoint
 CREATE INDEX "appointments_to_remind" ON "appointments" USING btree ("remind_at") WHERE "appointments"."remind_at" is not null;--> statement-breakpoint
