@@ -1,6 +1,7 @@
 import type {
   CallAnswer,
   CallInput,
+  CallName,
   DownloadCallName,
   JsonCallName,
   MediaType,
@@ -10,12 +11,13 @@ import type {
 export interface CallOptions {
   accessToken?: string;
   signal?: AbortSignal;
+  /** The bytes that an upload has sent, or a download received, so far. */
+  onProgress?(bytes: number): void;
 }
 
 export interface UploadOptions extends CallOptions {
   /** A file in the app's media folder. */
   file: {path: string; mimeType: MediaType};
-  onProgress?(bytesSent: number): void;
 }
 
 /**
@@ -46,4 +48,22 @@ export class Unreachable extends Error {
     super('unreachable');
     this.name = 'Unreachable';
   }
+}
+
+/** Runs around one call; `send` makes it, with the given options replacing the caller's. */
+type Interceptor = <Answer>(
+  send: (options: CallOptions) => Promise<Answer>,
+  options: CallOptions,
+  name: CallName,
+) => Promise<Answer>;
+
+export function intercept(backend: Backend, around: Interceptor): Backend {
+  return {
+    call: (name, input, options = {}) =>
+      around(own => backend.call(name, input, {...options, ...own}), options, name),
+    upload: (name, input, options) =>
+      around(own => backend.upload(name, input, {...options, ...own}), options, name),
+    download: (name, input, options = {}) =>
+      around(own => backend.download(name, input, {...options, ...own}), options, name),
+  };
 }

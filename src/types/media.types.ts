@@ -1,21 +1,24 @@
+import {z} from 'zod';
+
 /** A JPEG or PDF in the app's media folder. Its id names this content for good. */
-export interface LocalMedia {
-  id: string;
-  path: string;
-  sizeBytes: number;
-  sha256: string;
-}
+export const localMediaSchema = z.object({
+  id: z.string(),
+  path: z.string(),
+  sizeBytes: z.number(),
+  sha256: z.string(),
+});
+export type LocalMedia = z.infer<typeof localMediaSchema>;
 
-export interface LocalPdf extends LocalMedia {
-  /** Zero when unknown. */
-  pages: number;
-}
+/** `pages` is zero when unknown. */
+export const localPdfSchema = localMediaSchema.extend({pages: z.number()});
+export type LocalPdf = z.infer<typeof localPdfSchema>;
 
-export interface LocalPhoto extends LocalMedia {
-  thumbnailPath: string;
-  width: number;
-  height: number;
-}
+export const localPhotoSchema = localMediaSchema.extend({
+  thumbnailPath: z.string(),
+  width: z.number(),
+  height: z.number(),
+});
+export type LocalPhoto = z.infer<typeof localPhotoSchema>;
 
 export type RemoteMedia = {
   kind: 'photo' | 'thumbnail' | 'document' | 'report';

@@ -1,0 +1,6 @@
+import {useStore} from 'zustand';
+import {useRuntime} from './useRuntime';
+
+export function useIsOnline(): boolean {
+  return useStore(useRuntime().status, state => state.isOnline);
+}

@@ -1,0 +1,163 @@
+import type {User, ValuationFile} from '@heemfolio/contract';
+import type {Backend} from '../api/backend';
+import type {Device} from '../device';
+import {i18n} from '../i18n';
+import {createFileLists} from '../services/fileLists';
+import {createFileReader} from '../services/fileReader';
+import {createMediaCache} from '../services/mediaCache';
+import {openOfflineCopies} from '../services/offlineCopies';
+import {createOfflineKeeper} from '../services/offlineKeeper';
+import {openPush} from '../services/push';
+import {createQueryClient, refreshQueries} from '../services/queryClient';
+import {createQueue} from '../services/queue/queue';
+import type {Shelf} from '../services/shelf';
+import {openDraftStore} from '../stores/draft.store';
+import {openJobStore} from '../stores/job.store';
+import type {Clock} from '../utils/clock';
+
+interface AccountParts {
+  /** With this account's token, and without any. */
+  api: Backend;
+  backend: Backend;
+  device: Device;
+  clock: Clock;
+  deviceToken: string;
+  /** What only this phone has. It outlives a sign-out. */
+  own: Shelf;
+  /** Copies of what the server has. */
+  cache: Shelf;
+  user(): User;
+  onSaveFailed(): void;
+}
+
+/** Builds the stores and services of one signed-in account. Nothing is sent before `resume`. */
+export async function openAccount({
+  api,
+  backend,
+  device,
+  clock,
+  deviceToken,
+  own,
+  cache,
+  user,
+  onSaveFailed,
+}: AccountParts) {
+  const {files, notifier} = device;
+  const onError = (error: unknown) => device.crashReports.record(error);
+  const {t} = i18n;
+
+  const [drafts, jobs, copies, push] = await Promise.all([
+    openDraftStore({shelf: own.within('drafts'), clock, owner: user, onSaveFailed}),
+    openJobStore(own.within('outbox')),
+    openOfflineCopies(cache.within('files'), clock),
+    openPush({
+      api,
+      notifier,
+      records: own.records.within('push'),
+      clock,
+      t,
+      deviceToken,
+      onNews,
+      onError,
+    }),
+  ]);
+  const queries = createQueryClient();
+  const calendar = createVisitCalendar(device.calendar, own.records.within('calendar'), t);
+  const media = createMediaCache({api, files, copies});
+  const reader = createFileReader({api, queries, copies, media, onChange, onError});
+  const keeper = createOfflineKeeper({queries, reader, copies, media, clock});
+  const lists = createFileLists({...keeper, api, queries, records: cache.records, onError});
+  const queue = createQueue({
+    api,
+    backend,
+    files,
+    jobs,
+    drafts,
+    clock,
+    onFile: acceptFile,
+    versionOf: fileId => reader.shown(fileId)?.version,
+    onGivenUp(fileId, failure, error) {
+      if (failure.cause === 'unexpected') {
+        onError(error);
+      }
+      void refreshFile(fileId);
+    },
+  });
+  let newsRead: Promise<unknown> = Promise.resolve();
+
+  function onChange(fileId: string, file: ValuationFile | null): Promise<unknown> {
+    const isGoing = !file || file.status === 'deletion_requested';
+    return Promise.all([calendar.follow(fileId, file), isGoing && queue.cancelLate(fileId)]);
+  }
+
+  function onNews(fileIds: string[]): void {
+    newsRead = Promise.all([lists.refresh(), ...fileIds.map(reader.refresh)]);
+  }
+
+  async function acceptFile(file: ValuationFile): Promise<void> {
+    await reader.accept(file);
+    if (file.audience === 'owner' && file.status === 'received') {
+      await lists.addReceived(file);
+    }
+    void lists.refresh();
+  }
+
+  async function refreshFile(fileId: string): Promise<void> {
+    await Promise.all([reader.refresh(fileId), lists.refresh()]);
+  }
+
+  await Promise.all([
+    drafts.sweep(),
+    jobs.sweep(),
+    ...copies.dueForErasure().map(reader.forget),
+  ]).catch(onError);
+
+  return {
+    api,
+    queries,
+    drafts,
+    jobs,
+    queue,
+    reader,
+    lists,
+    media,
+    calendar,
+    acceptFile,
+    refreshFile,
+    askForNotifications: () => void push.askPermissionOnce().catch(onError),
+
+    /** At launch, in the foreground and whenever the network changes. */
+    resume(isOnline: boolean): void {
+      queue.resume(isOnline);
+      void drafts.saveAgain();
+      if (isOnline) {
+        push.listen();
+        void refreshQueries(queries);
+      } else {
+        push.stop();
+      }
+    },
+
+    /** One round of everything, for when the system wakes the app. */
+    async catchUp(signal: AbortSignal): Promise<void> {
+      await Promise.allSettled([
+        queue.whenIdle(),
+        push.collect(signal),
+        user().role === 'owner'
+          ? queries.prefetchQuery(lists.ownerFiles)
+          : queries.prefetchQuery(lists.visits),
+      ]);
+      await Promise.all([newsRead, keeper.settled()]);
+    },
+
+    /** Resolves once nothing of this account writes to the phone any more. */
+    async close(): Promise<void> {
+      push.stop();
+      await Promise.all([queue.stop(), media.halt(), queries.cancelQueries()]);
+      await keeper.settled();
+      queries.clear();
+    },
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

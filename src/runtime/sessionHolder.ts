@@ -1,0 +1,141 @@
+import {sessionSchema, type Session, type User} from '@heemfolio/contract';
+import {createStore} from 'zustand/vanilla';
+import {authorize} from '../api/authorize';
+import type {Backend} from '../api/backend';
+import type {Device} from '../device';
+import type {Records} from '../services/records';
+import {createShelf} from '../services/shelf';
+import type {Clock} from '../utils/clock';
+import {takeTurns} from '../utils/takeTurns';
+import {openAccount, type Account} from './openAccount';
+
+interface SessionParts {
+  backend: Backend;
+  device: Device;
+  clock: Clock;
+  records: Records;
+  deviceToken: string;
+  onSaveFailed(): void;
+}
+
+interface SessionState {
+  user: User | null;
+  account: Account | null;
+  /** The server ended the last sign-in; the user did not. */
+  hasExpired: boolean;
+}
+
+/** Holds the one sign-in, in memory and in the keychain, and opens and closes its account. */
+export function createSessionHolder({records, ...parts}: SessionParts) {
+  const {backend, device, clock} = parts;
+  const onError = (error: unknown) => device.crashReports.record(error);
+  const ownShelves = createShelf(records, device.files, 'accounts');
+  const caches = createShelf(records, device.files, 'cache');
+  const store = createStore<SessionState>(() => ({user: null, account: null, hasExpired: false}));
+  const inTurn = takeTurns();
+  const inKeychain = takeTurns();
+  let current: {session: Session; close(): Promise<void>} | undefined;
+
+  const saveSecret = () =>
+    inKeychain(() =>
+      current ? device.secrets.write(JSON.stringify(current.session)) : device.secrets.clear(),
+    ).catch(onError);
+
+  async function change(changes: Partial<Session>): Promise<void> {
+    if (current && changes.user?.id === current.session.user.id) {
+      const hasNewRole = changes.user.role !== current.session.user.role;
+      current.session = {...current.session, ...changes};
+      if (hasNewRole) {
+        // What was cached for the old role must go.
+        void signIn(current.session);
+      } else {
+        store.setState({user: changes.user});
+      }
+      await saveSecret();
+    }
+  }
+
+  async function open(session: Session): Promise<void> {
+    const {user} = session;
+    const {api, revoke} = authorize({
+      backend,
+      clock,
+      session,
+      onRenewed: change,
+      onEnded: () => void inTurn(() => leave({hasExpired: true})),
+    });
+    const account = await openAccount({
+      ...parts,
+      api,
+      own: ownShelves.within(user.id),
+      cache: caches.within(user.id),
+      user: () => current?.session.user ?? user,
+    });
+    current = {
+      session,
+      close() {
+        revoke();
+        return account.close();
+      },
+    };
+    store.setState({user, account, hasExpired: false});
+  }
+
+  async function leave({hasExpired}: {hasExpired: boolean}): Promise<void> {
+    const closed = current?.close();
+    current = undefined;
+    store.setState({user: null, account: null, hasExpired});
+    await Promise.all([closed, saveSecret()]);
+    await Promise.all([caches.clear(), device.notifier.dismissAll()]).catch(onError);
+  }
+
+  const signIn = (session: Session): Promise<void> =>
+    inTurn(async () => {
+      if (current) {
+        await leave({hasExpired: false});
+      }
+      await open(session);
+      await saveSecret();
+      if (session.user.role === 'expert') {
+        store.getState().account?.askForNotifications();
+      }
+    });
+
+  return {
+    store,
+    signIn,
+    setUser: (user: User) => change({user}),
+
+    restore: () =>
+      inTurn(async () => {
+        const secret = await device.secrets.read();
+        // Without a sign-in, this finishes a sign-out that was cut short.
+        await (secret === null ? caches.clear() : open(sessionSchema.parse(JSON.parse(secret))));
+      }).catch(onError),
+
+    /** Works offline, except that signing out everywhere rejects when the server cannot be told. */
+    async signOut({everywhere = false} = {}): Promise<void> {
+      if (current) {
+        const told = backend.call('signOut', {
+          body: {refreshToken: current.session.refreshToken, everywhere},
+        });
+        await (everywhere ? told : void told.catch(() => undefined));
+        await inTurn(() => leave({hasExpired: false}));
+      }
+    },
+
+    /** After the server deleted the account: its drafts, queue and calendar events go too. */
+    forgetAccount: () =>
+      inTurn(async () => {
+        const {user, account} = store.getState();
+        await leave({hasExpired: false});
+        if (user && account) {
+          await account.calendar.removeAll().catch(onError);
+          await ownShelves.within(user.id).clear();
+        }
+      }),
+
+    /** Ends all work and stays signed in. */
+    suspend: () => inTurn(async () => current?.close()),
+  };
+}

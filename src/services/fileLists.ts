@@ -1,0 +1,142 @@
+import {
+  CALLS,
+  fileSummarySchema,
+  inboxCountsSchema,
+  visitSchema,
+  type CallInput,
+  type FileSummary,
+  type OwnerFile,
+  type Visit,
+} from '@heemfolio/contract';
+import {infiniteQueryOptions, queryOptions, type QueryClient} from '@tanstack/react-query';
+import {z} from 'zod';
+import type {Backend} from '../api/backend';
+import {receivedSummaryOf} from '../utils/receivedSummaryOf';
+import {queryKeys} from './queryClient';
+import type {Records} from './records';
+
+export type FileFilter = Omit<CallInput<'listFiles'>['query'], 'cursor'>;
+
+interface FileListsParts {
+  api: Backend;
+  queries: QueryClient;
+  records: Records;
+  onOwnerFiles(files: FileSummary[]): void;
+  onInboxPage(files: FileSummary[]): void;
+  onVisits(visits: Visit[]): void;
+  onError(error: unknown): void;
+}
+
+type Key = readonly string[];
+type Page<Item> = {items: Item[]; nextCursor: string | null};
+
+const summariesSchema = z.array(fileSummarySchema);
+const firstPageSchema = z.object({
+  pages: z.array(CALLS.listFiles.answer),
+  pageParams: z.array(z.null()),
+});
+
+async function everyPage<Item>(
+  pageAt: (cursor?: string) => Promise<Page<Item>>,
+  cursor?: string,
+): Promise<Item[]> {
+  const {items, nextCursor} = await pageAt(cursor);
+  return nextCursor === null ? items : [...items, ...(await everyPage(pageAt, nextCursor))];
+}
+
+/** The lists of files and visits. Each shows its last stored answer until the server gives a new one. */
+export function createFileLists({
+  api,
+  queries,
+  records,
+  onOwnerFiles,
+  onInboxPage,
+  onVisits,
+  onError,
+}: FileListsParts) {
+  const store = (key: Key, answer: unknown) => records.write(key.join('/'), answer).catch(onError);
+
+  async function showStored(key: Key, schema: z.ZodType): Promise<void> {
+    if (queries.getQueryData(key) === undefined) {
+      const stored = await records.read(key.join('/'), schema);
+      queries.setQueryData(key, queries.getQueryData(key) ?? stored, {updatedAt: 0});
+    }
+  }
+
+  function storedQuery<Answer>(
+    queryKey: Key,
+    schema: z.ZodType<Answer>,
+    ask: (signal: AbortSignal) => Promise<Answer>,
+    onAnswer?: (answer: Answer) => void,
+  ) {
+    return queryOptions({
+      queryKey,
+      async queryFn({signal}) {
+        await showStored(queryKey, schema);
+        const answer = await ask(signal);
+        void store(queryKey, answer);
+        onAnswer?.(answer);
+        return answer;
+      },
+    });
+  }
+
+  return {
+    ownerFiles: storedQuery<FileSummary[]>(
+      queryKeys.ownerFiles,
+      summariesSchema,
+      signal => everyPage(cursor => api.call('listFiles', {query: {cursor}}, {signal})),
+      onOwnerFiles,
+    ),
+
+    visits: storedQuery(
+      [...queryKeys.lists, 'visits'],
+      z.array(visitSchema),
+      signal => everyPage(cursor => api.call('listVisits', {query: {cursor}}, {signal})),
+      onVisits,
+    ),
+
+    inboxCounts: (scope: FileFilter['scope'] = 'all') =>
+      storedQuery([...queryKeys.lists, 'counts', scope], inboxCountsSchema, signal =>
+        api.call('countInbox', {query: {scope}}, {signal}),
+      ),
+
+    /** Only first pages are stored, and no search. */
+    inbox({scope = 'all', status, q}: FileFilter) {
+      const queryKey = [...queryKeys.lists, 'inbox', scope, status ?? 'any', q ?? ''];
+      return infiniteQueryOptions({
+        queryKey,
+        initialPageParam: null as string | null,
+        async queryFn({pageParam, signal}): Promise<Page<FileSummary>> {
+          const isStored = pageParam === null && !q;
+          if (isStored) {
+            await showStored(queryKey, firstPageSchema);
+          }
+          const query = {scope, status, q: q || undefined, cursor: pageParam ?? undefined};
+          const page = await api.call('listFiles', {query}, {signal});
+          if (isStored) {
+            void store(queryKey, {pages: [page], pageParams: [null]});
+          }
+          onInboxPage(page.items);
+          return page;
+        },
+        getNextPageParam: (page: Page<FileSummary>) => page.nextCursor,
+      });
+    },
+
+    /** Lists a file the moment it is received, since its draft goes and the network may too. */
+    async addReceived(file: OwnerFile): Promise<void> {
+      const queryKey = queryKeys.ownerFiles;
+      await showStored(queryKey, summariesSchema);
+      const listed = queries.getQueryData<FileSummary[]>(queryKey) ?? [];
+      if (!listed.some(({id, status}) => id === file.id && status !== 'draft')) {
+        await queries.cancelQueries({queryKey});
+        const files = [receivedSummaryOf(file), ...listed.filter(({id}) => id !== file.id)];
+        queries.setQueryData(queryKey, files);
+        await store(queryKey, files);
+      }
+    },
+
+    refresh: () => queries.invalidateQueries({queryKey: queryKeys.lists}),
+  };
+}

@@ -1,0 +1,98 @@
+import {Refusal, type ValuationFile} from '@heemfolio/contract';
+import {queryOptions, type QueryClient} from '@tanstack/react-query';
+import type {Backend} from '../api/backend';
+import type {MediaCache} from './mediaCache';
+import type {OfflineCopies} from './offlineCopies';
+import {queryKeys} from './queryClient';
+
+interface FileReaderParts {
+  api: Backend;
+  queries: QueryClient;
+  copies: OfflineCopies;
+  media: MediaCache;
+  /** Told of each state of a file that the server gives; null once it is erased. */
+  onChange(fileId: string, file: ValuationFile | null): Promise<unknown>;
+  onError(error: unknown): void;
+}
+
+/** Reads single files, and keeps their offline copies true to the server. */
+export function createFileReader({
+  api,
+  queries,
+  copies,
+  media,
+  onChange,
+  onError,
+}: FileReaderParts) {
+  const shown = (fileId: string) => queries.getQueryData<ValuationFile>(queryKeys.file(fileId));
+
+  async function dropCopies(fileId: string): Promise<void> {
+    await media.halt(fileId);
+    await copies.drop(fileId);
+  }
+
+  async function forget(fileId: string): Promise<void> {
+    await Promise.all([dropCopies(fileId), onChange(fileId, null)]).catch(onError);
+  }
+
+  async function keep(file: ValuationFile): Promise<void> {
+    const isWithheld = file.audience === 'expert' && file.status === 'deletion_requested';
+    const mayStore = !isWithheld && file.status !== 'draft';
+    await Promise.all([
+      mayStore ? copies.save(file) : dropCopies(file.id),
+      onChange(file.id, file),
+    ]).catch(onError);
+  }
+
+  async function load(fileId: string, signal: AbortSignal): Promise<ValuationFile> {
+    const queryKey = queryKeys.file(fileId);
+    if (!shown(fileId)) {
+      const copy = await copies.read(fileId);
+      queries.setQueryData(queryKey, shown(fileId) ?? copy, {updatedAt: 0});
+    }
+    const before = shown(fileId);
+    try {
+      const answer = await api.call('getFile', {params: {id: fileId}}, {signal});
+      // An action's answer may have overtaken this one.
+      const current = shown(fileId);
+      const file =
+        current && current !== before && current.version > answer.version ? current : answer;
+      await keep(file);
+      return file;
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'not_found') {
+        await forget(fileId);
+        queries.getQueryCache().find({queryKey})?.setState({data: undefined, status: 'pending'});
+      }
+      throw error;
+    }
+  }
+
+  const query = (fileId: string) =>
+    queryOptions({queryKey: queryKeys.file(fileId), queryFn: ({signal}) => load(fileId, signal)});
+
+  return {
+    query,
+    shown,
+    forget,
+    dropCopies,
+
+    /** Takes the file that a write answered. */
+    async accept(file: ValuationFile): Promise<void> {
+      if (file.version >= (shown(file.id)?.version ?? 0)) {
+        queries.setQueryData(queryKeys.file(file.id), file);
+        await keep(file);
+      }
+    },
+
+    /** Reads a file again if it is on screen or stored. Never rejects. */
+    async refresh(fileId: string): Promise<void> {
+      await queries.invalidateQueries({queryKey: queryKeys.file(fileId)});
+      if (copies.fileIds().includes(fileId)) {
+        await queries.prefetchQuery(query(fileId));
+      }
+    },
+  };
+}
+
+export type FileReader = ReturnType<typeof createFileReader>;

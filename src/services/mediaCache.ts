@@ -1,0 +1,108 @@
+import {Unreachable, type Backend} from '../api/backend';
+import type {LocalFiles} from '../device/localFiles';
+import type {RemoteMedia} from '../types/media.types';
+import type {OfflineCopies} from './offlineCopies';
+
+export const MOST_DOWNLOADS = 4;
+
+const ENDINGS: Record<RemoteMedia['kind'], string> = {
+  photo: '.jpg',
+  thumbnail: '-thumbnail.jpg',
+  document: '.pdf',
+  report: '.pdf',
+};
+
+interface MediaCacheParts {
+  api: Backend;
+  files: LocalFiles;
+  copies: OfflineCopies;
+}
+
+/** Photos and PDFs come through the API client into local files, since image and PDF views skip pinning. */
+export function createMediaCache({api, files, copies}: MediaCacheParts) {
+  const downloads = new Map<
+    string,
+    {fileId: string; request: AbortController; stored: Promise<void>}
+  >();
+  const waiting: (() => void)[] = [];
+  let freeSlots = MOST_DOWNLOADS;
+
+  async function takeSlot({kind}: RemoteMedia): Promise<void> {
+    if (freeSlots > 0) {
+      freeSlots -= 1;
+    } else {
+      // What the reader opened goes before a list's thumbnails.
+      await new Promise<void>(resolve =>
+        waiting[kind === 'thumbnail' ? 'push' : 'unshift'](resolve),
+      );
+    }
+  }
+
+  function passSlotOn(): void {
+    const next = waiting.shift();
+    if (next) {
+      next();
+    } else {
+      freeSlots += 1;
+    }
+  }
+
+  async function download(
+    {kind, fileId, mediaRef}: RemoteMedia,
+    path: string,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const query = kind === 'thumbnail' ? ({size: 'thumb'} as const) : {};
+    const bytes = await (kind === 'report'
+      ? api.download('downloadReport', {params: {id: fileId}}, {signal})
+      : api.download('downloadMedia', {params: {id: fileId, mediaRef}, query}, {signal}));
+    await copies.reserve(fileId, bytes.length);
+    await files.write(path, bytes);
+  }
+
+  function downloadOnce(source: RemoteMedia, path: string): Promise<void> {
+    const running = downloads.get(path);
+    if (running) {
+      return running.stored;
+    }
+    const request = new AbortController();
+    const stored = download(source, path, request.signal).finally(() => downloads.delete(path));
+    downloads.set(path, {fileId: source.fileId, request, stored});
+    return stored;
+  }
+
+  return {
+    /** The medium's local path. The signal only gives up its place in the line. */
+    async pathOf(source: RemoteMedia, signal?: AbortSignal): Promise<string> {
+      const path = `${copies.folderOf(source.fileId)}/${encodeURIComponent(source.mediaRef)}${ENDINGS[source.kind]}`;
+      const isStored = async () => (await files.sizeOf(path)) !== null;
+      if (await isStored()) {
+        copies.touch(source.fileId);
+        return path;
+      }
+      await takeSlot(source);
+      try {
+        if (signal?.aborted) {
+          throw new Unreachable();
+        }
+        if (!(await isStored())) {
+          await downloadOnce(source, path);
+        }
+        return path;
+      } finally {
+        passSlotOn();
+      }
+    },
+
+    /** Ends the downloads of one file, or all, so that none is written after its folder is gone. */
+    async halt(fileId?: string): Promise<void> {
+      const halted = [...downloads.values()].filter(
+        running => (fileId ?? running.fileId) === running.fileId,
+      );
+      halted.forEach(({request}) => request.abort());
+      await Promise.allSettled(halted.map(({stored}) => stored));
+    },
+  };
+}
+
+export type MediaCache = ReturnType<typeof createMediaCache>;

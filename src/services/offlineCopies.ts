@@ -1,0 +1,91 @@
+import {
+  DAY_MS,
+  LIMITS,
+  MB,
+  RETENTION,
+  valuationFileSchema,
+  type ValuationFile,
+} from '@heemfolio/contract';
+import {z} from 'zod';
+import type {Clock} from '../utils/clock';
+import type {Shelf} from './shelf';
+
+/** The largest file fits, with its thumbnails and its report. */
+export const MOST_CACHED_BYTES = LIMITS.fileBytes + 100 * MB;
+
+const INDEX_KEY = 'index';
+const FILE_KEY = 'file';
+
+const entrySchema = z.object({
+  mediaBytes: z.number(),
+  usedAt: z.number(),
+  updatedAt: z.string().nullable(),
+  eraseAt: z.string().nullable(),
+});
+type Entry = z.infer<typeof entrySchema>;
+
+/** Keeps account of what the phone holds of each submitted file, so that none of it overstays. */
+export async function openOfflineCopies(shelf: Shelf, clock: Clock, mostBytes = MOST_CACHED_BYTES) {
+  const entries = new Map(
+    await shelf.records.read(INDEX_KEY, z.array(z.tuple([z.string(), entrySchema]))),
+  );
+  const saveIndex = () => shelf.records.write(INDEX_KEY, [...entries]);
+
+  function touch(fileId: string): Entry {
+    const entry = entries.get(fileId) ?? {mediaBytes: 0, usedAt: 0, updatedAt: null, eraseAt: null};
+    entry.usedAt = clock.now();
+    entries.set(fileId, entry);
+    return entry;
+  }
+
+  async function drop(fileId: string): Promise<void> {
+    if (entries.delete(fileId)) {
+      await shelf.within(fileId).clear();
+      await saveIndex();
+    }
+  }
+
+  const idsWhere = (matches: (entry: Entry) => boolean) =>
+    [...entries].filter(([, entry]) => matches(entry)).map(([fileId]) => fileId);
+
+  return {
+    drop,
+    touch,
+    folderOf: (fileId: string) => shelf.within(fileId).folder,
+    read: (fileId: string) => shelf.within(fileId).records.read(FILE_KEY, valuationFileSchema),
+    /** The last update of the stored file; null when none is stored. */
+    updatedAtOf: (fileId: string) => entries.get(fileId)?.updatedAt ?? null,
+    fileIds: () => [...entries.keys()],
+    dueForErasure: () =>
+      idsWhere(({eraseAt}) => eraseAt !== null && Date.parse(eraseAt) <= clock.now()),
+    /** Unused for so long that a deletion may have been requested and carried out meanwhile. */
+    longUnused: () =>
+      idsWhere(({usedAt}) => clock.now() - usedAt > RETENTION.deletionGraceDays * DAY_MS),
+
+    async save(file: ValuationFile): Promise<void> {
+      const entry = touch(file.id);
+      entry.eraseAt = file.eraseAt;
+      await Promise.all([saveIndex(), shelf.within(file.id).records.write(FILE_KEY, file)]);
+      entry.updatedAt = file.updatedAt;
+      await saveIndex();
+    },
+
+    /** Counts media about to be stored, and makes room by dropping the files used longest ago. */
+    async reserve(fileId: string, bytes: number): Promise<void> {
+      touch(fileId).mediaBytes += bytes;
+      const others = [...entries]
+        .filter(([id, entry]) => id !== fileId && entry.mediaBytes > 0)
+        .sort(([, one], [, other]) => one.usedAt - other.usedAt);
+      let excess = [...entries.values()].reduce((sum, entry) => sum + entry.mediaBytes, -mostBytes);
+      for (const [id, entry] of others) {
+        if (excess > 0) {
+          excess -= entry.mediaBytes;
+          await drop(id);
+        }
+      }
+      await saveIndex();
+    },
+  };
+}
+
+export type OfflineCopies = Awaited<ReturnType<typeof openOfflineCopies>>;

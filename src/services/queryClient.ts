@@ -1,0 +1,34 @@
+import {QueryClient} from '@tanstack/react-query';
+
+const FRESH_MS = 10_000;
+
+export const queryKeys = {
+  file: (fileId: string) => ['file', fileId],
+  /** Everything that lists or counts files starts with this key. */
+  lists: ['lists'],
+  ownerFiles: ['lists', 'owner'],
+  media: ['media'],
+} as const;
+
+/** The runtime knows of network and foreground, and refreshes by itself; a failure shows at once. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        staleTime: FRESH_MS,
+      },
+      mutations: {networkMode: 'always'},
+    },
+  });
+}
+
+/** Reloads what is on screen. A medium never changes, so only a failed one is asked for again. */
+export function refreshQueries(queries: QueryClient): Promise<void> {
+  return queries.invalidateQueries({
+    predicate: ({queryKey, state}) =>
+      queryKey[0] !== queryKeys.media[0] || state.status === 'error',
+  });
+}

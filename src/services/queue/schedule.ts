@@ -1,0 +1,50 @@
+import {LIMITS, MB} from '@heemfolio/contract';
+import type {Job, QueueItem, Tries} from '../../types/queue.types';
+
+export const MOST_UPLOADS = 3;
+/** iOS holds each request's body in memory. The largest document still leaves room for a photo. */
+export const MOST_BYTES_IN_FLIGHT = LIMITS.mediaBytes + 4 * MB;
+/**
+ * The next upload starts when the running ones have this little left to send. That keeps the wire
+ * busy across round trips, while a cut connection loses hardly more than one item's progress.
+ */
+const OVERLAP_BYTES = MB;
+
+/** One item's upload or, without an item, the job's step. */
+export interface Task {
+  key: string;
+  job: Job;
+  item?: QueueItem;
+  tries: Tries;
+}
+
+function isStepReady({step, items}: Job): boolean {
+  if (step === 'submit') {
+    return items.every(item => item.isUploaded);
+  }
+  return step !== 'reread' || items.some(item => item.isUploaded);
+}
+
+/** What a job can do next, whatever the network and the time. */
+export function tasksOf(job: Job): Task[] {
+  const step = isStepReady(job) ? [{key: job.fileId, job, tries: job.tries}] : [];
+  const uploads = (job.step === 'save' ? [] : job.items)
+    .filter(item => !item.isUploaded)
+    .map(item => ({key: item.media.id, job, item, tries: item.tries}));
+  return [...step, ...uploads].filter(task => !task.tries.failure);
+}
+
+export function hasRoomFor(
+  item: QueueItem,
+  running: QueueItem[],
+  bytesSent: Record<string, number>,
+): boolean {
+  const inFlight = running.reduce((sum, {media}) => sum + media.sizeBytes, 0);
+  const sent = running.reduce((sum, {media}) => sum + (bytesSent[media.id] ?? 0), 0);
+  return (
+    running.length === 0 ||
+    (running.length < MOST_UPLOADS &&
+      inFlight - sent <= OVERLAP_BYTES &&
+      inFlight + item.media.sizeBytes <= MOST_BYTES_IN_FLIGHT)
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  fileContentSchema,
+  problemSchema,
+  type FileContentInput,
+  type UploadState,
+} from '@heemfolio/contract';
+import {z} from 'zod';
+import {documentNamingSchema} from './draft.types';
+import {localMediaSchema} from './media.types';
+
+const failureSchema = z.object({
+  cause: z.enum([...problemSchema.shape.code.options, 'unreachable', 'copy_lost', 'unexpected']),
+  fields: problemSchema.shape.fields,
+});
+export type SendFailure = z.infer<typeof failureSchema>;
+
+/** `failure` is set once the queue has given up. */
+const triesSchema = z.object({
+  attempts: z.number(),
+  retryAt: z.number(),
+  failure: failureSchema.nullable(),
+});
+export type Tries = z.infer<typeof triesSchema>;
+
+const documentPlaceSchema = documentNamingSchema.extend({documentId: z.string()});
+export type DocumentPlace = z.infer<typeof documentPlaceSchema>;
+
+const targetSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('photo'),
+    roomId: z.string(),
+    roomName: z.string(),
+    position: z.number(),
+    thumbnailPath: z.string(),
+  }),
+  documentPlaceSchema.extend({kind: z.literal('document'), pages: z.number()}),
+  z.object({kind: z.literal('report'), expectedVersion: z.number()}),
+]);
+export type UploadTarget = z.infer<typeof targetSchema>;
+
+const itemSchema = z.object({
+  media: localMediaSchema,
+  target: targetSchema,
+  isUploaded: z.boolean(),
+  tries: triesSchema,
+});
+export type QueueItem = z.infer<typeof itemSchema>;
+
+/**
+ * All that waits to be sent for one file. A submission goes `save`, uploads, `submit`, or ends in
+ * `withdraw` when taken back. Late documents and reports go uploads, `reread`.
+ */
+export const jobSchema = z.object({
+  fileId: z.string(),
+  step: z.enum(['save', 'submit', 'withdraw', 'reread']),
+  tries: triesSchema,
+  /** Only a submission has content. */
+  content: z
+    .custom<FileContentInput>(value => fileContentSchema.safeParse(value).success)
+    .nullable(),
+  /** A submit call has left the phone, so only the server knows whether the file is received. */
+  mayBeReceived: z.boolean(),
+  items: z.array(itemSchema),
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export interface SendingItem {
+  id: string;
+  target: UploadTarget;
+  sizeBytes: number;
+  state: UploadState;
+  failure: SendFailure | null;
+  /** Trying again cannot help. */
+  isRefused: boolean;
+  /** False for a submission's last photo. */
+  canDrop: boolean;
+}
+
+/** A job as the screens show it. */
+export interface Sending {
+  fileId: string;
+  isSubmission: boolean;
+  /** `waiting` is for the network or the server to come back. */
+  status: 'waiting' | 'sending' | 'failed';
+  /** Why the file itself, not one of its items, did not get through. */
+  failure: SendFailure | null;
+  items: SendingItem[];
+  sentCount: number;
+  /** By bytes, from 0 to 1. */
+  fraction: number;
+}
