@@ -368,7 +368,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_file_id_files_id_fk" F
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "users_experts" ON "users" USING btree ("id") WHERE "users"."role" = 'expert';--> statement-breakpoint
 CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
-CREATE INDEX "appointments_calendar" ON "appointments" USING btree ("expert_id","starts_at","file_id");--> statement-breakpoint
+CREATE INDEX "appointments_calendar" ON "appointments" USING btree ("expert_id","state","starts_at");--> statement-breakpoint
 CREATE INDEX "appointments_to_remind" ON "appointments" USING btree ("remind_at") WHERE "appointments"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "passkey_challenges_user" ON "passkey_challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
