@@ -4,7 +4,7 @@ import type {Transaction} from '../database/connect';
 import {files} from '../files/tables';
 import {announce} from '../notifications/announce';
 import {appointments} from './tables';
-import {isVisit, timeOf} from './visits';
+import {calendarEvent, isVisit} from './visits';
 
 /** Frees the expert's time, and takes a visit still to come out of the owner's calendar. */
 export async function callOffVisits(
@@ -16,14 +16,12 @@ export async function callOffVisits(
   const coming = removed.find(
     visit => visit.state === 'confirmed' && visit.startsAt > context.clock.now(),
   );
-  const [file] = await tx.select({version: files.version}).from(files).where(eq(files.id, fileId));
+  const [file] = await tx
+    .select({id: files.id, version: files.version})
+    .from(files)
+    .where(eq(files.id, fileId));
   if (coming && file) {
-    await announce(tx, context, {
-      kind: 'visit_cancelled',
-      fileId,
-      visit: timeOf(coming),
-      calendarSequence: file.version + 1,
-    });
+    await announce(tx, context, calendarEvent('visit_cancelled', file, coming));
   }
 }
 

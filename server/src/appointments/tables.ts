@@ -30,7 +30,7 @@ export const appointments = pgTable(
   },
   visit => [
     primaryKey({columns: [visit.fileId, visit.state]}),
-    index('appointments_calendar').on(visit.expertId, visit.startsAt, visit.fileId),
+    index('appointments_calendar').on(visit.expertId, visit.state, visit.startsAt),
     index('appointments_to_remind').on(visit.remindAt).where(isNotNull(visit.remindAt)),
     check(
       'appointments_duration',

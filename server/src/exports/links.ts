@@ -1,7 +1,8 @@
-import {createHmac} from 'node:crypto';
-import {MINUTE_MS} from '@heemfolio/contract';
+import {MINUTE_MS, Refusal} from '@heemfolio/contract';
 import {SignJWT, jwtVerify} from 'jose';
+import {keyedHash} from '../auth/keyedHash';
 import type {Context} from '../context';
+import type {Notice} from '../texts/notice';
 
 export const DOWNLOAD_PATH = '/download';
 export const LINK_MINUTES = 30;
@@ -12,11 +13,15 @@ export interface LinkGrant {
   fileId: string | null;
 }
 
+export function noticeFor({fileId}: LinkGrant): Notice {
+  return {kind: fileId ? 'file_export' : 'account_export'};
+}
+
 type LinkContext = Pick<Context, 'settings' | 'clock'>;
 
 /** A key of their own, so that links and sign-in tokens can never stand in for each other. */
 function linkKey({settings}: LinkContext): Buffer {
-  return createHmac('sha256', settings.tokenSecret).update('download link').digest();
+  return Buffer.from(keyedHash(settings, 'key', 'download link'));
 }
 
 /** The token travels in the query string, which the log leaves out. */
@@ -28,13 +33,11 @@ export async function createLink(context: LinkContext, grant: LinkGrant): Promis
   return `${context.settings.publicUrl}${DOWNLOAD_PATH}?token=${token}`;
 }
 
-/** Null for a token that has expired or is not ours. */
-export function readLink(context: LinkContext, token: string): Promise<LinkGrant | null> {
-  return jwtVerify<LinkGrant>(token, linkKey(context), {
-    algorithms: ['HS256'],
-    currentDate: context.clock.now(),
-  }).then(
-    ({payload}) => payload,
-    () => null,
-  );
+export async function readLink(context: LinkContext, token: string): Promise<LinkGrant> {
+  try {
+    const options = {algorithms: ['HS256'], currentDate: context.clock.now()};
+    return (await jwtVerify<LinkGrant>(token, linkKey(context), options)).payload;
+  } catch {
+    throw new Refusal('unauthenticated');
+  }
 }

@@ -1,10 +1,9 @@
 import {DAY_MS} from '@heemfolio/contract';
 import {eq, lt} from 'drizzle-orm';
-import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import {defineJob} from '../jobs/jobs';
 import {composeMail} from './composeMail';
-import {sendMailJob} from './outbox';
+import {findDueMail, sendMailJob} from './outbox';
 import {outbox} from './tables';
 
 /** Longer than the retries last. */
@@ -13,17 +12,10 @@ const GIVE_UP_DAYS = 7;
 const sweepOutboxJob = defineJob('sweep-outbox');
 
 async function sendQueuedMail(context: Context, mailId: string): Promise<void> {
-  const {db, mailer} = context;
-  const [row] = await db
-    .select({queued: outbox, account: {email: users.email, language: users.language}})
-    .from(outbox)
-    .leftJoin(users, eq(users.id, outbox.userId))
-    .where(eq(outbox.id, mailId));
-  const {email, language} = row?.account ?? row?.queued ?? {};
-  // No row: it has left already, or was erased with its file or account.
-  if (row && email && language) {
-    await mailer.send(await composeMail(context, row.queued, {email, language}));
-    await db.delete(outbox).where(eq(outbox.id, mailId));
+  const mail = await findDueMail(context.db, mailId);
+  if (mail) {
+    await context.mailer.send(await composeMail(context, mail));
+    await context.db.delete(outbox).where(eq(outbox.id, mailId));
   }
 }
 

@@ -14,7 +14,9 @@ export interface Letter {
   /** What the reader came for: a time, a document's name. */
   detail?: string;
   code?: string;
-  button?: {label: string; url: string; method: 'get' | 'post'};
+  link?: {label: string; url: string};
+  /** The label of a page's button, which posts to the page's own address. */
+  postButton?: string;
   hint?: string;
 }
 
@@ -40,10 +42,13 @@ function paragraph(style: keyof typeof STYLE, text?: string): string {
   return text ? `<p style="${STYLE[style]}">${escape(text)}</p>` : '';
 }
 
-function button({label, url, method}: NonNullable<Letter['button']>): string {
-  return method === 'get'
-    ? `<a href="${escape(url)}" style="${STYLE.button}">${escape(label)}</a>`
-    : `<form method="post" action="${escape(url)}"><button style="${STYLE.button}">${escape(label)}</button></form>`;
+function button({link, postButton}: Letter): string {
+  if (link) {
+    return `<a href="${escape(link.url)}" style="${STYLE.button}">${escape(link.label)}</a>`;
+  }
+  return postButton
+    ? `<form method="post"><button style="${STYLE.button}">${escape(postButton)}</button></form>`
+    : '';
 }
 
 function reference({language, fileNumber}: Letter): string {
@@ -71,7 +76,7 @@ ${paragraph('reference', reference(letter))}
 ${paragraph('body', letter.body)}
 ${paragraph('detail', letter.detail)}
 ${paragraph('code', letter.code)}
-${letter.button ? button(letter.button) : ''}
+${button(letter)}
 ${paragraph('hint', letter.hint)}
 </td></tr>
 <tr><td style="${STYLE.footer}">${escape(signature(letter))}</td></tr>
@@ -81,9 +86,9 @@ ${paragraph('hint', letter.hint)}
 }
 
 export function letterText(letter: Letter): string {
-  const {title, body, detail, code, button, hint} = letter;
-  const link = button && `${button.label}\n${button.url}`;
-  return [title, reference(letter), body, detail, code, link, hint, `-- \n${signature(letter)}`]
+  const {title, body, detail, code, link, hint} = letter;
+  const address = link && `${link.label}\n${link.url}`;
+  return [title, reference(letter), body, detail, code, address, hint, `-- \n${signature(letter)}`]
     .filter(Boolean)
     .join('\n\n');
 }

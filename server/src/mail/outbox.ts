@@ -1,6 +1,9 @@
 import type {Language} from '@heemfolio/contract';
+import {eq} from 'drizzle-orm';
+import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import type {Queryable} from '../database/connect';
+import {files, properties} from '../files/tables';
 import {defineJob} from '../jobs/jobs';
 import type {Notice} from '../texts/notice';
 import {outbox} from './tables';
@@ -35,3 +38,27 @@ export function queueMail(
       : {email: recipient.email, language: recipient.language};
   return queueMails(tx, context, [{...to, notice}]);
 }
+
+/** Null when the mail has left already, or was erased with its file or account. */
+export async function findDueMail(db: Queryable, mailId: string) {
+  const {addressLine, postcode, locality} = properties;
+  const [row] = await db
+    .select({
+      queued: outbox,
+      account: {email: users.email, language: users.language},
+      fileNumber: files.fileNumber,
+      property: {addressLine, postcode, locality},
+    })
+    .from(outbox)
+    .leftJoin(users, eq(users.id, outbox.userId))
+    .leftJoin(files, eq(files.id, outbox.fileId))
+    .leftJoin(properties, eq(properties.fileId, outbox.fileId))
+    .where(eq(outbox.id, mailId));
+  const {email, language} = row?.account ?? row?.queued ?? {};
+  if (!row || !email || !language) {
+    return null;
+  }
+  const fileNumber = row.fileNumber ?? row.queued.notice.fileNumber;
+  return {...row.queued, fileNumber, property: row.property, reader: {email, language}};
+}
+export type DueMail = NonNullable<Awaited<ReturnType<typeof findDueMail>>>;

@@ -27,4 +27,3 @@ export const outbox = pgTable(
     ),
   ],
 );
-export type OutboxRow = typeof outbox.$inferSelect;

@@ -50,27 +50,19 @@ async function noticesFor(
   {kind, fileId, visitorId, ...details}: FileEvent,
 ): Promise<Push[]> {
   const people = await tx
-    .select({
-      id: users.id,
-      role: users.role,
-      assigneeId: files.assigneeId,
-      fileNumber: files.fileNumber,
-      eraseAt: files.eraseAt,
-    })
+    .select({id: users.id, role: users.role, assigneeId: files.assigneeId, eraseAt: files.eraseAt})
     .from(files)
     .innerJoin(users, or(eq(users.id, files.ownerId), eq(users.role, 'expert')))
     .where(and(eq(files.id, fileId), isNull(users.deletedAt)));
 
   const audiences: Audiences = EVENTS[kind];
-  const isAssigned = people.some(
-    ({id, role, assigneeId}) => id === assigneeId && role === 'expert',
-  );
+  const assignee = people.find(({id, role, assigneeId}) => id === assigneeId && role === 'expert');
 
-  return people.flatMap(({id, role, assigneeId, fileNumber, eraseAt}) => {
-    const isConcerned = fileNumber && (!isAssigned || id === assigneeId || id === visitorId);
+  return people.flatMap(({id, role, eraseAt}) => {
+    const isConcerned = !assignee || id === assignee.id || id === visitorId;
     const told = role === 'owner' ? audiences.owner : isConcerned && audiences.experts;
     const day = told === 'erasure_warning' && eraseAt ? luxembourgDay(eraseAt) : undefined;
-    return told ? [{userId: id, fileId, notice: {...details, kind: told, fileNumber, day}}] : [];
+    return told ? [{userId: id, fileId, notice: {...details, kind: told, day}}] : [];
   });
 }
 

@@ -3,6 +3,7 @@ import {and, eq, inArray, ne, sql} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import {sessions} from '../auth/tables';
 import type {Database} from '../database/connect';
+import {files} from '../files/tables';
 import type {Viewer} from '../http/handlers';
 import {joinFacts} from '../texts/formats';
 import {wordNotice} from '../texts/notice';
@@ -36,9 +37,11 @@ export function createNotificationReader(db: Database) {
       fileId: notifications.fileId,
       notice: notifications.notice,
       at: notifications.at,
+      fileNumber: files.fileNumber,
       language: users.language,
     })
     .from(notifications)
+    .innerJoin(files, eq(files.id, notifications.fileId))
     .innerJoin(users, eq(users.id, sql.placeholder('userId')))
     .where(eq(notifications.sessionId, sql.placeholder('sessionId')))
     .orderBy(notifications.position)
@@ -47,14 +50,14 @@ export function createNotificationReader(db: Database) {
 
   return async (viewer: Viewer): Promise<PushNotification[]> => {
     const rows = await pending.execute({userId: viewer.id, sessionId: viewer.sessionId});
-    return rows.map(({id, fileId, notice, at, language}) => {
+    return rows.map(({id, fileId, fileNumber, notice, at, language}) => {
       const {title, body, detail} = wordNotice(notice, language);
       return {
         id,
         kind: notice.kind,
         fileId,
         title,
-        body: joinFacts(notice.fileNumber, detail || body),
+        body: joinFacts(fileNumber, detail || body),
         at: at.toISOString(),
       };
     });

@@ -10,6 +10,7 @@ export type NoticeKind = keyof Texts['notices'];
  */
 export interface Notice {
   kind: NoticeKind;
+  /** Only for a file that is gone; any other's number is read on delivery. */
   fileNumber?: string | null;
   visit?: VisitTime;
   /** Set when the reader's calendar must follow; it rises with each change of a file's visit. */

@@ -1,0 +1,57 @@
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import {Refusal} from '@heemfolio/contract';
+import type {Context} from '../context';
+import {findFile, type FileHead} from '../files/findFile';
+import {readFile, type Reader} from '../files/readFile';
+import type {Viewer} from '../http/handlers';
+import {openThumbnail} from '../media/openMedia';
+import {TEXTS} from '../texts/texts';
+import {mediaEntries} from './mediaEntries';
+import type {Archive} from './zip';
+
+export async function findExportableFile(
+  {db}: Context,
+  reader: Reader,
+  fileId: string,
+): Promise<FileHead> {
+  const head = await findFile(db, reader, fileId);
+  if (head.status === 'deletion_requested') {
+    throw new Refusal('status_forbids');
+  }
+  return head;
+}
+
+/** What an expert takes to the desk: the visit sheet, the documents, and the photos by room. */
+export async function fileArchive(
+  context: Context,
+  expert: Omit<Viewer, 'sessionId'>,
+  fileId: string,
+): Promise<Archive> {
+  const {language} = expert;
+  const head = await findExportableFile(context, expert, fileId);
+  const {property, ...file} = await readFile(context.db, {id: expert.id, role: 'expert'}, fileId);
+  if (!property || !file.fileNumber) {
+    throw new Refusal('status_forbids');
+  }
+
+  const subject = {
+    file: {...file, property},
+    language,
+    now: context.clock.now(),
+    readThumbnail: async (mediaRef: string) =>
+      buffer((await openThumbnail(context, head, mediaRef)).content),
+  };
+  const sheet = {
+    path: `${TEXTS[language].sheet.title}.pdf`,
+    async open() {
+      // Loaded on first use, which spares every start the PDF library's time and memory.
+      const {visitSheet} = await import('./visitSheet/visitSheet');
+      return Readable.from(visitSheet(subject), {objectMode: false});
+    },
+  };
+  return {
+    name: file.fileNumber,
+    entries: [sheet, ...mediaEntries(context, {...file, ...head}, language)],
+  };
+}
