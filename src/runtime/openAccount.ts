@@ -11,6 +11,7 @@ import {openPush} from '../services/push';
 import {createQueryClient, refreshQueries} from '../services/queryClient';
 import {createQueue} from '../services/queue/queue';
 import type {Shelf} from '../services/shelf';
+import {createVisitCalendar} from '../services/visitCalendar';
 import {openDraftStore} from '../stores/draft.store';
 import {openJobStore} from '../stores/job.store';
 import type {Clock} from '../utils/clock';

@@ -1,10 +1,11 @@
-import {sessionSchema, type Session, type User} from '@heemfolio/contract';
+import type {Session, User} from '@heemfolio/contract';
 import {createStore} from 'zustand/vanilla';
 import {authorize} from '../api/authorize';
 import type {Backend} from '../api/backend';
 import type {Device} from '../device';
 import type {Records} from '../services/records';
 import {createShelf} from '../services/shelf';
+import {readSession, storeSession} from '../services/storedSession';
 import type {Clock} from '../utils/clock';
 import {takeTurns} from '../utils/takeTurns';
 import {openAccount, type Account} from './openAccount';
@@ -38,7 +39,7 @@ export function createSessionHolder({records, ...parts}: SessionParts) {
 
   const saveSecret = () =>
     inKeychain(() =>
-      current ? device.secrets.write(JSON.stringify(current.session)) : device.secrets.clear(),
+      current ? storeSession(device.secrets, current.session) : device.secrets.clear(),
     ).catch(onError);
 
   async function change(changes: Partial<Session>): Promise<void> {
@@ -108,9 +109,9 @@ export function createSessionHolder({records, ...parts}: SessionParts) {
 
     restore: () =>
       inTurn(async () => {
-        const secret = await device.secrets.read();
+        const session = await readSession(device.secrets);
         // Without a sign-in, this finishes a sign-out that was cut short.
-        await (secret === null ? caches.clear() : open(sessionSchema.parse(JSON.parse(secret))));
+        await (session ? open(session) : caches.clear());
       }).catch(onError),
 
     /** Works offline, except that signing out everywhere rejects when the server cannot be told. */
