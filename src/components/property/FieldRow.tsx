@@ -1,0 +1,20 @@
+import {Children, isValidElement, type ReactNode} from 'react';
+import {PixelRatio, View} from 'react-native';
+
+const NARROWEST_FIELD = 156;
+
+/** Fields side by side; one under the other on a small screen or with large text. */
+export function FieldRow({children}: {children: ReactNode}) {
+  const flexBasis = NARROWEST_FIELD * PixelRatio.getFontScale();
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map(field => (
+          <View key={field.key} className="shrink grow" style={{flexBasis}}>
+            {field}
+          </View>
+        ))}
+    </View>
+  );
+}
