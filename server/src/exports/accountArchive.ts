@@ -2,7 +2,7 @@ import {Readable} from 'node:stream';
 import {luxembourgDay} from '@heemfolio/contract';
 import {eq} from 'drizzle-orm';
 import {readAccount, userView} from '../accounts/profile';
-import {listPasskeys} from '../auth/passkeyList';
+import {passkeyView, passkeysOf} from '../auth/passkeyList';
 import type {Context} from '../context';
 import {readFile} from '../files/readFile';
 import {files} from '../files/tables';
@@ -18,7 +18,7 @@ function jsonEntry(path: string, value: unknown): ArchiveEntry {
 export async function accountArchive(context: Context, ownerId: string): Promise<Archive> {
   const {db, clock} = context;
   const account = userView(await readAccount(db, ownerId));
-  const passkeys = await listPasskeys(context, ownerId);
+  const passkeys = (await passkeysOf(db, ownerId)).map(passkeyView);
   const owned = await db
     .select({id: files.id, wrappedKey: files.wrappedKey})
     .from(files)

@@ -1,7 +1,6 @@
 import {DEFAULT_LANGUAGE, LANGUAGES, Refusal, type Language} from '@heemfolio/contract';
-import {and, eq, isNull} from 'drizzle-orm';
 import {Router, type ErrorRequestHandler, type Request, type Response} from 'express';
-import {users} from '../accounts/tables';
+import {readAccount} from '../accounts/profile';
 import type {Context} from '../context';
 import {letterHtml, type Letter} from '../mail/letter';
 import {wordNotice} from '../texts/notice';
@@ -18,11 +17,8 @@ const POLICY =
 /** A link is worth only what its account may do at the moment of use. */
 async function admit(context: Context, {query}: Request) {
   const grant = await readLink(context, String(query.token));
-  const [user] = await context.db
-    .select({id: users.id, role: users.role, language: users.language})
-    .from(users)
-    .where(and(eq(users.id, grant.userId), isNull(users.deletedAt)));
-  if (user?.role !== (grant.fileId ? 'expert' : 'owner')) {
+  const user = await readAccount(context.db, grant.userId);
+  if (user.role !== (grant.fileId ? 'expert' : 'owner')) {
     throw new Refusal('forbidden');
   }
   const file = grant.fileId ? await findExportableFile(context, user, grant.fileId) : null;

@@ -22,6 +22,18 @@ export async function findExportableFile(
   return head;
 }
 
+/** Null for a photo too damaged to shrink. */
+async function readThumbnail(context: Context, file: FileHead, mediaRef: string) {
+  try {
+    return await buffer((await openThumbnail(context, file, mediaRef)).content);
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'unsupported_media') {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** What an expert takes to the desk: the visit sheet, the documents, and the photos by room. */
 export async function fileArchive(
   context: Context,
@@ -39,8 +51,7 @@ export async function fileArchive(
     file: {...file, property},
     language,
     now: context.clock.now(),
-    readThumbnail: async (mediaRef: string) =>
-      buffer((await openThumbnail(context, head, mediaRef)).content),
+    readThumbnail: (mediaRef: string) => readThumbnail(context, head, mediaRef),
   };
   const sheet = {
     path: `${TEXTS[language].sheet.title}.pdf`,

@@ -1,4 +1,4 @@
-import {countAgainst} from '../auth/signInLimits';
+import {countAgainst} from '../auth/rateLimits';
 import type {Context} from '../context';
 import type {Handlers} from '../http/handlers';
 import {queueMails} from '../mail/outbox';

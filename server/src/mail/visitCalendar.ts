@@ -40,7 +40,7 @@ export function visitCalendar(change: CalendarChange): Mail['calendar'] {
     location: change.location,
     class: ICalEventClass.PRIVATE,
     status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    organizer: {name: PRODUCT_NAME, email: sender?.address},
+    organizer: sender && {name: PRODUCT_NAME, email: sender.address},
     // Owners answer in the app; a reply from their calendar would reach no expert.
     attendees: [{email: reader.email, status: ICalAttendeeStatus.ACCEPTED, rsvp: false}],
   });
