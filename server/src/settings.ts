@@ -74,11 +74,8 @@ export interface Settings {
   port: number;
   /** An origin, so without a trailing slash. */
   publicUrl: string;
-  /** No environment gives `plain`: only an entry point that builds its own settings can. */
   transport:
-    | {kind: 'tls'; certFile: string; keyFile: string}
-    | {kind: 'proxy'; addresses: string[]}
-    | {kind: 'plain'};
+    {kind: 'tls'; certFile: string; keyFile: string} | {kind: 'proxy'; addresses: string[]};
   smtpUrl: string;
   mailFrom: string;
   tokenSecret: Buffer;

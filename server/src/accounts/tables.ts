@@ -16,8 +16,8 @@ export const users = pgTable(
     language: languageEnum().notNull(),
     role: roleEnum().notNull().default('owner'),
     createdAt: instant().notNull().defaultNow(),
-    /** The last sign-in or refresh. */
-    lastActiveAt: instant().notNull().defaultNow(),
+    /** The last sign-in or refresh; null for an expert who was added and has yet to sign in. */
+    lastActiveAt: instant(),
     /** A deleted account waits here for its files' erasure; its address is free at once. */
     deletedAt: instant(),
   },
@@ -26,7 +26,6 @@ export const users = pgTable(
     index('users_experts')
       .on(table.id)
       .where(sql`${table.role} = 'expert'`),
-    index('users_last_active').on(table.lastActiveAt),
     index('users_deleted').on(table.deletedAt).where(isNotNull(table.deletedAt)),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
   ],

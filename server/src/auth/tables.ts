@@ -12,8 +12,9 @@ export const sessions = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: userReference().notNull(),
-    /** The generation of the newest refresh token that has been used. */
+    /** With `tokenId`, names the newest refresh token that has been used. */
     generation: integer().notNull().default(0),
+    tokenId: uuid(),
     expiresAt: instant().notNull(),
   },
   table => [index('sessions_user').on(table.userId)],
@@ -54,8 +55,9 @@ export const passkeyChallenges = pgTable(
   table => [index('passkey_challenges_user').on(table.userId)],
 );
 
+/** The columns, and their order, are those that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
-  keyHash: text().primaryKey(),
-  count: integer().notNull(),
-  expiresAt: instant().notNull(),
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  expire: bigint({mode: 'number'}),
 });

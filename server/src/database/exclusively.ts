@@ -10,7 +10,9 @@ export async function exclusively<Result>(
   const client = new pg.Client(connectionOptions(databaseUrl));
   // An outage reaches the caller through the queries of `work`.
   client.on('error', () => {});
-  await client.connect();
+  await client.connect().catch((cause: unknown) => {
+    throw new Error('The database at DATABASE_URL cannot be used', {cause});
+  });
   try {
     await client.query('select pg_advisory_lock(hashtext($1))', [lockName]);
     return await work(client);

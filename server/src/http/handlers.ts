@@ -17,6 +17,9 @@ export interface Viewer {
   sessionId: string;
 }
 
+/** Refuses a request that bears no live session's token. */
+export type Authenticate = (req: Request) => Promise<Viewer>;
+
 /** An answer that is JSON already, and is sent as it is. */
 export class JsonText {
   constructor(readonly text: string) {}
@@ -35,6 +38,3 @@ type Answer<Name extends CallName> = CallAnswer<Name> | JsonText;
 export type Handlers = {
   [Name in CallName]: (call: Call<Name>) => Answer<Name> | Promise<Answer<Name>>;
 };
-
-/** Public GET routes outside `CALLS`, by path: what browsers and operating systems fetch. */
-export type Pages = Record<string, (req: Request, res: Response) => void | Promise<void>>;

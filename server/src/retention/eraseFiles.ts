@@ -1,0 +1,51 @@
+import {and, eq, inArray, isNull, type SQL} from 'drizzle-orm';
+import {users} from '../accounts/tables';
+import type {Context} from '../context';
+import type {Transaction} from '../database/connect';
+import {files} from '../files/tables';
+import {queueMails} from '../mail/outbox';
+import {BATCH_SIZE, inBatches} from './batches';
+import {writeLedger} from './ledger';
+
+const FOLDERS_AT_ONCE = 4;
+
+async function removeFolders({storage}: Context, ids: string[]): Promise<void> {
+  for (let start = 0; start < ids.length; start += FOLDERS_AT_ONCE) {
+    await Promise.all(
+      ids.slice(start, start + FOLDERS_AT_ONCE).map(id => storage.removeFolder(id)),
+    );
+  }
+}
+
+/** The rows go last, so whatever a crash interrupts is found and finished by the next run. */
+async function eraseBatch(tx: Transaction, context: Context, which: SQL[]): Promise<number> {
+  const batch = await tx
+    .select({id: files.id, status: files.status, fileNumber: files.fileNumber, userId: users.id})
+    .from(files)
+    .leftJoin(users, and(eq(users.id, files.ownerId), isNull(users.deletedAt)))
+    .where(and(...which))
+    .orderBy(files.eraseAt)
+    .limit(BATCH_SIZE)
+    .for('update', {of: files});
+  if (batch.length === 0) {
+    return 0;
+  }
+
+  const ids = batch.map(file => file.id);
+  await writeLedger(context, 'files', ids);
+  await removeFolders(context, ids);
+
+  const confirmations = batch
+    .filter(file => file.status === 'deletion_requested' && file.userId !== null)
+    .map(({userId, fileNumber}) => ({userId, notice: {kind: 'file_erased' as const, fileNumber}}));
+  if (confirmations.length > 0) {
+    await queueMails(tx, context, confirmations);
+  }
+  await tx.delete(files).where(inArray(files.id, ids));
+  return ids.length;
+}
+
+/** Erases the files that meet every condition, with their media, and gives their number. */
+export function eraseFiles(context: Context, ...which: [SQL, ...SQL[]]): Promise<number> {
+  return inBatches(context, () => context.db.transaction(tx => eraseBatch(tx, context, which)));
+}
