@@ -8,6 +8,7 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {DraftSections} from '../types/draft.types';
 import {useDraftSection} from './useDraftSection';
 import {useFaultText} from './useErrorText';
@@ -25,6 +26,7 @@ export function useSectionForm<Section extends 'situation' | 'property' | 'conta
   faultsOf: (values: DraftSections[Section]) => Fault[],
 ) {
   type Values = DraftSections[Section];
+  const {t} = useTranslation();
   const faultText = useFaultText();
   const [saved, save] = useDraftSection(draftId, section);
   const form = useForm<Values>({defaultValues: saved as DefaultValues<Values>});
@@ -69,5 +71,15 @@ export function useSectionForm<Section extends 'situation' | 'property' | 'conta
     return {...rest, onChangeText: onChange};
   }
 
-  return {form, values, faults, field, textField};
+  /** Names the fields that keep Next disabled: the wrong ones first, else the empty ones. */
+  function blockerAmong(labels: Partial<Record<string, string>>): string | undefined {
+    const wrong = faults.filter(fault => fault.code !== 'required' && judged.includes(fault.path));
+    const named = (wrong.length > 0 ? wrong : faults).map(fault => labels[fault.path]);
+    const what = [...new Set(named)].join(', ');
+    return faults.length > 0
+      ? t(wrong.length > 0 ? 'wizard.pleaseCheck' : 'wizard.stillNeeded', {what})
+      : undefined;
+  }
+
+  return {form, values, faults, field, textField, blockerAmong};
 }

@@ -1,3 +1,4 @@
 export type WizardRoutes = {
   Wizard: {draftId: string};
+  RoomCamera: {draftId: string; roomId: string};
 };

@@ -1,0 +1,116 @@
+import {ELEMENTS, cardinalOf} from '@heemfolio/contract';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {propertyIcons, reasonIcons, type IconName} from '../../theme/icons';
+import type {DraftSections} from '../../types/draft.types';
+import {parseContact} from '../../utils/contactForm';
+import type {EditableStep} from '../../utils/draftContent';
+import {totalBytes} from '../../utils/draftMedia';
+import {propertyOf} from '../../utils/propertyForm';
+import {parseSituation} from '../../utils/situationForm';
+import {openSlots} from '../../utils/slotCalendar';
+import {Card} from '../ui/Card';
+import {Divided} from '../ui/Divided';
+import {ListRow} from '../ui/ListRow';
+
+type Fact = string | false | null | undefined;
+
+interface DraftSummaryProps {
+  draft: DraftSections;
+  unfinished: readonly EditableStep[];
+  onEdit(step: EditableStep): void;
+}
+
+export function DraftSummary({draft, unfinished, onEdit}: DraftSummaryProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const situation = parseSituation(draft.situation).data;
+  const property = propertyOf(draft.property);
+  const contact = parseContact(draft.contact).data;
+  const area = property?.floorArea ?? property?.landArea;
+  const photos = draft.rooms.flatMap(room => room.photos);
+  const pdfs = draft.documents.flatMap(document => document.pdf ?? []);
+  const about = (isApproximate: boolean, value: string | number) =>
+    `${isApproximate ? '≈\u00a0' : ''}${value}`;
+
+  function row(step: EditableStep, icon: IconName, title: Fact, facts: Fact[]) {
+    return (
+      <ListRow
+        key={step}
+        icon={icon}
+        tone={unfinished.includes(step) ? 'error' : 'success'}
+        title={title || t(`wizard.step.${step}`)}
+        subtitle={format.facts(...facts)}
+        endIcon="pencil-outline"
+        onPress={() => onEdit(step)}
+      />
+    );
+  }
+
+  return (
+    <Card rows>
+      <Divided>
+        {row(
+          'reason',
+          situation ? reasonIcons[situation.reason] : 'help',
+          situation && t(`terms.reason.${situation.reason}`),
+          [
+            situation?.valuationDate &&
+              t('wizard.review.valueOn', {day: format.day(situation.valuationDate, 'withYear')}),
+            situation?.deadline &&
+              t('wizard.review.neededBy', {day: format.day(situation.deadline, 'withYear')}),
+            situation?.isLet && t('wizard.review.isLet'),
+            situation?.situationNote && t('wizard.review.withNote'),
+          ],
+        )}
+        {row(
+          'property',
+          propertyIcons[draft.property.type ?? 'house'],
+          property && `${property.addressLine}, ${property.locality}`,
+          property
+            ? [
+                t(`terms.propertyType.${property.type}`),
+                area ? about(property.areaApproximate, format.area(area)) : null,
+                property.yearBuilt !== null && about(property.yearApproximate, property.yearBuilt),
+                property.energyClass &&
+                  property.energyClass !== 'unknown' &&
+                  t('wizard.review.energyClass', {letter: property.energyClass}),
+              ]
+            : [],
+        )}
+        {row(
+          'orientation',
+          'compass-outline',
+          null,
+          ELEMENTS.map(element => {
+            const side = draft.orientations[element];
+            return (
+              side?.present &&
+              `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(side.headingDeg)}`)}`
+            );
+          }),
+        )}
+        {row(
+          'documents',
+          'file-document-multiple-outline',
+          t('terms.documents', {count: pdfs.length}),
+          [pdfs.length > 0 && format.bytes(totalBytes(pdfs))],
+        )}
+        {row('photos', 'image-multiple-outline', t('terms.photos', {count: photos.length}), [
+          draft.rooms.map(room => room.name).join(', '),
+          photos.length > 0 && format.bytes(totalBytes(photos)),
+        ])}
+        {row(
+          'availability',
+          'calendar-outline',
+          t('wizard.review.halfDays', {count: openSlots(draft.slots, Date.now()).length}),
+          [
+            contact?.name,
+            contact && format.phone(contact.phone).replaceAll(' ', '\u00a0'),
+            contact?.keyHolder && t('wizard.review.opensDoor', {name: contact.keyHolder.name}),
+          ],
+        )}
+      </Divided>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import {LIMITS} from '@heemfolio/contract';
+import {useIsFocused} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MediaTrouble} from '../../components/photos/MediaTrouble';
+import {ShutterBar} from '../../components/photos/ShutterBar';
+import {IconButton} from '../../components/ui/IconButton';
+import {COLUMN} from '../../components/ui/Screen';
+import {Text} from '../../components/ui/Text';
+import type {Shutter} from '../../device/camera';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useDevice} from '../../hooks/useDevice';
+import {useDraftRooms} from '../../hooks/useDraftRooms';
+import {useMediaProblemText} from '../../hooks/useMediaProblemText';
+import {usePhotoIntake} from '../../hooks/usePhotoIntake';
+import type {ScreenProps} from '../../navigation/types';
+import {showToast} from '../../utils/showToast';
+
+/** Stays open between shots, which are prepared in the background. */
+export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>) {
+  const {draftId, roomId} = route.params;
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  const {Viewfinder} = useDevice().camera;
+  const isFocused = useIsFocused();
+  const problemText = useMediaProblemText();
+  const room = useDraftRooms(draftId).rooms.find(each => each.id === roomId);
+  const intake = usePhotoIntake(draftId);
+  const shutter = useRef<Shutter>(null);
+  const [flash, setFlash] = useState(false);
+  const [isCapturing, setCapturing] = useState(false);
+  const [isUnavailable, setUnavailable] = useState(false);
+
+  const most = LIMITS.photosPerRoom;
+  const taken = (room?.photos.length ?? 0) + intake.waitingIn(roomId);
+  const count = t('photos.count', {taken, most});
+  const isOutdoors = room?.roomType === 'exterior' || room?.roomType === 'plot';
+  const advice = t(isOutdoors ? 'photos.camera.outdoors' : 'photos.camera.indoors');
+  useAnnouncement(count);
+
+  async function takePhoto() {
+    setCapturing(true);
+    const uri = await shutter.current?.capture().catch(() => null);
+    setCapturing(false);
+    const [problem] = uri
+      ? await intake.add(roomId, [{uri}])
+      : [{reason: 'unreadable_picture'} as const];
+    if (problem) {
+      showToast('error', problemText(problem));
+    }
+  }
+
+  return (
+    <View
+      className="flex-1 gap-3 bg-navy-deep"
+      style={{paddingTop: top + 16, paddingBottom: bottom + 16}}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View className={`${COLUMN} flex-row items-center gap-3`}>
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading" color="white" numberOfLines={1}>
+            {room?.name}
+          </Text>
+          <Text variant="caption" color="sky">
+            {count}
+          </Text>
+        </View>
+        <IconButton
+          icon={flash ? 'flash' : 'flash-off'}
+          tone={flash ? 'gold' : 'neutral'}
+          label={t(flash ? 'photos.camera.flashOff' : 'photos.camera.flashOn')}
+          onPress={() => setFlash(!flash)}
+        />
+      </View>
+      {isUnavailable ? (
+        <View className={`${COLUMN} flex-1 justify-center`}>
+          <MediaTrouble cameraTrouble="unavailable" />
+        </View>
+      ) : (
+        <>
+          <View className="flex-1 overflow-hidden bg-black">
+            <Viewfinder
+              ref={shutter}
+              isActive={isFocused}
+              flash={flash}
+              onUnavailable={() => setUnavailable(true)}
+            />
+            {isCapturing && <View className="absolute inset-0 bg-black/50" />}
+          </View>
+          <Text color="white" className={`${COLUMN} text-center`}>
+            {taken < most ? advice : t('photos.camera.full', {most})}
+          </Text>
+        </>
+      )}
+      <ShutterBar
+        latest={room?.photos.at(-1)}
+        canShoot={!isCapturing && !isUnavailable && taken < most}
+        onShoot={() => void takePhoto()}
+        onDone={navigation.goBack}
+      />
+    </View>
+  );
+}
