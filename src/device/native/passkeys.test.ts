@@ -1,0 +1,25 @@
+import {isIos, native, nativeError} from '../../../test/native/support/nativeModules';
+import {passkeys} from './passkeys';
+
+const options = {challenge: 'AAEC', rp: {id: 'files.example.com'}, user: {id: 'AwQF'}};
+const credential = {id: 'BgcI', rawId: 'BgcI', response: {clientDataJSON: 'e30'}};
+
+it.each(['create', 'get'] as const)('%s completes the answer for the server', async action => {
+  native.Passkey[action].mockResolvedValueOnce(isIos ? credential : JSON.stringify(credential));
+
+  expect(await passkeys[action](options)).toEqual({
+    outcome: 'done',
+    response: {...credential, type: 'public-key', clientExtensionResults: {}},
+  });
+  expect(JSON.parse(native.Passkey[action].mock.calls[0][0])).toEqual(options);
+});
+
+it.each([
+  ['UserCancelled', 'cancelled'],
+  ['NoCredentials', 'none'],
+  ['NoCreateOption', 'none'],
+  ['BadConfiguration', 'failed'],
+])('reports %s as %s', async (code, outcome) => {
+  native.Passkey.get.mockRejectedValueOnce(nativeError(code));
+  expect(await passkeys.get(options)).toEqual({outcome});
+});

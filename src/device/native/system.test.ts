@@ -1,0 +1,44 @@
+import {DeviceEventEmitter, Linking} from 'react-native';
+import {native, nativeError, settle} from '../../../test/native/support/nativeModules';
+import {locale} from './locale';
+import {createNetwork} from './network';
+import {systemLinks} from './systemLinks';
+
+it('follows the connection without calling anybody', async () => {
+  const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('offline'));
+  const states: boolean[] = [];
+  const stop = createNetwork().watch(isOnline => states.push(isOnline));
+  await settle();
+  expect(states.at(-1)).toBe(true);
+
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {type: 'none', isConnected: false});
+  stop();
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {type: 'wifi', isConnected: true});
+
+  expect(states.at(-1)).toBe(false);
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+it.each([
+  [['nl-BE', 'lb-LU', 'fr-LU'], 'lb'],
+  [['pt-BR'], 'pt'],
+  [['ja-JP'], undefined],
+])('picks from the languages %j', (tags, expected) => {
+  native.RNLocalize.getLocales.mockReturnValueOnce(
+    tags.map(languageTag => {
+      const [languageCode, countryCode] = languageTag.split('-');
+      return {languageTag, languageCode, countryCode, isRTL: false};
+    }),
+  );
+  expect(locale.preferredLanguage()).toBe(expected);
+});
+
+it('says whether an app took the link', async () => {
+  jest
+    .mocked(Linking.openURL)
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
+  expect([await systemLinks.open('mailto:a@example.com'), await systemLinks.open('tel:1')]).toEqual(
+    [true, false],
+  );
+});
