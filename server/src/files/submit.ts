@@ -11,6 +11,7 @@ import {sql} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
+import {announce} from '../notifications/announce';
 import {changeFile} from './changeFile';
 import type {FileHead} from './findFile';
 import {readFile, type Reader} from './readFile';
@@ -37,6 +38,8 @@ export function submitFile(context: Context, viewer: Reader, fileId: string): Pr
   return changeFile(context, {viewer, fileId, action}, async (tx, _file, now) => {
     const draft = await readFile(tx, viewer, fileId);
     checkComplete(draft);
+    // Before the number is drawn, since every other submission waits from then on.
+    await announce(tx, context, {fileId, kind: 'received'});
     const fileNumber = await drawFileNumber(tx, now);
     const purgeAt = purgeDateFor(now);
     return {
@@ -52,7 +55,6 @@ export function submitFile(context: Context, viewer: Reader, fileId: string): Pr
         addressKey: draft.property && addressKeyOf(draft.property),
       },
       news: 'file',
-      announcement: {fileId, kind: 'received'},
     };
   });
 }

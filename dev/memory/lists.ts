@@ -1,0 +1,59 @@
+import {
+  LIMITS,
+  SUBMITTED_STATUSES,
+  searchTermsOf,
+  searchWords,
+  type InboxCounts,
+} from '@heemfolio/contract';
+import type {Call, Handlers, Memory, StoredFile} from './memory';
+import {findFile, summaryFor, viewFor, visibleFiles} from './views';
+
+function termsOf({view}: StoredFile): string[] {
+  const {fileNumber, status} = view;
+  return fileNumber
+    ? searchTermsOf({...(status !== 'deletion_requested' && view), fileNumber})
+    : [];
+}
+
+export function listHandlers(memory: Memory) {
+  function inScope({viewer, query}: Call<'countInbox'>): StoredFile[] {
+    const isNarrowed = query.scope === 'mine' && viewer.role === 'expert';
+    return visibleFiles(memory, viewer).filter(
+      file => !isNarrowed || file.assigneeId === viewer.id,
+    );
+  }
+
+  return {
+    getFile: ({viewer, params}) => viewFor(memory, viewer, findFile(memory, viewer, params.id)),
+
+    markFileSeen({viewer, params}) {
+      const file = findFile(memory, viewer, params.id);
+      file.seenVersions[viewer.id] = file.view.version;
+    },
+
+    listFiles(call) {
+      const {status, q = '', cursor} = call.query;
+      const placeOf = ({view, createdAt}: StoredFile) =>
+        call.viewer.role === 'expert' ? `${view.fileNumber}` : `${createdAt}_${view.id}`;
+      const found = inScope(call)
+        .filter(file => !status || file.view.status === status)
+        .filter(file => !cursor || placeOf(file) < cursor)
+        .filter(file => searchWords(q).every(word => termsOf(file).includes(word)))
+        .sort((a, b) => (placeOf(a) < placeOf(b) ? 1 : -1));
+      const page = found.slice(0, LIMITS.pageSize);
+      const last = found.length > page.length && page.at(-1);
+      return {
+        items: page.map(file => summaryFor(memory, call.viewer, file)),
+        nextCursor: last ? placeOf(last) : null,
+      };
+    },
+
+    countInbox(call) {
+      const totals = SUBMITTED_STATUSES.map(status => [
+        status,
+        inScope(call).filter(({view}) => view.status === status).length,
+      ]);
+      return Object.fromEntries(totals) as InboxCounts;
+    },
+  } satisfies Partial<Handlers>;
+}
