@@ -1,3 +1,4 @@
 export type OwnerRoutes = {
   FileDetail: {fileId: string};
+  SentFile: {fileId: string};
 };

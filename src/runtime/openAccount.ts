@@ -115,6 +115,8 @@ export async function openAccount({
 
   return {
     api,
+    own,
+    cache,
     queries,
     drafts,
     jobs,

@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {NavyPanel} from '../ui/NavyPanel';
+import {Text} from '../ui/Text';
+
+/** For a button among a panel's `actions`: they share a line where they fit. */
+export const PANEL_ACTION = {size: 'small', className: 'max-w-full grow'} as const;
+
+interface LeadPanelProps {
+  overline: string;
+  title: string;
+  message: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The one thing that matters now in a file. */
+export function LeadPanel({overline, title, message, actions, children}: LeadPanelProps) {
+  return (
+    <NavyPanel>
+      <Text variant="overline" color="gold-light">
+        {overline}
+      </Text>
+      <View className="gap-1">
+        <Text role="heading" variant="title" color="white">
+          {title}
+        </Text>
+        <Text color="sky">{message}</Text>
+      </View>
+      {actions ? <View className="mt-1.5 flex-row flex-wrap gap-2">{actions}</View> : null}
+      {children}
+    </NavyPanel>
+  );
+}

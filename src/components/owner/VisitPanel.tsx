@@ -1,0 +1,39 @@
+import type {Appointment, OwnerFile} from '@heemfolio/contract';
+import {useTranslation} from 'react-i18next';
+import {useDevice} from '../../hooks/useDevice';
+import {useVisitCalendar} from '../../hooks/useVisitCalendar';
+import {Banner} from '../ui/Banner';
+import {Button} from '../ui/Button';
+import {AppointmentPanel} from './AppointmentPanel';
+import {PANEL_ACTION} from './LeadPanel';
+
+export function VisitPanel({file, visit}: {file: OwnerFile; visit: Appointment}) {
+  const {t} = useTranslation();
+  const {links} = useDevice();
+  const calendar = useVisitCalendar(file, visit);
+  return (
+    <>
+      <AppointmentPanel
+        file={file}
+        appointment={visit}
+        overline={t('owner.visit.overline')}
+        acceptLabel={t('owner.visit.attend')}
+        secondAction={
+          <Button
+            {...PANEL_ACTION}
+            variant="onNavy"
+            icon="calendar-plus"
+            label={t('owner.calendar.add')}
+            onPress={calendar.add}
+          />
+        }
+      />
+      {calendar.isBlocked && (
+        <Banner
+          message={t('owner.calendar.blocked')}
+          action={{label: t('common.openSettings'), onPress: () => void links.openSettings()}}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {LIMITS, type OwnerFile} from '@heemfolio/contract';
+import {checklistOf, kindKey, type DocumentKind} from '../utils/documentChecklist';
+import {totalBytes} from '../utils/draftMedia';
+import {newId} from '../utils/newId';
+import {useDocumentName} from './useDocumentName';
+import {usePdfIntake} from './usePdfIntake';
+import {useQueue} from './useQueue';
+import {useSending} from './useSending';
+
+const ANY_OTHER: DocumentKind = {docType: 'other', otherKind: null, title: null};
+
+/** The documents that a submitted file still lacks, and the way to scan or import one. */
+export function useLateDocuments(file: OwnerFile) {
+  const queue = useQueue();
+  const intake = usePdfIntake();
+  const documentName = useDocumentName();
+  const queued = useSending(file.id)?.items ?? [];
+  const isQueued = (id: string) =>
+    queued.some(({target}) => target.kind === 'document' && target.documentId === id);
+  const missing = file.documents.filter(({id, state}) => state !== 'uploaded' && !isQueued(id));
+
+  /** A document of a kind that is missing fills that gap; any other is added beside those sent. */
+  function add(
+    kind: DocumentKind,
+    id = missing.find(document => kindKey(document) === kindKey(kind))?.id,
+  ): void {
+    intake.start('any', {
+      title: documentName(kind),
+      folder: queue.folderOf(file.id),
+      spareBytes: LIMITS.fileBytes - file.sizeBytes - totalBytes(queued),
+      onPdf: pdf => void queue.sendDocument(file.id, {...kind, documentId: id ?? newId()}, pdf),
+    });
+  }
+
+  const expected = checklistOf(file.property?.type ?? null, []).map(({kind}) => kind);
+  return {intake, missing, add, kinds: [...expected, ANY_OTHER]};
+}
