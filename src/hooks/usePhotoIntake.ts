@@ -1,8 +1,9 @@
 import {LIMITS, checkRoomForOneMore, checkUploadSize} from '@heemfolio/contract';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {removePhotos, storePhoto} from '../services/photos.service';
 import {spareBytesOf} from '../utils/draftMedia';
 import {mediaProblemOf, type MediaProblem} from '../utils/mediaProblem';
+import {takeTurns} from '../utils/takeTurns';
 import {useDevice} from './useDevice';
 import {useDraftActions} from './useDraftActions';
 import {useDraftRooms} from './useDraftRooms';
@@ -13,7 +14,7 @@ export function usePhotoIntake(draftId: string) {
   const drafts = useDraftActions();
   const {edit} = useDraftRooms(draftId);
   const [waiting, setWaiting] = useState<string[]>([]);
-  const lastTurn = useRef<Promise<MediaProblem[]>>(Promise.resolve([]));
+  const [inTurn] = useState(takeTurns);
 
   async function addOne(roomId: string, temporaryUri: string) {
     const photo = await storePhoto(device, temporaryUri, drafts.folderOf(draftId));
@@ -38,17 +39,15 @@ export function usePhotoIntake(draftId: string) {
     /** Resolves to what could not be added; the other pictures go in all the same. */
     async add(roomId: string, pictures: {uri: string; name?: string}[]): Promise<MediaProblem[]> {
       setWaiting(roomIds => [...roomIds, ...pictures.map(() => roomId)]);
-      const turns = pictures.map(({uri, name}) => {
-        lastTurn.current = lastTurn.current
-          .then(() => addOne(roomId, uri))
-          .then(
-            () => [],
-            (error: unknown) => [mediaProblemOf(error, name)],
-          )
-          .finally(() => setWaiting(roomIds => roomIds.slice(1)));
-        return lastTurn.current;
-      });
-      return (await Promise.all(turns)).flat();
+      const problems: MediaProblem[] = [];
+      await Promise.all(
+        pictures.map(({uri, name}) =>
+          inTurn(() => addOne(roomId, uri))
+            .catch((error: unknown) => problems.push(mediaProblemOf(error, name)))
+            .finally(() => setWaiting(roomIds => roomIds.slice(1))),
+        ),
+      );
+      return problems;
     },
   };
 }

@@ -1,15 +1,16 @@
 import {
-  ELEMENTS,
   LIMITS,
   submissionFaults,
   type FileContentInput,
   type Instant,
+  type PropertyInput,
 } from '@heemfolio/contract';
 import type {DraftSections, WizardStep} from '../types/draft.types';
 import {parseContact} from './contactForm';
 import {checklistOf, countListed} from './documentChecklist';
 import {newId} from './newId';
-import {propertyInputOf} from './propertyForm';
+import {answeredSides} from './orientationSides';
+import {propertyOf} from './propertyForm';
 import {parseSituation} from './situationForm';
 import {openSlots} from './slotCalendar';
 
@@ -22,7 +23,7 @@ export function unfinishedSteps(draft: DraftSections, now: Instant): EditableSte
   );
   const checks: [EditableStep, boolean][] = [
     ['reason', parseSituation(draft.situation).success],
-    ['property', propertyInputOf(draft.property) !== null],
+    ['property', propertyOf(draft.property) !== null],
     [
       'documents',
       countListed(checklistOf(draft.property.type, draft.documents)) <= LIMITS.documents,
@@ -48,18 +49,16 @@ function documentsOf({property, documents}: DraftSections): FileContentInput['do
 /** What the server is sent, or null while a step is unfinished. */
 export function draftContent(draft: DraftSections, now: Instant): FileContentInput | null {
   const situation = parseSituation(draft.situation).data;
-  const property = propertyInputOf(draft.property);
+  const property = propertyOf(draft.property);
   const contact = parseContact(draft.contact).data;
   if (!situation || !property || !contact || unfinishedSteps(draft, now).length > 0) {
     return null;
   }
   return {
     ...situation,
-    property,
-    orientations: ELEMENTS.flatMap(element => {
-      const side = draft.orientations[element];
-      return side ? [{element, ...side}] : [];
-    }),
+    // A parsed property is valid input again; only its type no longer says so.
+    property: property as PropertyInput,
+    orientations: answeredSides(property.type, draft.orientations),
     documents: documentsOf(draft),
     rooms: draft.rooms.map(({id, name, roomType, photos}, order) => ({
       id,

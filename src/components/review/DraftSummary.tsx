@@ -1,4 +1,4 @@
-import {ELEMENTS, cardinalOf} from '@heemfolio/contract';
+import {cardinalOf} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {propertyIcons, reasonIcons, type IconName} from '../../theme/icons';
@@ -6,6 +6,7 @@ import type {DraftSections} from '../../types/draft.types';
 import {parseContact} from '../../utils/contactForm';
 import type {EditableStep} from '../../utils/draftContent';
 import {totalBytes} from '../../utils/draftMedia';
+import {answeredSides} from '../../utils/orientationSides';
 import {propertyOf} from '../../utils/propertyForm';
 import {parseSituation} from '../../utils/situationForm';
 import {openSlots} from '../../utils/slotCalendar';
@@ -15,13 +16,14 @@ import {ListRow} from '../ui/ListRow';
 
 type Fact = string | false | null | undefined;
 
-interface DraftSummaryProps {
+export interface ReviewProps {
+  now: number;
   draft: DraftSections;
   unfinished: readonly EditableStep[];
   onEdit(step: EditableStep): void;
 }
 
-export function DraftSummary({draft, unfinished, onEdit}: DraftSummaryProps) {
+export function DraftSummary({draft, now, unfinished, onEdit}: ReviewProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const situation = parseSituation(draft.situation).data;
@@ -82,13 +84,11 @@ export function DraftSummary({draft, unfinished, onEdit}: DraftSummaryProps) {
           'orientation',
           'compass-outline',
           null,
-          ELEMENTS.map(element => {
-            const side = draft.orientations[element];
-            return (
-              side?.present &&
-              `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(side.headingDeg)}`)}`
-            );
-          }),
+          answeredSides(draft.property.type, draft.orientations).map(
+            ({element, headingDeg}) =>
+              headingDeg !== null &&
+              `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(headingDeg)}`)}`,
+          ),
         )}
         {row(
           'documents',
@@ -103,7 +103,7 @@ export function DraftSummary({draft, unfinished, onEdit}: DraftSummaryProps) {
         {row(
           'availability',
           'calendar-outline',
-          t('wizard.review.halfDays', {count: openSlots(draft.slots, Date.now()).length}),
+          t('wizard.review.halfDays', {count: openSlots(draft.slots, now).length}),
           [
             contact?.name,
             contact && format.phone(contact.phone).replaceAll(' ', '\u00a0'),

@@ -1,30 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {useDocumentName} from '../../hooks/useDocumentName';
-import type {DraftSections} from '../../types/draft.types';
 import {checklistOf, isMissing} from '../../utils/documentChecklist';
-import type {EditableStep} from '../../utils/draftContent';
+import {answeredSides} from '../../utils/orientationSides';
 import {openSlots} from '../../utils/slotCalendar';
 import {Banner} from '../ui/Banner';
-
-interface ReviewNoticesProps {
-  draft: DraftSections;
-  unfinished: readonly EditableStep[];
-  onEdit(step: EditableStep): void;
-}
+import type {ReviewProps} from './DraftSummary';
 
 /** In red what stops the file, in amber what it can go without. */
-export function ReviewNotices({draft, unfinished, onEdit}: ReviewNoticesProps) {
+export function ReviewNotices({draft, now, unfinished, onEdit}: ReviewProps) {
   const {t} = useTranslation();
   const nameOf = useDocumentName();
   const missing = checklistOf(draft.property.type, draft.documents).filter(isMissing);
-  const haveSlotsPassed = draft.slots.length > 0 && openSlots(draft.slots, Date.now()).length === 0;
+  const haveSlotsPassed = draft.slots.length > 0 && openSlots(draft.slots, now).length === 0;
   const warnings = [
     missing.length > 0 &&
       t('wizard.review.missingDocuments', {
         count: missing.length,
         names: missing.map(entry => nameOf(entry.kind)).join(', '),
       }),
-    Object.values(draft.orientations).every(side => !side.present) &&
+    answeredSides(draft.property.type, draft.orientations).every(side => !side.present) &&
       t('wizard.review.noOrientation'),
   ].filter(Boolean);
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {WIZARD_STEPS, type WizardStep} from '../../types/draft.types';
+import {WIZARD_STEPS, type DraftTrouble, type WizardStep} from '../../types/draft.types';
 import {Banner} from '../ui/Banner';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
@@ -9,22 +9,17 @@ import {Text} from '../ui/Text';
 
 interface WizardHeaderProps {
   step: WizardStep;
-  hasSaveFailed: boolean;
+  trouble: DraftTrouble | undefined;
   onRetrySave(): void;
   onClose(): void;
   onDelete(): void;
 }
 
-export function WizardHeader({
-  step,
-  hasSaveFailed,
-  onRetrySave,
-  onClose,
-  onDelete,
-}: WizardHeaderProps) {
+export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: WizardHeaderProps) {
   const {t} = useTranslation();
   const position = WIZARD_STEPS.indexOf(step) + 1;
   const progress = t('wizard.progress', {position, total: WIZARD_STEPS.length});
+  const hasSaveFailed = trouble === 'unsaved';
   const saveColor = hasSaveFailed ? 'error' : 'muted';
   return (
     <View className={`${COLUMN} gap-3 pb-2.5 pt-4`}>
@@ -67,6 +62,7 @@ export function WizardHeader({
           />
         ))}
       </View>
+      {trouble === 'damaged' && <Banner message={t('wizard.damaged')} />}
       {hasSaveFailed && (
         <Banner
           tone="error"

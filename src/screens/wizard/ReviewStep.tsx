@@ -10,6 +10,7 @@ import {TextButton} from '../../components/ui/TextButton';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useDraft} from '../../hooks/useDraft';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useNow} from '../../hooks/useNow';
 import {useQueue} from '../../hooks/useQueue';
 import type {ScreenProps} from '../../navigation/types';
 import {draftContent, unfinishedSteps} from '../../utils/draftContent';
@@ -23,15 +24,15 @@ export function ReviewStep({draftId, frame}: StepProps) {
   // Never saved with the draft: consent is given afresh, to the file as it now stands.
   const [hasConsent, setConsent] = useState(false);
   const [isSubmitting, setSubmitting] = useState(false);
-  const unfinished = draft ? unfinishedSteps(draft, Date.now()) : [];
+  const now = useNow();
+  const unfinished = draft ? unfinishedSteps(draft, now) : [];
 
   async function submit() {
-    setSubmitting(true);
-    const content = draft && draftContent(draft, Date.now());
-    if (content && (await queue.submit(draftId, content))) {
+    const content = draft && draftContent(draft, now);
+    if (content) {
+      setSubmitting(true);
+      await queue.submit(draftId, content);
       navigation.replace('FileDetail', {fileId: draftId});
-    } else {
-      setSubmitting(false);
     }
   }
 
@@ -50,8 +51,8 @@ export function ReviewStep({draftId, frame}: StepProps) {
       action={{label: t('wizard.review.submit'), busy: isSubmitting, onPress: () => void submit()}}>
       {draft && (
         <>
-          <ReviewNotices draft={draft} unfinished={unfinished} onEdit={frame.onEdit} />
-          <DraftSummary draft={draft} unfinished={unfinished} onEdit={frame.onEdit} />
+          <ReviewNotices draft={draft} now={now} unfinished={unfinished} onEdit={frame.onEdit} />
+          <DraftSummary draft={draft} now={now} unfinished={unfinished} onEdit={frame.onEdit} />
         </>
       )}
       {!isOnline && (

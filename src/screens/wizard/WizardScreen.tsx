@@ -76,8 +76,8 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>) {
     <Screen>
       <WizardHeader
         step={step}
-        hasSaveFailed={trouble === 'unsaved'}
-        onRetrySave={() => setStep(step)}
+        trouble={trouble}
+        onRetrySave={() => void drafts.saveAgain()}
         onClose={navigation.goBack}
         onDelete={() => setDeleting(true)}
       />
