@@ -62,7 +62,11 @@ export function statusAfter(action: FileAction, role: Role, status: Status): Sta
 
 export function canSeeFile(
   viewer: {id: string; role: Role},
-  file: {ownerId: string | null; status: Status},
+  file: {ownerId: string | null; submittedAt: Date | string | null},
 ): boolean {
-  return viewer.role === 'expert' ? file.status !== 'draft' : file.ownerId === viewer.id;
+  return viewer.role === 'expert' ? file.submittedAt !== null : file.ownerId === viewer.id;
+}
+
+export function awaitsReport(status: Status): boolean {
+  return BEFORE_REPORT.some(early => early === status);
 }
