@@ -5,6 +5,7 @@ import {
   luxembourgTime,
   weekdayOf,
   type Instant,
+  type Slot,
 } from '@heemfolio/contract';
 import type {TFunction} from 'i18next';
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
@@ -72,6 +73,7 @@ export function createFormat(t: TFunction) {
     duration,
     time: luxembourgTime,
     dateTime: (instant: Instant) => `${date(instant, 'weekdayShort')}, ${luxembourgTime(instant)}`,
+    slot: (slot: Slot) => `${day(slot.date, 'weekdayShort')} · ${t(`terms.half.${slot.half}`)}`,
     area: (squareMetres: number) => `${number(squareMetres)}${NO_BREAK}m²`,
     bytes: (size: number) =>
       size < MB

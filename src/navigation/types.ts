@@ -1,5 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type {MediaSource} from '../types/media.types';
 import type {AccountRoutes} from './account.routes';
 import type {ExpertRoutes} from './expert.routes';
@@ -21,3 +24,4 @@ export type RootRoutes = AccountRoutes &
   };
 
 export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>;
+export type RootNavigation = NativeStackNavigationProp<RootRoutes>;

@@ -93,7 +93,7 @@ export const expertCalls = {
     answer: mediaReceiptSchema,
   },
   listVisits: {
-    summary: "List the expert's confirmed visits, earliest first",
+    summary: "List the expert's confirmed or proposed visits, earliest first",
     method: 'get',
     path: '/appointments',
     access: 'expert',

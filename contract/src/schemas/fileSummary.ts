@@ -63,6 +63,7 @@ export type InboxCounts = z.infer<typeof inboxCountsSchema>;
 
 /** `from` defaults to today; both days are included. */
 export const visitListQuerySchema = z.object({
+  state: z.enum(['confirmed', 'proposed']).default('confirmed'),
   from: daySchema.optional(),
   until: daySchema.optional(),
   cursor: cursorSchema.optional(),

@@ -22,7 +22,7 @@ const SIZES = {
 
 interface ButtonProps {
   label: string;
-  onPress(): void;
+  onPress?(): void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: IconName;
@@ -50,7 +50,7 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       className={`flex-row items-center justify-center gap-2 rounded-[27px] py-2 ${classes} ${SIZES[size].classes} ${className}`}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />

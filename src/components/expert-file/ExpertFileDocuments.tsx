@@ -1,0 +1,97 @@
+import {
+  DOC_TYPES,
+  OTHER_KINDS,
+  isAllowed,
+  type ExpertFile,
+  type FileDocument,
+} from '@heemfolio/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDocumentName} from '../../hooks/useDocumentName';
+import type {DocumentRequest, ExpertActions} from '../../hooks/useExpertActions';
+import {useFormat} from '../../hooks/useFormat';
+import {Card} from '../ui/Card';
+import {Divided} from '../ui/Divided';
+import {ListRow} from '../ui/ListRow';
+import {TextButton} from '../ui/TextButton';
+import {OwnerRequestSheet} from './OwnerRequestSheet';
+
+const STANDINGS = {
+  accepted: {icon: 'check', tone: 'success'},
+  rejected: {icon: 'close', tone: 'error'},
+  toCheck: {icon: 'file-eye-outline', tone: 'info'},
+  requested: {icon: 'file-send-outline', tone: 'waiting'},
+  later: {icon: 'clock-outline', tone: 'waiting'},
+} as const;
+
+const REQUESTABLE = DOC_TYPES.flatMap((docType): Omit<DocumentRequest, 'note'>[] =>
+  (docType === 'other' ? [...OTHER_KINDS, null] : [null]).map(otherKind => ({docType, otherKind})),
+);
+
+function standingOf({verdict, state}: FileDocument): keyof typeof STANDINGS {
+  const awaited = state === 'requested' ? 'requested' : 'later';
+  return verdict ?? (state === 'uploaded' ? 'toCheck' : awaited);
+}
+
+interface ExpertFileDocumentsProps {
+  file: ExpertFile;
+  actions: ExpertActions;
+  onOpen(documentId: string): void;
+}
+
+export function ExpertFileDocuments({file, actions, onOpen}: ExpertFileDocumentsProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const nameOf = useDocumentName();
+  const [isRequesting, setRequesting] = useState(false);
+
+  function describe(document: FileDocument): string {
+    const {state, pages, rejectionReason, note} = document;
+    const isHere = state === 'uploaded';
+    return format.facts(
+      isHere && pages > 0 && t('terms.pages', {count: pages}),
+      t(`expert.documents.standing.${standingOf(document)}`),
+      rejectionReason && t(`terms.rejection.${rejectionReason}`),
+      note,
+    );
+  }
+
+  return (
+    <Card
+      rows
+      title={t('expert.documents.title')}
+      action={
+        isAllowed('requestDocument', 'expert', file.status) && (
+          <TextButton
+            label={t('expert.documents.request')}
+            spokenLabel={t('expert.action.requestDocument')}
+            onPress={() => setRequesting(true)}
+          />
+        )
+      }>
+      <Divided>
+        {file.documents.map(document => (
+          <ListRow
+            key={document.id}
+            {...STANDINGS[standingOf(document)]}
+            title={nameOf(document)}
+            subtitle={describe(document)}
+            onPress={document.mediaRef ? () => onOpen(document.id) : undefined}
+          />
+        ))}
+      </Divided>
+      {isRequesting && (
+        <OwnerRequestSheet
+          title={t('expert.action.requestDocument')}
+          choiceLabel={t('expert.documents.which')}
+          options={REQUESTABLE.map(value => ({value, label: nameOf(value)}))}
+          busy={actions.isBusy}
+          onSend={async (kind, note) =>
+            (await actions.requestDocument({...kind, note})) && setRequesting(false)
+          }
+          onClose={() => setRequesting(false)}
+        />
+      )}
+    </Card>
+  );
+}

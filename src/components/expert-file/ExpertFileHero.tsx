@@ -1,0 +1,62 @@
+import type {ExpertFile} from '@heemfolio/contract';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useMediaFile} from '../../hooks/useMediaFile';
+import {photosOf, type FilePhoto} from '../../utils/filePhotos';
+import {MediaImage} from '../media/MediaImage';
+import {PhotoPager} from '../media/PhotoPager';
+import {PhotoPages} from '../media/PhotoPages';
+import {Badge} from '../ui/Badge';
+import {Touchable} from '../ui/Touchable';
+
+export const HERO_HEIGHT = 250;
+
+/** Only the photo in view is fetched in full. */
+function HeroPhoto({photo, isInView}: {photo: FilePhoto; isInView: boolean}) {
+  const full = useMediaFile(isInView ? photo.source : null);
+  return (
+    <MediaImage
+      source={full.data ? photo.source : photo.thumbnail}
+      placeholderIcon="home-outline"
+      className="flex-1"
+    />
+  );
+}
+
+export function ExpertFileHero({file}: {file: ExpertFile}) {
+  const {t} = useTranslation();
+  const {top} = useSafeAreaInsets();
+  const photos = useMemo(() => photosOf(file), [file]);
+  const [index, setIndex] = useState(0);
+  const [isEnlarged, setEnlarged] = useState(false);
+
+  return (
+    <View style={{height: HERO_HEIGHT + top}}>
+      <PhotoPages
+        photos={photos}
+        index={index}
+        onIndexChange={setIndex}
+        renderPhoto={(photo, position, size) => (
+          <Touchable
+            aria-label={t('expert.enlargePhoto', {room: photo.title})}
+            onPress={() => setEnlarged(true)}
+            style={size}>
+            <HeroPhoto photo={photo} isInView={position === index} />
+          </Touchable>
+        )}
+      />
+      <View className="pointer-events-none absolute bottom-14 right-gutter">
+        <Badge
+          tone="navy"
+          icon="image-multiple-outline"
+          label={`${index + 1} / ${photos.length}`}
+        />
+      </View>
+      {isEnlarged && (
+        <PhotoPager photos={photos} startIndex={index} onClose={() => setEnlarged(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type {ValuationFile} from '@heemfolio/contract';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {roomIcons} from '../../theme/icons';
+import {photosOf, type FilePhoto} from '../../utils/filePhotos';
+import {MediaImage} from '../media/MediaImage';
+import {PhotoPager} from '../media/PhotoPager';
+import {Card} from '../ui/Card';
+import {ListRow} from '../ui/ListRow';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
+
+const THUMBNAILS_PER_ROOM = 3;
+
+function RoomThumbnails({photos, onOpen}: {photos: FilePhoto[]; onOpen(photo: FilePhoto): void}) {
+  const {t} = useTranslation();
+  const unseen = photos.length - THUMBNAILS_PER_ROOM;
+  return (
+    <View className="-mx-1 flex-row pb-3">
+      {photos.slice(0, THUMBNAILS_PER_ROOM).map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          aria-label={t('file.openPhoto', {room: photo.title, position: index + 1})}
+          onPress={() => onOpen(photo)}
+          className="w-1/3 px-1">
+          <MediaImage source={photo.thumbnail} className="aspect-square w-full rounded-thumb" />
+          {index === THUMBNAILS_PER_ROOM - 1 && unseen > 0 && (
+            <View className="absolute inset-x-1 inset-y-0 items-center justify-center rounded-thumb bg-navy-deep/70">
+              <Text variant="title" color="white">{`+${unseen}`}</Text>
+            </View>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** A few thumbnails of each room; the pager that they open holds every photo. */
+export function FileRooms({file}: {file: ValuationFile}) {
+  const {t} = useTranslation();
+  const photos = useMemo(() => photosOf(file), [file]);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  return (
+    <Card rows title={t('file.photos')}>
+      {file.rooms.map(room => (
+        <View key={room.id}>
+          <ListRow
+            icon={roomIcons[room.roomType]}
+            tone="success"
+            title={room.name}
+            subtitle={t('terms.photos', {count: room.photos.length})}
+          />
+          <RoomThumbnails
+            photos={photos.filter(photo => photo.roomId === room.id)}
+            onOpen={photo => setOpenIndex(photos.indexOf(photo))}
+          />
+        </View>
+      ))}
+      {openIndex !== null && (
+        <PhotoPager photos={photos} startIndex={openIndex} onClose={() => setOpenIndex(null)} />
+      )}
+    </Card>
+  );
+}

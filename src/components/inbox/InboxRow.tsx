@@ -1,0 +1,60 @@
+import type {ExpertSummary} from '@heemfolio/contract';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {DeadlineBadge} from '../expert-file/DeadlineBadge';
+import {FileCard} from '../file/FileCard';
+import {FileStatusBadge} from '../file/FileStatusBadge';
+import {Badge} from '../ui/Badge';
+
+interface InboxRowProps {
+  file: ExpertSummary;
+  readerId: string | undefined;
+  onOpen(fileId: string): void;
+}
+
+export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRowProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {property, assignee, status, visitAt, coverMediaRef} = file;
+  const area = property?.floorArea ?? property?.landArea;
+  const facts = property && [
+    format.facts(property.locality, file.contactName),
+    format.facts(
+      t(`terms.propertyType.${property.type}`),
+      area ? format.area(area) : null,
+      file.reason && t(`terms.reason.${file.reason}`),
+    ),
+  ];
+
+  return (
+    <FileCard
+      cover={coverMediaRef ? {kind: 'thumbnail', fileId: file.id, mediaRef: coverMediaRef} : null}
+      overline={file.fileNumber ?? ''}
+      title={property?.addressLine ?? t('expert.withheld')}
+      subtitle={facts?.join('\n')}
+      aside={format.recent(file.submittedAt ?? file.updatedAt)}
+      onPress={() => onOpen(file.id)}
+      badges={
+        <>
+          {status === 'appointment_confirmed' && visitAt ? (
+            <Badge
+              tone="success"
+              icon="calendar-check"
+              label={t('expert.inbox.visit', {day: format.date(visitAt, 'short')})}
+            />
+          ) : (
+            <FileStatusBadge status={status} hasVisit={false} />
+          )}
+          {file.news.map(kind => (
+            <Badge key={kind} tone="navy" label={t(`expert.news.${kind}`)} />
+          ))}
+          <DeadlineBadge deadline={file.deadline} status={status} />
+          {assignee && assignee.id !== readerId && (
+            <Badge icon="account-outline" label={assignee.name} />
+          )}
+        </>
+      }
+    />
+  );
+});

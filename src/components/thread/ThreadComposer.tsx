@@ -1,0 +1,35 @@
+import {LIMITS} from '@heemfolio/contract';
+import {View} from 'react-native';
+import type {Writing} from '../../hooks/useWriting';
+import {IconButton} from '../ui/IconButton';
+import {TextField} from '../ui/TextField';
+
+interface ThreadComposerProps {
+  writing: Writing;
+  label: string;
+  sendLabel: string;
+}
+
+export function ThreadComposer({writing, label, sendLabel}: ThreadComposerProps) {
+  return (
+    <View className="flex-1 flex-row items-end gap-2">
+      <TextField
+        multiline
+        hideLabel
+        label={label}
+        placeholder={label}
+        maxLength={LIMITS.messageLength}
+        value={writing.text}
+        onChangeText={writing.setText}
+        className="flex-1"
+      />
+      <IconButton
+        icon="send"
+        tone="navy"
+        label={sendLabel}
+        disabled={!writing.hasText || writing.isBusy}
+        onPress={writing.send}
+      />
+    </View>
+  );
+}

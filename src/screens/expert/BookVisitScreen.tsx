@@ -1,0 +1,121 @@
+import {isAllowed, type ExpertFile} from '@heemfolio/contract';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FileAbsent} from '../../components/file/FileAbsent';
+import {Button} from '../../components/ui/Button';
+import {ChipChoice} from '../../components/ui/ChipChoice';
+import {Header} from '../../components/ui/Header';
+import {Screen, ScreenScroll, StickyFooter} from '../../components/ui/Screen';
+import {StaleNotice} from '../../components/ui/StaleNotice';
+import {Text} from '../../components/ui/Text';
+import {VisitsOfDay} from '../../components/visits/VisitsOfDay';
+import {VisitTimePicker} from '../../components/visits/VisitTimePicker';
+import {VisitWeekPicker} from '../../components/visits/VisitWeekPicker';
+import {useExpertActions} from '../../hooks/useExpertActions';
+import {useExpertFile} from '../../hooks/useFile';
+import {useFormat} from '../../hooks/useFormat';
+import {useVisitChoice} from '../../hooks/useVisitChoice';
+import {useVisits} from '../../hooks/useVisits';
+import type {ScreenProps} from '../../navigation/types';
+
+const DURATIONS = [30, 60, 90, 120, 180];
+
+function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const actions = useExpertActions(file);
+  const visits = useVisits();
+  const otherVisits = visits.data?.filter(visit => visit.fileId !== file.id);
+  const choice = useVisitChoice(file, otherVisits ?? []);
+  const {period, slots, span} = choice;
+  const canBook =
+    span !== null && !actions.isBusy && isAllowed('confirmVisit', 'expert', file.status);
+
+  async function book(proposal: boolean) {
+    if (span && (await actions.bookVisit({...span, proposal}))) {
+      onDone();
+    }
+  }
+
+  return (
+    <Screen>
+      <Header
+        overline={file.fileNumber ?? undefined}
+        title={t(file.appointment ? 'expert.visit.move' : 'expert.action.book')}
+        onBack={onDone}
+      />
+      <ScreenScroll>
+        <StaleNotice query={visits} />
+        <ChipChoice
+          label={t('expert.visit.availability')}
+          hint={slots.length === 0 ? t('expert.visit.noSlots') : undefined}
+          options={[
+            ...slots.map(slot => ({value: slot, label: format.slot(slot)})),
+            {value: undefined, label: t('expert.booking.otherTime')},
+          ]}
+          value={slots.find(slot => slot.date === period.date && slot.half === period.half)}
+          onChange={slot => choice.setPeriod(slot ?? {date: period.date, half: null})}
+        />
+        {period.half === null && (
+          <VisitWeekPicker
+            day={period.date}
+            onChange={date => choice.setPeriod({date, half: null})}
+          />
+        )}
+        {otherVisits && <VisitsOfDay day={period.date} visits={otherVisits} />}
+        <ChipChoice
+          label={t('expert.booking.length')}
+          options={DURATIONS.map(value => ({value, label: format.duration(value)}))}
+          value={choice.durationMin}
+          onChange={choice.setDuration}
+        />
+        <VisitTimePicker
+          times={choice.times}
+          value={choice.time}
+          isFree={choice.isFree}
+          onChange={choice.setTime}
+        />
+      </ScreenScroll>
+      <StickyFooter>
+        <View className="flex-1 gap-2.5">
+          <View aria-live="polite">
+            <Text variant={span ? 'strong' : 'body'} className="text-center">
+              {span
+                ? format.facts(format.dateTime(span.startsAt), format.duration(span.durationMin))
+                : t('expert.booking.chooseTime')}
+            </Text>
+            {choice.isOutsideSlots && (
+              <Text variant="caption" color="warning" className="text-center">
+                {t('expert.booking.outsideSlots')}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              variant="secondary"
+              label={t('expert.booking.propose')}
+              disabled={!canBook}
+              onPress={() => book(true)}
+              className="grow"
+            />
+            <Button
+              label={t('expert.booking.confirm')}
+              disabled={!canBook}
+              onPress={() => book(false)}
+              className="grow-[2]"
+            />
+          </View>
+        </View>
+      </StickyFooter>
+    </Screen>
+  );
+}
+
+export function BookVisitScreen({navigation, route}: ScreenProps<'BookVisit'>) {
+  const query = useExpertFile(route.params.fileId);
+  return query.data ? (
+    <BookingForm file={query.data} onDone={navigation.goBack} />
+  ) : (
+    <FileAbsent query={query} onBack={navigation.goBack} />
+  );
+}

@@ -1,0 +1,136 @@
+import {LIMITS} from '@heemfolio/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {PasskeyOffer} from '../../components/account/PasskeyOffer';
+import {InboxFilters, type InboxFilter} from '../../components/inbox/InboxFilters';
+import {InboxRow} from '../../components/inbox/InboxRow';
+import {EmptyState} from '../../components/ui/EmptyState';
+import {ErrorState} from '../../components/ui/ErrorState';
+import {Header} from '../../components/ui/Header';
+import {IconButton} from '../../components/ui/IconButton';
+import {COLUMN, Screen, listColumn} from '../../components/ui/Screen';
+import {Skeleton} from '../../components/ui/Skeleton';
+import {StaleNotice} from '../../components/ui/StaleNotice';
+import {TextButton} from '../../components/ui/TextButton';
+import {TextField} from '../../components/ui/TextField';
+import {useDebounced} from '../../hooks/useDebounced';
+import {useFileList} from '../../hooks/useFileList';
+import {useInboxCounts} from '../../hooks/useInboxCounts';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useSession} from '../../hooks/useSession';
+import type {RootNavigation} from '../../navigation/types';
+
+const TYPING_PAUSE_MS = 200;
+const EVERYTHING: InboxFilter = {scope: 'all'};
+
+export function InboxScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const {user} = useSession();
+  const [filter, setFilter] = useState(EVERYTHING);
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim(), TYPING_PAUSE_MS) || undefined;
+  const files = useFileList({...filter, q});
+  const counts = useInboxCounts(filter.scope);
+  const refresh = usePullToRefresh(() => Promise.all([files.refetch(), counts.refetch()]));
+  const open = useCallback(
+    (fileId: string) => navigation.navigate('ExpertFile', {fileId}),
+    [navigation],
+  );
+
+  function showEverything() {
+    setFilter(EVERYTHING);
+    setSearch('');
+  }
+
+  function loadMore() {
+    if (files.hasNextPage && !files.isFetchingNextPage) {
+      void files.fetchNextPage();
+    }
+  }
+
+  function renderAbsence() {
+    if (!files.data) {
+      return files.error ? (
+        <ErrorState error={files.error} onRetry={refresh.onRefresh} />
+      ) : (
+        <Skeleton />
+      );
+    }
+    return q || filter.status || filter.scope === 'mine' ? (
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title={t('expert.inbox.noMatchTitle')}
+        message={t('expert.inbox.noMatchMessage')}
+        action={{label: t('expert.inbox.showAll'), onPress: showEverything}}
+      />
+    ) : (
+      <EmptyState
+        icon="inbox-outline"
+        title={t('expert.inbox.emptyTitle')}
+        message={t('expert.inbox.emptyMessage')}
+      />
+    );
+  }
+
+  function renderEnd() {
+    if (files.isFetchNextPageError && !files.isFetching) {
+      return (
+        <TextButton label={t('expert.inbox.loadMore')} onPress={loadMore} className="self-center" />
+      );
+    }
+    return files.hasNextPage ? <Skeleton rows={1} /> : <PasskeyOffer />;
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={t('common.tab.inbox')}
+        actions={
+          <IconButton
+            icon="account-outline"
+            label={t('common.tab.account')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        }
+      />
+      <TextField
+        hideLabel
+        icon="magnify"
+        label={t('expert.inbox.search')}
+        placeholder={t('expert.inbox.search')}
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={LIMITS.searchLength}
+        value={search}
+        onChangeText={setSearch}
+        trailing={
+          search ? (
+            <IconButton
+              tone="bare"
+              icon="close"
+              label={t('expert.inbox.clearSearch')}
+              onPress={() => setSearch('')}
+            />
+          ) : null
+        }
+        className={COLUMN}
+      />
+      <InboxFilters filter={filter} counts={q ? undefined : counts.data} onChange={setFilter} />
+      <View className={COLUMN}>{files.data && <StaleNotice query={files} />}</View>
+      <FlatList
+        {...refresh}
+        data={files.data}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listColumn}
+        renderItem={({item}) => <InboxRow file={item} readerId={user?.id} onOpen={open} />}
+        ListEmptyComponent={renderAbsence()}
+        ListFooterComponent={renderEnd()}
+        onEndReached={() => !files.isFetchNextPageError && loadMore()}
+      />
+    </Screen>
+  );
+}
