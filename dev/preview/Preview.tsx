@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {useStore} from 'zustand';
+import {App} from '../../App';
+import type {Backend} from '../../src/api/backend';
+import {leaseRuntime} from '../../src/runtime/leaseRuntime';
+import {signIn, type Connection} from '../samples/client';
+import {browserDevice} from './device';
+import {Panel} from './panel/Panel';
+import {simulator} from './simulator';
+import {StatusBar} from './StatusBar';
+
+const SIDE_BY_SIDE_WIDTH = 860;
+
+export interface PreviewProps {
+  connection: Connection;
+  /** The app's way to the same backend, subject to the panel's faults. */
+  backend: Backend;
+  onAdvance?(): Promise<void>;
+}
+
+export function Preview({connection, backend, onAdvance}: PreviewProps) {
+  const {i18n} = useTranslation();
+  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const [wantsPanel, setWantsPanel] = useState(false);
+  const textScale = useStore(simulator, state => state.textScale);
+  const isCovered = wantsPanel && !isWide;
+
+  async function signInAs(email: string) {
+    const {session} = await signIn(connection, email);
+    const lease = leaseRuntime({backend, device: browserDevice});
+    const holder = (await lease.runtime).session;
+    await holder.signOut();
+    await holder.signIn(session);
+    await lease.release();
+    setWantsPanel(false);
+  }
+
+  return (
+    <div className={isWide ? 'preview side-by-side' : 'preview'}>
+      <div className="phone">
+        <StatusBar panel={isWide ? undefined : {isOpen: wantsPanel, setOpen: setWantsPanel}} />
+        <main
+          lang={i18n.language}
+          inert={isCovered}
+          style={{['--text-growth' as string]: textScale - 1}}>
+          <App backend={backend} device={browserDevice} />
+        </main>
+      </div>
+      {(isWide || wantsPanel) && (
+        <Panel readMail={connection.readMail} onSignIn={signInAs} onAdvance={onAdvance} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,33 @@
+import '../../src/theme/global.css';
+import './phone.css';
+import './panel/panel.css';
+import type {Session} from '@heemfolio/contract';
+import {createRoot} from 'react-dom/client';
+import {storeSession} from '../../src/services/storedSession';
+import {withFaults} from '../faults';
+import {secrets, files, storage} from './device/disk';
+import {tapNotification, wakeApp} from './device/system';
+import {Preview, type PreviewProps} from './Preview';
+import {simulator} from './simulator';
+
+const controls = {simulator, tapNotification, wakeApp, files, storage, secrets};
+
+declare global {
+  interface Window {
+    /** The panel's controls, for tests and the browser console. */
+    phone: typeof controls;
+    /** A test that has signed in by code offers its session here, for the keychain. */
+    takeSession?(): Promise<Session | undefined>;
+  }
+}
+
+export async function showPreview(props: Omit<PreviewProps, 'backend'>): Promise<void> {
+  const session = await window.takeSession?.();
+  if (session) {
+    await storeSession(secrets, session);
+  }
+  window.phone = controls;
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <Preview {...props} backend={withFaults(props.connection.backend, simulator)} />,
+  );
+}

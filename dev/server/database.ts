@@ -1,0 +1,80 @@
+import {existsSync, readFileSync} from 'node:fs';
+import {parseEnv} from 'node:util';
+import pg from 'pg';
+import {SetupProblem} from './setupProblem';
+
+const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/heemfolio_dev';
+const SETTINGS_FILE = 'server/.env';
+const CONNECT_TIMEOUT_MS = 5_000;
+const LOGIN_REFUSED = ['28000', '28P01'];
+const NOT_ALLOWED = '42501';
+
+const ADVICE = `Heemfolio needs a running PostgreSQL server and a role that may create databases. To make one:
+
+  sudo -u postgres psql -c "CREATE ROLE heemfolio LOGIN CREATEDB PASSWORD 'heemfolio'"
+
+Then give its address, in the environment or in ${SETTINGS_FILE}:
+
+  DATABASE_URL=postgres://heemfolio:heemfolio@localhost:5432/heemfolio_dev`;
+
+export function databaseName(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+export function withDatabaseName(url: string, name: string): string {
+  return Object.assign(new URL(url), {pathname: name}).href;
+}
+
+export function devDatabaseUrl(): string {
+  const saved: NodeJS.Dict<string> = existsSync(SETTINGS_FILE)
+    ? {...parseEnv(readFileSync(SETTINGS_FILE, 'utf8'))}
+    : {};
+  const url = process.env.DATABASE_URL || saved.DATABASE_URL || DEFAULT_URL;
+  if (!/^postgres(ql)?:/.test(url) || !URL.canParse(url) || !databaseName(url)) {
+    throw new SetupProblem(`DATABASE_URL is not the address of a database.\n\n${ADVICE}`);
+  }
+  return url;
+}
+
+function explain(error: NodeJS.ErrnoException, {host, port, user}: pg.Client): string {
+  if (LOGIN_REFUSED.includes(error.code ?? '')) {
+    return `PostgreSQL at ${host}:${port} refused the login of "${user}".`;
+  }
+  if (error.code === NOT_ALLOWED) {
+    return `The PostgreSQL role "${user}" may not create or drop this database.`;
+  }
+  return error instanceof pg.DatabaseError
+    ? `PostgreSQL at ${host}:${port} answered: ${error.message}.`
+    : `Cannot connect to PostgreSQL at ${host}:${port} (${error.code ?? error.message}).`;
+}
+
+async function onServer(url: string, work: (client: pg.Client) => Promise<unknown>) {
+  const client = new pg.Client({
+    connectionString: withDatabaseName(url, 'postgres'),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    throw new SetupProblem(`${explain(error as Error, client)}\n\n${ADVICE}`);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Does nothing when the database exists. */
+export function createDatabase(url: string): Promise<void> {
+  const name = databaseName(url);
+  return onServer(url, async client => {
+    const {rowCount} = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount === 0) {
+      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    }
+  });
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  const name = pg.escapeIdentifier(databaseName(url));
+  return onServer(url, client => client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`));
+}
