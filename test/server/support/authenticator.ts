@@ -1,72 +1,89 @@
-import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
-import {isoCBOR} from '@simplewebauthn/server/helpers';
+import {createHash, generateKeyPairSync, randomBytes, sign, type KeyObject} from 'node:crypto';
+import {cose, isoCBOR} from '@simplewebauthn/server/helpers';
 
-const FLAGS = {present: 0x01, verified: 0x04, withCredential: 0x40};
+const FLAGS = {userPresent: 0x01, userVerified: 0x04, attestedCredentialData: 0x40};
+const SIGNATURE_COUNTER = Buffer.alloc(4);
+const AAGUID = Buffer.alloc(16);
 
-interface Circumstances {
+interface CeremonyOptions {
   origin?: string;
-  isVerified?: boolean;
+  isUserVerified?: boolean;
 }
 
-const sha256 = (data: string | Buffer) => createHash('sha256').update(data).digest();
-const encoded = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
-const cbor = (entries: [string | number, any][]) => isoCBOR.encode(new Map(entries));
+const hashSha256 = (data: string | Buffer) => createHash('sha256').update(data).digest();
+const encodeBase64Url = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
+const encodeCborMap = (entries: [string | number, any][]) => isoCBOR.encode(new Map(entries));
 
-/** One ES256 passkey, answering as a phone's authenticator does. */
-export function createPasskey(rpId: string) {
+function encodeCoseKey(publicKey: KeyObject): Uint8Array {
+  const {x, y} = publicKey.export({format: 'jwk'});
+  return encodeCborMap([
+    [cose.COSEKEYS.kty, cose.COSEKTY.EC2],
+    [cose.COSEKEYS.alg, cose.COSEALG.ES256],
+    [cose.COSEKEYS.crv, cose.COSECRV.P256],
+    [cose.COSEKEYS.x, Buffer.from(x!, 'base64url')],
+    [cose.COSEKEYS.y, Buffer.from(y!, 'base64url')],
+  ]);
+}
+
+/** A software WebAuthn authenticator that holds one ES256 credential for `rpId`. */
+export function createVirtualAuthenticator(rpId: string) {
   const {publicKey, privateKey} = generateKeyPairSync('ec', {namedCurve: 'P-256'});
   const rawId = randomBytes(16);
-  const credential = {id: encoded(rawId), rawId: encoded(rawId), type: 'public-key'};
+  const id = encodeBase64Url(rawId);
+  const credential = {id, rawId: id, type: 'public-key'};
 
-  function begin(type: string, challenge: string, how: Circumstances, moreFlags = 0) {
-    const {origin = `https://${rpId}`, isVerified = true} = how;
-    const flags = FLAGS.present | (isVerified ? FLAGS.verified : 0) | moreFlags;
-    return {
-      clientData: Buffer.from(JSON.stringify({type, challenge, origin})),
-      head: Buffer.concat([sha256(rpId), Buffer.of(flags, 0, 0, 0, 0)]),
-    };
+  function encodeClientData(type: string, challenge: string, origin = `https://${rpId}`): Buffer {
+    return Buffer.from(JSON.stringify({type, challenge, origin}));
+  }
+
+  function encodeAuthenticatorData(flags: number): Buffer {
+    return Buffer.concat([
+      hashSha256(rpId),
+      Buffer.of(FLAGS.userPresent | flags),
+      SIGNATURE_COUNTER,
+    ]);
   }
 
   return {
-    create(challenge: string, how: Circumstances = {}) {
-      const {clientData, head} = begin('webauthn.create', challenge, how, FLAGS.withCredential);
-      const {x, y} = publicKey.export({format: 'jwk'});
-      const coseKey = cbor([
-        [1, 2],
-        [3, -7],
-        [-1, 1],
-        [-2, Buffer.from(x!, 'base64url')],
-        [-3, Buffer.from(y!, 'base64url')],
-      ]);
+    createAttestation(challenge: string) {
       const authData = Buffer.concat([
-        head,
-        Buffer.alloc(16),
+        encodeAuthenticatorData(FLAGS.userVerified | FLAGS.attestedCredentialData),
+        AAGUID,
         Buffer.of(0, rawId.length),
         rawId,
-        coseKey,
+        encodeCoseKey(publicKey),
       ]);
-      const attestation = cbor([
+      const attestation = encodeCborMap([
         ['fmt', 'none'],
         ['attStmt', new Map()],
         ['authData', authData],
       ]);
       return {
         ...credential,
-        response: {clientDataJSON: encoded(clientData), attestationObject: encoded(attestation)},
+        response: {
+          clientDataJSON: encodeBase64Url(encodeClientData('webauthn.create', challenge)),
+          attestationObject: encodeBase64Url(attestation),
+        },
       };
     },
 
-    get(challenge: string, how: Circumstances = {}) {
-      const {clientData, head} = begin('webauthn.get', challenge, how);
-      const signature = sign('sha256', Buffer.concat([head, sha256(clientData)]), privateKey);
+    createAssertion(challenge: string, {origin, isUserVerified = true}: CeremonyOptions = {}) {
+      const clientData = encodeClientData('webauthn.get', challenge, origin);
+      const authData = encodeAuthenticatorData(isUserVerified ? FLAGS.userVerified : 0);
+      const signature = sign(
+        'sha256',
+        Buffer.concat([authData, hashSha256(clientData)]),
+        privateKey,
+      );
       return {
         ...credential,
         response: {
-          clientDataJSON: encoded(clientData),
-          authenticatorData: encoded(head),
-          signature: encoded(signature),
+          clientDataJSON: encodeBase64Url(clientData),
+          authenticatorData: encodeBase64Url(authData),
+          signature: encodeBase64Url(signature),
         },
       };
     },
   };
 }
+export type VirtualAuthenticator = ReturnType<typeof createVirtualAuthenticator>;

@@ -3,7 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {setTimeout as pause} from 'node:timers/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {Language, Role, Session} from '@heemfolio/contract';
 import {dropDatabase} from '../../../dev/server/database';
 import {addExpert} from '../../../server/src/accounts/experts';
@@ -85,9 +85,9 @@ export async function startTestServer(options: Options = {}) {
   }
 
   /** Resolves once no job is due or running, so that queued mail has been sent. */
-  async function settle(): Promise<void> {
+  async function waitForJobs(): Promise<void> {
     while ((await query(DUE_JOBS)).length > 0) {
-      await pause(10);
+      await sleep(10);
     }
   }
 
@@ -103,7 +103,7 @@ export async function startTestServer(options: Options = {}) {
     return {...session, ...createClient(url, currentToken), currentToken};
   }
 
-  await settle();
+  await waitForJobs();
   return {
     url,
     app,
@@ -115,7 +115,8 @@ export async function startTestServer(options: Options = {}) {
     mailer,
     logs,
     query,
-    settle,
+    waitForJobs,
+    settle: waitForJobs,
     anonymous: createClient(url),
     signInOwner: (person?: Person) => signIn('owner', person),
     signInExpert: (person?: Person) => signIn('expert', person),
