@@ -8,6 +8,7 @@ import type {FileHead} from '../files/findFile';
 import type {Call, JsonText} from '../http/handlers';
 import {announce} from '../notifications/announce';
 import {withdrawProposal} from './callOff';
+import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {reminderTimeFor} from './reminders';
 import {appointments, type AppointmentRow} from './tables';
 import {
@@ -27,7 +28,7 @@ async function confirmProposal(
   proposal: AppointmentRow,
 ): Promise<void> {
   const remindAt = reminderTimeFor(proposal.startsAt, context.clock.now());
-  const before = await tx
+  const deletedRows = await tx
     .delete(appointments)
     .where(isVisit({fileId: file.id, state: 'confirmed'}))
     .returning();
@@ -35,7 +36,12 @@ async function confirmProposal(
     .update(appointments)
     .set({state: 'confirmed', ownerAnswer: 'accepted', remindAt})
     .where(isVisit(proposal));
-  await announce(tx, context, calendarEvent(confirmationKind(before, proposal), file, proposal));
+  await announce(
+    tx,
+    context,
+    calendarEvent(confirmationKind(deletedRows, proposal), file, proposal),
+  );
+  await notifyDisplacedExpert(tx, context, deletedRows, proposal.expertId);
 }
 
 /** A confirmed visit stands until the expert moves or cancels it, whatever the owner answers. */

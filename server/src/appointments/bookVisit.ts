@@ -6,6 +6,7 @@ import type {Transaction} from '../database/connect';
 import {changeFile} from '../files/changeFile';
 import type {Call, JsonText} from '../http/handlers';
 import {withdrawProposal} from './callOff';
+import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {reminderTimeFor} from './reminders';
 import {NO_OVERLAP_CONSTRAINT, appointments} from './tables';
 import {calendarEvent, confirmationKind, lockCalendar, timeOf} from './visits';
@@ -42,8 +43,12 @@ export function bookVisit(
       await holdTime(tx, {...visit, state: 'proposed'});
       return {announcement: {kind: 'visit_proposed', fileId, visit: timeOf(visit)}};
     }
-    const before = await tx.delete(appointments).where(eq(appointments.fileId, fileId)).returning();
+    const deletedRows = await tx
+      .delete(appointments)
+      .where(eq(appointments.fileId, fileId))
+      .returning();
     await holdTime(tx, {...visit, state: 'confirmed', remindAt: reminderTimeFor(startsAt, now)});
-    return {announcement: calendarEvent(confirmationKind(before, visit), file, visit)};
+    await notifyDisplacedExpert(tx, context, deletedRows, viewer.id);
+    return {announcement: calendarEvent(confirmationKind(deletedRows, visit), file, visit)};
   });
 }

@@ -3,8 +3,9 @@ import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import {files} from '../files/tables';
 import {announce} from '../notifications/announce';
+import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {appointments} from './tables';
-import {calendarEvent, isVisit} from './visits';
+import {calendarEvent, findUpcomingVisit, isVisit} from './visits';
 
 /** Frees the expert's time, and takes a visit still to come out of the owner's calendar. */
 export async function callOffVisits(
@@ -12,16 +13,18 @@ export async function callOffVisits(
   context: Context,
   fileId: string,
 ): Promise<void> {
-  const removed = await tx.delete(appointments).where(eq(appointments.fileId, fileId)).returning();
-  const coming = removed.find(
-    visit => visit.state === 'confirmed' && visit.startsAt > context.clock.now(),
-  );
+  const deletedRows = await tx
+    .delete(appointments)
+    .where(eq(appointments.fileId, fileId))
+    .returning();
+  const upcomingVisit = findUpcomingVisit(deletedRows, context.clock.now());
   const [file] = await tx
-    .select({id: files.id, version: files.version})
+    .select({id: files.id, version: files.version, assigneeId: files.assigneeId})
     .from(files)
     .where(eq(files.id, fileId));
-  if (coming && file) {
-    await announce(tx, context, calendarEvent('visit_cancelled', file, coming));
+  if (upcomingVisit && file) {
+    await announce(tx, context, calendarEvent('visit_cancelled', file, upcomingVisit));
+    await notifyDisplacedExpert(tx, context, deletedRows, file.assigneeId);
   }
 }
 

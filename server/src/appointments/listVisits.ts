@@ -48,7 +48,7 @@ export async function listVisits(
     .where(
       and(
         eq(appointments.expertId, viewer.id),
-        eq(appointments.state, 'confirmed'),
+        eq(appointments.state, query.state),
         gte(appointments.startsAt, from),
         query.until ? lt(appointments.startsAt, startOf(addDays(query.until, 1))) : undefined,
       ),

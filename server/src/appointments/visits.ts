@@ -15,6 +15,10 @@ export function isVisit({fileId, state}: Pick<AppointmentRow, 'fileId' | 'state'
   return and(eq(appointments.fileId, fileId), eq(appointments.state, state));
 }
 
+export function findUpcomingVisit(rows: AppointmentRow[], now: Date): AppointmentRow | undefined {
+  return rows.find(row => row.state === 'confirmed' && row.startsAt > now);
+}
+
 /** Racing bookings would deadlock on the exclusion constraint, so those of one expert take turns. */
 export async function lockCalendar(tx: Transaction, expertId: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${expertId}, 0))`);

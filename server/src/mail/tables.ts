@@ -21,6 +21,7 @@ export const outbox = pgTable(
   mail => [
     index('outbox_of_user').on(mail.userId),
     index('outbox_of_file').on(mail.fileId),
+    index('outbox_queued_at').on(mail.queuedAt),
     check(
       'outbox_recipient',
       sql`(${mail.userId} is null) = (${mail.email} is not null and ${mail.language} is not null)`,

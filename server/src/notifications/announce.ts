@@ -1,4 +1,4 @@
-import {luxembourgDay} from '@heemfolio/contract';
+import {luxembourgDay, type Role} from '@heemfolio/contract';
 import {and, eq, isNull, or} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
@@ -11,6 +11,8 @@ import {sendPushes, type Push} from './push';
 interface Audiences {
   owner?: NoticeKind;
   experts?: NoticeKind;
+  /** Only the expert identified by the event's `visitorId`. */
+  visitor?: NoticeKind;
 }
 
 /** What each side is told when something happens to a file. */
@@ -33,6 +35,7 @@ const EVENTS = {
   appointment_confirmed: {owner: 'appointment_confirmed'},
   visit_moved: {owner: 'visit_moved'},
   visit_cancelled: {owner: 'visit_cancelled'},
+  visit_removed: {visitor: 'visit_removed'},
   visit_reminder: {owner: 'visit_reminder'},
   visit_accepted: {experts: 'visit_accepted'},
   other_time_asked: {experts: 'other_time_asked'},
@@ -45,24 +48,37 @@ export interface FileEvent extends Omit<Notice, 'kind' | 'fileNumber' | 'day'> {
   visitorId?: string;
 }
 
-async function noticesFor(
-  tx: Transaction,
-  {kind, fileId, visitorId, ...details}: FileEvent,
-): Promise<Push[]> {
-  const people = await tx
+/** The file's owner and every expert. */
+function findCandidates(tx: Transaction, fileId: string) {
+  return tx
     .select({id: users.id, role: users.role, assigneeId: files.assigneeId, eraseAt: files.eraseAt})
     .from(files)
     .innerJoin(users, or(eq(users.id, files.ownerId), eq(users.role, 'expert')))
     .where(and(eq(files.id, fileId), isNull(users.deletedAt)));
+}
 
-  const audiences: Audiences = EVENTS[kind];
-  const assignee = people.find(({id, role, assigneeId}) => id === assigneeId && role === 'expert');
+async function buildNotices(
+  tx: Transaction,
+  {kind: eventKind, fileId, visitorId, ...details}: FileEvent,
+): Promise<Push[]> {
+  const audiences: Audiences = EVENTS[eventKind];
+  const candidates = await findCandidates(tx, fileId);
+  const assignee = candidates.find(user => user.id === user.assigneeId && user.role === 'expert');
 
-  return people.flatMap(({id, role, eraseAt}) => {
-    const isConcerned = !assignee || id === assignee.id || id === visitorId;
-    const told = role === 'owner' ? audiences.owner : isConcerned && audiences.experts;
-    const day = told === 'erasure_warning' && eraseAt ? luxembourgDay(eraseAt) : undefined;
-    return told ? [{userId: id, fileId, notice: {...details, kind: told, day}}] : [];
+  function getNoticeKind(userId: string, role: Role): NoticeKind | undefined {
+    if (role === 'owner') {
+      return audiences.owner;
+    }
+    if (userId === visitorId) {
+      return audiences.visitor ?? audiences.experts;
+    }
+    return !assignee || userId === assignee.id ? audiences.experts : undefined;
+  }
+
+  return candidates.flatMap(({id: userId, role, eraseAt}) => {
+    const kind = getNoticeKind(userId, role);
+    const day = kind === 'erasure_warning' && eraseAt ? luxembourgDay(eraseAt) : undefined;
+    return kind ? [{userId, fileId, notice: {...details, kind, day}}] : [];
   });
 }
 
@@ -71,7 +87,7 @@ async function noticesFor(
  * assignee, or to all of them while it has none.
  */
 export async function announce(tx: Transaction, context: Context, event: FileEvent): Promise<void> {
-  const notices = await noticesFor(tx, event);
+  const notices = await buildNotices(tx, event);
   if (notices.length === 0) {
     return;
   }

@@ -22,10 +22,14 @@ export function registerDevice(db: Database, {sessionId}: Viewer, token: string)
       throw new Refusal('session_ended');
     }
     await tx.delete(devices).where(and(eq(devices.token, token), ne(devices.sessionId, sessionId)));
-    await tx
-      .insert(devices)
-      .values({sessionId, token})
-      .onConflictDoUpdate({target: devices.sessionId, set: {token}});
+    // An upsert locks the row even when `token` is unchanged, and `sendPushes` skips locked rows.
+    const isRegistered = (await tx.$count(devices, eq(devices.token, token))) > 0;
+    if (!isRegistered) {
+      await tx
+        .insert(devices)
+        .values({sessionId, token})
+        .onConflictDoUpdate({target: devices.sessionId, set: {token}});
+    }
   });
 }
 
