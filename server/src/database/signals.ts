@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import {clearTimeout, setTimeout} from 'node:timers';
 import {sql} from 'drizzle-orm';
 import pg from 'pg';
 import type {Logger} from 'pino';

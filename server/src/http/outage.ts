@@ -1,23 +1,28 @@
-const PASSING_CODES =
-  /^(ECONN(REFUSED|RESET)|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|ENOSPC)$/;
+const TRANSIENT_SYSTEM_CODES =
+  /^(ECONN(REFUSED|RESET)|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|ENOSPC|EDQUOT)$/;
 
-/** SQLSTATE classes: connection, deadlock, out of resources, shutting down or starting. */
-const PASSING_STATES = /^(08|40|53|57)[0-9A-Z]{3}$/;
+/**
+ * SQLSTATE classes 08 (connection), 40 (deadlock), 53 (insufficient resources) and 57 (shutdown or
+ * startup), and codes 25006 (read-only after a failover) and 55000 (connections disallowed).
+ */
+const TRANSIENT_SQL_STATES = /^((08|40|53|57)[0-9A-Z]{3}|25006|55000)$/;
 
-/** pg gives these no code. */
-const LOST_CONNECTION =
+/** pg gives these errors no code. */
+const CONNECTION_ERROR_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
-/** True when the database or the store is away, so that the same request can succeed later. */
+/** True when the database or the storage is unavailable, so the same request can succeed later. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;
   }
-  const code = String((error as NodeJS.ErrnoException).code);
+  const {code = '', syscall} = error as NodeJS.ErrnoException;
   return (
-    PASSING_CODES.test(code) ||
-    PASSING_STATES.test(code) ||
-    LOST_CONNECTION.test(error.message) ||
+    // Includes ENOENT: a stopped PostgreSQL removes its Unix socket.
+    syscall === 'connect' ||
+    TRANSIENT_SYSTEM_CODES.test(code) ||
+    TRANSIENT_SQL_STATES.test(code) ||
+    CONNECTION_ERROR_MESSAGES.test(error.message) ||
     isOutage(error.cause)
   );
 }

@@ -1,31 +1,34 @@
 import {STATUS_CODES} from 'node:http';
+import {setTimeout} from 'node:timers';
 import {LIMITS, MB, Refusal, type Problem} from '@heemfolio/contract';
 import type {ErrorRequestHandler, Request} from 'express';
 import type {Logger} from 'pino';
 import {isOutage} from './outage';
 
 const OUTAGE_RETRY_SECONDS = 2;
-const MOST_BYTES_DISCARDED = LIMITS.mediaBytes + MB;
+const MAX_DISCARDED_BYTES = LIMITS.mediaBytes + MB;
 const LINGER_MS = 1_000;
 
-function refusalOf(error: unknown): Refusal {
+function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
   if (error instanceof URIError) {
     return new Refusal('malformed_request');
   }
-  return isOutage(error)
-    ? new Refusal('unavailable', {retryAfterSeconds: OUTAGE_RETRY_SECONDS})
-    : new Refusal('internal');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
 }
 
-/** Phones read an answer only after sending their whole body, so one of lawful size may finish. */
+/**
+ * Mobile HTTP clients read the response only after writing the whole request body, so a body of up
+ * to MAX_DISCARDED_BYTES is drained. A larger one is not read, and its socket is closed.
+ */
 function discardBody(req: Request): void {
-  let bytesLeft = MOST_BYTES_DISCARDED;
+  const declaredBytes = Number(req.headers['content-length'] ?? 0);
+  let discardedBytes = 0;
   req.on('data', (chunk: Buffer) => {
-    bytesLeft -= chunk.length;
-    if (bytesLeft < 0 || Number(req.headers['content-length']) > MOST_BYTES_DISCARDED) {
+    discardedBytes += chunk.length;
+    if (Math.max(declaredBytes, discardedBytes) > MAX_DISCARDED_BYTES) {
       req.pause();
       setTimeout(() => req.destroy(), LINGER_MS).unref();
     }
@@ -33,11 +36,12 @@ function discardBody(req: Request): void {
   req.resume();
 }
 
-export function answerProblems(logger: Logger): ErrorRequestHandler {
+/** Responds to every error with an RFC 9457 problem document. */
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (err: unknown, req, res, _next) => {
-    const {status, code, details} = refusalOf(err);
-    const hasClientLeft = (err as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (status >= 500 && !hasClientLeft) {
+    const {status, code, details} = toRefusal(err);
+    const isClientAbort = (err as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (status >= 500 && !isClientAbort) {
       logger.error({err}, 'A request failed');
     }
     if (res.headersSent) {
@@ -45,10 +49,10 @@ export function answerProblems(logger: Logger): ErrorRequestHandler {
       return;
     }
 
-    const {retryAfterSeconds, ...causes} = details;
+    const {retryAfterSeconds = OUTAGE_RETRY_SECONDS, ...extensions} = details;
     const title = STATUS_CODES[status] ?? code;
-    const problem: Problem = {type: 'about:blank', title, status, code, ...causes};
-    if (retryAfterSeconds !== undefined) {
+    const problem: Problem = {type: 'about:blank', title, status, code, ...extensions};
+    if (status === 429 || status === 503) {
       res.setHeader('Retry-After', retryAfterSeconds);
     }
     if (status === 401) {
