@@ -23,6 +23,7 @@ import {startMailJobs} from './mail/jobs';
 import {mediaRoutes} from './media/routes';
 import {notificationRoutes} from './notifications/routes';
 import {openContext} from './openContext';
+import {eraseRestored} from './retention/eraseRestored';
 import {startRetentionJobs} from './retention/purge';
 
 export interface Server {
@@ -68,6 +69,8 @@ function startJobs(context: Context): Promise<void> {
 export async function createServer(parts: Parts): Promise<Server> {
   const {context, close} = await openContext(parts);
   try {
+    // Runs first, so that no request or queued mail can expose erased data from a restored backup.
+    await eraseRestored(context);
     const app = await assembleApp(context);
     await startJobs(context);
     let listener: Listener | undefined;

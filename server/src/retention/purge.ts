@@ -10,6 +10,7 @@ import {discardDrafts} from './discardDrafts';
 import {eraseAccounts} from './eraseAccounts';
 import {eraseFiles} from './eraseFiles';
 import {eraseRestored} from './eraseRestored';
+import {pruneLedger} from './ledger';
 import {warnOwners} from './warnOwners';
 
 const EVERY_NIGHT = '30 3 * * *';
@@ -56,21 +57,27 @@ export async function purge(context: Context): Promise<PurgeSummary> {
   const nextRun = new Date(now.getTime() + LONGEST_DAY_MS);
   const isAbandoned = lte(files.updatedAt, daysBefore(now, RETENTION.serverDraftDays));
   const summary = {
+    restored: await eraseRestored(context),
     files: await eraseDueFiles(context, now, nextRun),
     drafts: await discardDrafts(context, isAbandoned),
     accounts: await eraseDueAccounts(context, nextRun),
-    restored: await eraseRestored(context),
     warnings: await warnOwners(context, now),
   };
+  await pruneLedger(context, now);
   await sweepLooseObjects(context);
   await forgetExpiredSignIns(context.db, now);
   return summary;
 }
 
-/** Also runs at every start, which may follow downtime, a crash or a restore. */
+/** Also purges at startup and after a database outage, since either can mean a missed run. */
 export async function startRetentionJobs(context: Context): Promise<void> {
-  const {jobs, db, logger} = context;
+  const {jobs, db, logger, signals} = context;
   await jobs.work(purgeJob, async () => logger.info(await purge(context), 'Purged'));
   await jobs.schedule(purgeJob, EVERY_NIGHT);
   await jobs.enqueue(db, purgeJob, {});
+  signals.onReconnect(() => {
+    jobs
+      .enqueue(db, purgeJob, {})
+      .catch((err: unknown) => logger.warn({err}, 'Could not enqueue the purge job'));
+  });
 }
