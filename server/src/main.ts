@@ -1,5 +1,5 @@
 import {createServer} from './createServer';
-import {explain} from './explain';
+import {formatError} from './formatError';
 import {loadSettings, openParts} from './openParts';
 
 try {
@@ -22,6 +22,6 @@ try {
   }
   logger.info({host: settings.host, port: settings.port, url: settings.publicUrl}, 'Listening');
 } catch (error) {
-  console.error(`Heemfolio cannot start. ${explain(error)}`);
+  console.error(`Heemfolio cannot start. ${formatError(error)}`);
   process.exit(1);
 }

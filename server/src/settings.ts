@@ -1,3 +1,4 @@
+import {isAbsolute} from 'node:path';
 import {z} from 'zod';
 
 const SECRET_BYTES = 32;
@@ -39,12 +40,13 @@ const fields = z.object({
   MAIL_FROM: z.string().regex(/^.*\S@\S.*$/, 'must hold an e-mail address'),
   TOKEN_SECRET: secret,
   MEDIA_KEY: secret,
-  MEDIA_DIR: z.string().optional(),
+  // With a relative path, `admin purge` could run against another directory than the server's.
+  MEDIA_DIR: z.string().refine(isAbsolute, 'must be an absolute path').optional(),
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().optional(),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  S3_ENDPOINT: z.url({protocol: /^https?$/, error: 'must be an https:// address'}).optional(),
+  S3_ENDPOINT: z.url({protocol: /^https?$/, error: 'must be an http(s):// URL'}).optional(),
   ADDRESS_LIST: z.string().optional(),
   FIRM_NAME: z.string().optional(),
   FIRM_CONTACT: z.string().optional(),

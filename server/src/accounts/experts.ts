@@ -10,6 +10,15 @@ function hasAddress(email: string) {
   return and(eq(users.email, email), isNull(users.deletedAt));
 }
 
+export async function listExpertEmails({db}: Context): Promise<string[]> {
+  const experts = await db
+    .select({email: users.email})
+    .from(users)
+    .where(eq(users.role, 'expert'))
+    .orderBy(users.email);
+  return experts.map(expert => expert.email);
+}
+
 /** False when the address is an expert's already. */
 export function addExpert({db, clock}: Context, email: string): Promise<boolean> {
   return db.transaction(async tx => {

@@ -4,7 +4,7 @@ import {eq} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import {loadAddressList} from '../addresses/listFile';
 import {countAddresses} from '../addresses/streets';
-import {explain} from '../explain';
+import {formatError} from '../formatError';
 import type {Storage} from '../media/storage';
 import {loadSettings, openParts} from '../openParts';
 import type {Settings} from '../settings';
@@ -47,7 +47,7 @@ export async function check(): Promise<void> {
     try {
       console.log(`ok      ${name}: ${await run()}`);
     } catch (error) {
-      console.log(`FAILED  ${name}: ${explain(error)}`);
+      console.log(`FAILED  ${name}: ${formatError(error)}`);
       process.exitCode = 1;
     }
   }

@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {copyFile} from 'node:fs/promises';
 import {basename, join, resolve} from 'node:path';
 import {emailSchema} from '@heemfolio/contract';
-import {addExpert, removeExpert} from '../accounts/experts';
+import {addExpert, listExpertEmails, removeExpert} from '../accounts/experts';
 import {importAddresses} from '../addresses/importAddresses';
 import {PACKED_LIST} from '../addresses/listFile';
 import {packedPath} from '../assets';
@@ -54,6 +54,14 @@ export const COMMANDS: Command[] = [
       console.log(`${email} is no longer an expert, and is signed out everywhere.`);
       console.log(`Open files for a colleague to take over: ${openFiles}`);
       console.log(`Coming visits to move or cancel:         ${comingVisits}`);
+    },
+  },
+  {
+    name: 'expert list',
+    summary: "List the experts' e-mail addresses",
+    async run() {
+      const emails = await withContext(listExpertEmails);
+      console.log(emails.length > 0 ? emails.join('\n') : 'There is no expert yet.');
     },
   },
   {

@@ -1,4 +1,4 @@
-import {explain} from '../explain';
+import {formatError} from '../formatError';
 import {COMMANDS, type Command} from './commands';
 
 const USAGE = [
@@ -27,7 +27,7 @@ if (words.some(word => ['help', '--help', '-h'].includes(word))) {
   console.log(USAGE);
 } else if (command) {
   await command.run(...argumentsOf(command)).catch((error: unknown) => {
-    console.error(explain(error));
+    console.error(formatError(error));
     process.exit(1);
   });
 } else {
