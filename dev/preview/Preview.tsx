@@ -4,7 +4,6 @@ import {useWindowDimensions} from 'react-native';
 import {useStore} from 'zustand';
 import {App} from '../../App';
 import type {Backend} from '../../src/api/backend';
-import {leaseRuntime} from '../../src/runtime/leaseRuntime';
 import {signIn, type Connection} from '../samples/client';
 import {browserDevice} from './device';
 import {Panel} from './panel/Panel';
@@ -23,24 +22,20 @@ export interface PreviewProps {
 export function Preview({connection, backend, onAdvance}: PreviewProps) {
   const {i18n} = useTranslation();
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
-  const [wantsPanel, setWantsPanel] = useState(false);
+  const [isPanelOpen, setPanelOpen] = useState(false);
   const textScale = useStore(simulator, state => state.textScale);
-  const isCovered = wantsPanel && !isWide;
+  const isCovered = isPanelOpen && !isWide;
 
   async function signInAs(email: string) {
     const {session} = await signIn(connection, email);
-    const lease = leaseRuntime({backend, device: browserDevice});
-    const holder = (await lease.runtime).session;
-    await holder.signOut();
-    await holder.signIn(session);
-    await lease.release();
-    setWantsPanel(false);
+    await window.phone.replaceSession(session);
+    setPanelOpen(false);
   }
 
   return (
     <div className={isWide ? 'preview side-by-side' : 'preview'}>
       <div className="phone">
-        <StatusBar panel={isWide ? undefined : {isOpen: wantsPanel, setOpen: setWantsPanel}} />
+        <StatusBar panel={isWide ? undefined : {isOpen: isPanelOpen, setOpen: setPanelOpen}} />
         <main
           lang={i18n.language}
           inert={isCovered}
@@ -48,7 +43,7 @@ export function Preview({connection, backend, onAdvance}: PreviewProps) {
           <App backend={backend} device={browserDevice} />
         </main>
       </div>
-      {(isWide || wantsPanel) && (
+      {(isWide || isPanelOpen) && (
         <Panel readMail={connection.readMail} onSignIn={signInAs} onAdvance={onAdvance} />
       )}
     </div>

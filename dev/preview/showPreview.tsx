@@ -5,17 +5,26 @@ import type {Session} from '@heemfolio/contract';
 import {createRoot} from 'react-dom/client';
 import {storeSession} from '../../src/services/storedSession';
 import {withFaults} from '../faults';
-import {secrets, files, storage} from './device/disk';
+import {createAppControls, type AppControls} from './appControls';
+import {files, listStoredFiles, secrets, storage} from './device/disk';
 import {tapNotification, wakeApp} from './device/system';
 import {Preview, type PreviewProps} from './Preview';
 import {simulator} from './simulator';
 
-const controls = {simulator, tapNotification, wakeApp, files, storage, secrets};
+const deviceControls = {
+  simulator,
+  tapNotification,
+  wakeApp,
+  files,
+  listStoredFiles,
+  storage,
+  secrets,
+};
 
 declare global {
   interface Window {
     /** The panel's controls, for tests and the browser console. */
-    phone: typeof controls;
+    phone: typeof deviceControls & AppControls;
     /** A test that has signed in by code offers its session here, for the keychain. */
     takeSession?(): Promise<Session | undefined>;
   }
@@ -26,8 +35,9 @@ export async function showPreview(props: Omit<PreviewProps, 'backend'>): Promise
   if (session) {
     await storeSession(secrets, session);
   }
-  window.phone = controls;
+  const backend = withFaults(props.connection.backend, simulator);
+  window.phone = {...deviceControls, ...createAppControls(backend)};
   createRoot(document.getElementById('root') as HTMLElement).render(
-    <Preview {...props} backend={withFaults(props.connection.backend, simulator)} />,
+    <Preview {...props} backend={backend} />,
   );
 }

@@ -13,10 +13,10 @@ async function loadPages(url: string, closed: AbortSignal): Promise<PDFPageProxy
   return Promise.all(Array.from({length: pdf.numPages}, (_, index) => pdf.getPage(index + 1)));
 }
 
-/** Drawn when it first scrolls into view. Its words are its label. */
+/** Drawn when it first scrolls into view. Its text is its label. */
 function Page({page, onError}: {page: PDFPageProxy; onError(): void}) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const [words, setWords] = useState('');
+  const [text, setText] = useState<string>();
   const fail = useEffectEvent(() => page.destroyed || onError());
   const {width, height} = page.getViewport({scale: 1});
 
@@ -28,7 +28,7 @@ function Page({page, onError}: {page: PDFPageProxy; onError(): void}) {
       const canvasContext = canvas.getContext('2d') as CanvasRenderingContext2D;
       await page.render({canvasContext, viewport}).promise;
       const {items} = await page.getTextContent();
-      setWords(items.map(item => ('str' in item ? item.str : '')).join(' '));
+      setText(items.map(item => ('str' in item ? item.str : '')).join(' '));
     }
     const observer = new IntersectionObserver(entries => {
       if (entries.some(entry => entry.isIntersecting)) {
@@ -44,7 +44,8 @@ function Page({page, onError}: {page: PDFPageProxy; onError(): void}) {
     <canvas
       ref={canvasRef}
       role="img"
-      aria-label={`PDF page ${page.pageNumber} ${words}`}
+      aria-busy={text === undefined}
+      aria-label={`PDF page ${page.pageNumber} ${text ?? ''}`}
       style={{aspectRatio: width / height}}
     />
   );

@@ -48,8 +48,12 @@ async function open(path: string): Promise<Blob> {
   return blob;
 }
 
-async function pathsUnder(folder: string): Promise<string[]> {
-  return (await keys<string>(media)).filter(path => path.startsWith(`${folder}/`));
+export function listStoredFiles(): Promise<string[]> {
+  return keys<string>(media);
+}
+
+async function listPathsUnder(directory: string): Promise<string[]> {
+  return (await listStoredFiles()).filter(path => path.startsWith(`${directory}/`));
 }
 
 export const files: LocalFiles = {
@@ -75,12 +79,12 @@ export const files: LocalFiles = {
     return uri;
   },
   formPart: async (path, type) => new Blob([await open(path)], {type}),
-  async list(folder) {
-    const inside = (await pathsUnder(folder)).map(path => path.slice(folder.length + 1));
+  async list(directory) {
+    const inside = (await listPathsUnder(directory)).map(path => path.slice(directory.length + 1));
     return [...new Set(inside.map(path => path.replace(/\/.*/, '')))];
   },
   async remove(path) {
-    const paths = [path, ...(await pathsUnder(path))];
+    const paths = [path, ...(await listPathsUnder(path))];
     await delMany(paths, media);
     paths.forEach(forgetUri);
   },

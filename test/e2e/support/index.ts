@@ -13,7 +13,7 @@ export * from './uploads';
 
 type AccountDetails = CallInput<'changeAccount'>['body'];
 
-interface Fixtures {
+export interface Fixtures {
   /** A new account, as a signed-in API client. */
   newAccount(role: Role, details?: AccountDetails): Promise<Client>;
   /** A fresh install, signed in unless the account is null. Its console errors fail the test. */

@@ -36,6 +36,9 @@ export async function createPhone(
     button: (name: string | RegExp) => page.getByRole('button', {name, exact: true}),
     field: (name: string | RegExp) => page.getByRole('textbox', {name, exact: true}),
     heading: (name: string | RegExp) => page.getByRole('heading', {name, exact: true}),
+    tab: (name: string) => page.getByRole('tab', {name, exact: true}),
+    radio: (name: string | RegExp) => page.getByRole('radio', {name, exact: true}),
+    dialog: (name: string | RegExp) => page.getByRole('dialog', {name, exact: true}),
     text: (words: string | RegExp) => page.getByText(words).filter({visible: true}),
 
     /** Opens the app; if it is running, kills it first. */
@@ -46,6 +49,8 @@ export async function createPhone(
     set: (changes: Partial<Conditions>) =>
       page.evaluate(next => void window.phone.simulator.setState(next), changes),
     state: (): Promise<Conditions> => page.evaluate(() => window.phone.simulator.getState()),
+    /** The paths of all files on the simulated disk. */
+    listStoredFiles: () => page.evaluate(() => window.phone.listStoredFiles()),
     wake: () => page.evaluate(() => window.phone.wakeApp()),
     tapLatestNotification: () =>
       page.evaluate(() => {
