@@ -23,3 +23,8 @@ export function typedPhoneOf(e164: string | null): TypedPhone {
     ? {country: phone.country, number: phone.formatNational()}
     : {country: HOME_COUNTRY, number: e164 ?? ''};
 }
+
+/** Formats `e164` for display: `+352 621 123 456`. */
+export function formatPhone(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}
