@@ -2,7 +2,7 @@ import type {FileContentInput} from '@heemfolio/contract';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LocalPdf} from '../types/media.types';
-import type {DocumentPlace} from '../types/queue.types';
+import type {DocumentTarget} from '../types/queue.types';
 import {showToast} from '../utils/showToast';
 import {useAccount} from './useRuntime';
 
@@ -27,8 +27,8 @@ export function useQueue() {
         await warnUnlessStored(queue.submit(draftId, content));
         askForNotifications();
       },
-      sendDocument: (fileId: string, place: DocumentPlace, pdf: LocalPdf) =>
-        warnUnlessStored(queue.sendDocument(fileId, place, pdf)),
+      sendDocument: (fileId: string, target: DocumentTarget, pdf: LocalPdf) =>
+        warnUnlessStored(queue.sendDocument(fileId, target, pdf)),
       sendReport: (fileId: string, pdf: LocalPdf, expectedVersion: number) =>
         warnUnlessStored(queue.sendReport(fileId, pdf, expectedVersion)),
     };

@@ -18,7 +18,7 @@ function Running({runtime, children}: {runtime: Runtime; children: ReactNode}) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
-        runtime.resume();
+        void runtime.resume();
       }
     });
     return () => subscription.remove();

@@ -80,6 +80,22 @@ export async function createRuntime({device, clock = systemClock, ...parts}: Run
     void sendLanguage();
   }
 
+  function setOnline(isOnline: boolean): void {
+    status.setState({isOnline});
+    resume();
+  }
+
+  /** iOS reports no network change to a suspended app, so an offline state may be out of date. */
+  async function resumeFromBackground(): Promise<void> {
+    resume();
+    if (!status.getState().isOnline) {
+      await backend.call('getHealth', {}).then(
+        () => setOnline(true),
+        () => undefined,
+      );
+    }
+  }
+
   showLanguage(status.getState().language);
   languages.store.subscribe(applyLanguage);
   session.store.subscribe(({account}, before) => {
@@ -91,10 +107,7 @@ export async function createRuntime({device, clock = systemClock, ...parts}: Run
       languages.settle().catch(onError);
     }
   });
-  const stopWatching = device.network.watch(isOnline => {
-    status.setState({isOnline});
-    resume();
-  });
+  const stopWatching = device.network.watch(setOnline);
   await session.restore();
 
   return {
@@ -103,7 +116,7 @@ export async function createRuntime({device, clock = systemClock, ...parts}: Run
     status,
     session,
     publicQueries,
-    resume,
+    resume: resumeFromBackground,
 
     async setLanguage(language: Language): Promise<void> {
       await languages.pick(language).catch(onError);
@@ -112,9 +125,11 @@ export async function createRuntime({device, clock = systemClock, ...parts}: Run
 
     /** Sends and collects what it can, until done or until the signal says that time is up. */
     async wake(signal: AbortSignal): Promise<void> {
-      resume();
-      const timeUp = new Promise<void>(resolve => onAbort(signal, resolve));
-      await Promise.race([session.store.getState().account?.catchUp(signal), timeUp]);
+      const timeout = new Promise<void>(resolve => onAbort(signal, resolve));
+      const completion = resumeFromBackground().then(() =>
+        session.store.getState().account?.catchUp(signal),
+      );
+      await Promise.race([completion, timeout]);
     },
 
     async stop(): Promise<void> {

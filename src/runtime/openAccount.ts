@@ -10,10 +10,12 @@ import {createOfflineKeeper} from '../services/offlineKeeper';
 import {openPush} from '../services/push';
 import {createQueryClient, refreshQueries} from '../services/queryClient';
 import {createQueue} from '../services/queue/queue';
+import {isTransient} from '../services/queue/retry';
 import type {Shelf} from '../services/shelf';
 import {createVisitCalendar} from '../services/visitCalendar';
 import {openDraftStore} from '../stores/draft.store';
 import {openJobStore} from '../stores/job.store';
+import type {SendFailure} from '../types/queue.types';
 import type {Clock} from '../utils/clock';
 
 interface AccountParts {
@@ -76,19 +78,25 @@ export async function openAccount({
     drafts,
     clock,
     onFile: acceptFile,
-    versionOf: fileId => reader.shown(fileId)?.version,
-    onGivenUp(fileId, failure, error) {
-      if (failure.cause === 'unexpected') {
-        onError(error);
-      }
-      void refreshFile(fileId);
-    },
+    getFileVersion: fileId => reader.shown(fileId)?.version,
+    onFinalFailure,
   });
   let newsRead: Promise<unknown> = Promise.resolve();
 
   function onChange(fileId: string, file: ValuationFile | null): Promise<unknown> {
-    const isGoing = !file || file.status === 'deletion_requested';
-    return Promise.all([calendar.follow(fileId, file), isGoing && queue.cancelLate(fileId)]);
+    return Promise.all([calendar.follow(fileId, file), queue.reconcileFile(fileId, file)]);
+  }
+
+  function onFinalFailure(fileId: string, failure: SendFailure, error: unknown): void {
+    if (failure.cause === 'unexpected') {
+      onError(error);
+    }
+    if (!isTransient(failure)) {
+      void push.notifySendFailure(fileId);
+      // The file may have been changed, closed or erased, whether or not it is cached here.
+      void queries.prefetchQuery({...reader.query(fileId), staleTime: 0});
+      void lists.refresh();
+    }
   }
 
   function onNews(fileIds: string[]): void {
@@ -96,10 +104,10 @@ export async function openAccount({
   }
 
   async function acceptFile(file: ValuationFile): Promise<void> {
-    await reader.accept(file);
-    if (file.audience === 'owner' && file.status === 'received') {
+    if (file.audience === 'owner') {
       await lists.addReceived(file);
     }
+    await reader.accept(file);
     void lists.refresh();
   }
 
@@ -107,10 +115,19 @@ export async function openAccount({
     await Promise.all([reader.refresh(fileId), lists.refresh()]);
   }
 
+  /** Works offline. Unsent uploads are left to the server's verdict: the device clock may be wrong. */
+  async function removeExpiredCopies(): Promise<void> {
+    for (const fileId of copies.dueForErasure()) {
+      reader.clearQueryData(fileId);
+      await Promise.all([lists.removeOwnerFile(fileId), calendar.follow(fileId, null)]);
+      await reader.dropCopies(fileId);
+    }
+  }
+
   await Promise.all([
-    drafts.sweep(),
+    drafts.sweep(fileId => Boolean(jobs.read(fileId)?.content)),
     jobs.sweep(),
-    ...copies.dueForErasure().map(reader.forget),
+    removeExpiredCopies(),
   ]).catch(onError);
 
   return {
@@ -133,6 +150,7 @@ export async function openAccount({
     resume(isOnline: boolean): void {
       queue.resume(isOnline);
       void drafts.saveAgain();
+      removeExpiredCopies().catch(onError);
       if (isOnline) {
         push.listen();
         void refreshQueries(queries);
@@ -144,7 +162,7 @@ export async function openAccount({
     /** One round of everything, for when the system wakes the app. */
     async catchUp(signal: AbortSignal): Promise<void> {
       await Promise.allSettled([
-        queue.whenIdle(),
+        queue.waitUntilIdle(),
         push.collect(signal),
         user().role === 'owner'
           ? queries.prefetchQuery(lists.ownerFiles)

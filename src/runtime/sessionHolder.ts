@@ -63,7 +63,7 @@ export function createSessionHolder({records, ...parts}: SessionParts) {
       clock,
       session,
       onRenewed: change,
-      onEnded: () => void inTurn(() => leave({hasExpired: true})),
+      onEnded: () => void inTurn(() => expireSession(api)),
     });
     const account = await openAccount({
       ...parts,
@@ -88,6 +88,13 @@ export function createSessionHolder({records, ...parts}: SessionParts) {
     store.setState({user: null, account: null, hasExpired});
     await Promise.all([closed, saveSecret()]);
     await Promise.all([caches.clear(), device.notifier.dismissAll()]).catch(onError);
+  }
+
+  /** Does nothing if another sign-in replaced `api`'s while this call was queued. */
+  async function expireSession(api: Backend): Promise<void> {
+    if (store.getState().account?.api === api) {
+      await leave({hasExpired: true});
+    }
   }
 
   const signIn = (session: Session): Promise<void> =>

@@ -11,7 +11,7 @@ import {
 import {infiniteQueryOptions, queryOptions, type QueryClient} from '@tanstack/react-query';
 import {z} from 'zod';
 import type {Backend} from '../api/backend';
-import {receivedSummaryOf} from '../utils/receivedSummaryOf';
+import {toOwnerSummary} from '../utils/toOwnerSummary';
 import {queryKeys} from './queryClient';
 import type {Records} from './records';
 
@@ -81,6 +81,17 @@ export function createFileLists({
     });
   }
 
+  async function readOwnerFiles(): Promise<FileSummary[]> {
+    await showStored(queryKeys.ownerFiles, summariesSchema);
+    return queries.getQueryData<FileSummary[]>(queryKeys.ownerFiles) ?? [];
+  }
+
+  /** Marks the list stale, so that the server's version is still fetched. */
+  async function writeOwnerFiles(files: FileSummary[]): Promise<void> {
+    queries.setQueryData(queryKeys.ownerFiles, files, {updatedAt: 0});
+    await store(queryKeys.ownerFiles, files);
+  }
+
   return {
     ownerFiles: storedQuery<FileSummary[]>(
       queryKeys.ownerFiles,
@@ -94,6 +105,10 @@ export function createFileLists({
       z.array(visitSchema),
       signal => everyPage(cursor => api.call('listVisits', {query: {cursor}}, {signal})),
       onVisits,
+    ),
+
+    proposals: storedQuery([...queryKeys.lists, 'proposals'], z.array(visitSchema), signal =>
+      everyPage(cursor => api.call('listVisits', {query: {state: 'proposed', cursor}}, {signal})),
     ),
 
     inboxCounts: (scope: FileFilter['scope'] = 'all') =>
@@ -126,14 +141,21 @@ export function createFileLists({
 
     /** Lists a file the moment it is received, since its draft goes and the network may too. */
     async addReceived(file: OwnerFile): Promise<void> {
-      const queryKey = queryKeys.ownerFiles;
-      await showStored(queryKey, summariesSchema);
-      const listed = queries.getQueryData<FileSummary[]>(queryKey) ?? [];
-      if (!listed.some(({id, status}) => id === file.id && status !== 'draft')) {
-        await queries.cancelQueries({queryKey});
-        const files = [receivedSummaryOf(file), ...listed.filter(({id}) => id !== file.id)];
-        queries.setQueryData(queryKey, files);
-        await store(queryKey, files);
+      const isListed = (await readOwnerFiles()).some(
+        ({id, status}) => id === file.id && status !== 'draft',
+      );
+      if (!isListed) {
+        // A response already in flight would overwrite the new row.
+        await queries.cancelQueries({queryKey: queryKeys.ownerFiles});
+        const otherFiles = (await readOwnerFiles()).filter(({id}) => id !== file.id);
+        await writeOwnerFiles([toOwnerSummary(file), ...otherFiles]);
+      }
+    },
+
+    async removeOwnerFile(fileId: string): Promise<void> {
+      const files = await readOwnerFiles();
+      if (files.some(({id}) => id === fileId)) {
+        await writeOwnerFiles(files.filter(({id}) => id !== fileId));
       }
     },
 

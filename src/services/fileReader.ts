@@ -35,11 +35,29 @@ export function createFileReader({
     await Promise.all([dropCopies(fileId), onChange(fileId, null)]).catch(onError);
   }
 
+  function clearQueryData(fileId: string): void {
+    const cached = queries.getQueryCache().find({queryKey: queryKeys.file(fileId)});
+    cached?.setState({data: undefined, status: 'pending'});
+  }
+
+  /** A report may have been replaced because it was someone else's. */
+  async function removeReplacedReport(file: ValuationFile): Promise<void> {
+    const previous = file.report && (await copies.read(file.id))?.report;
+    if (previous && previous.mediaRef !== file.report?.mediaRef) {
+      await media.remove({kind: 'report', fileId: file.id, mediaRef: previous.mediaRef});
+    }
+  }
+
+  async function saveCopy(file: ValuationFile): Promise<void> {
+    await removeReplacedReport(file);
+    await copies.save(file);
+  }
+
   async function keep(file: ValuationFile): Promise<void> {
     const isWithheld = file.audience === 'expert' && file.status === 'deletion_requested';
     const mayStore = !isWithheld && file.status !== 'draft';
     await Promise.all([
-      mayStore ? copies.save(file) : dropCopies(file.id),
+      mayStore ? saveCopy(file) : dropCopies(file.id),
       onChange(file.id, file),
     ]).catch(onError);
   }
@@ -62,7 +80,7 @@ export function createFileReader({
     } catch (error) {
       if (error instanceof Refusal && error.code === 'not_found') {
         await forget(fileId);
-        queries.getQueryCache().find({queryKey})?.setState({data: undefined, status: 'pending'});
+        clearQueryData(fileId);
       }
       throw error;
     }
@@ -76,6 +94,7 @@ export function createFileReader({
     shown,
     forget,
     dropCopies,
+    clearQueryData,
 
     /** Takes the file that a write answered. */
     async accept(file: ValuationFile): Promise<void> {

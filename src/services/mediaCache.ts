@@ -3,9 +3,9 @@ import type {LocalFiles} from '../device/localFiles';
 import type {RemoteMedia} from '../types/media.types';
 import type {OfflineCopies} from './offlineCopies';
 
-export const MOST_DOWNLOADS = 4;
+const MAX_CONCURRENT_DOWNLOADS = 4;
 
-const ENDINGS: Record<RemoteMedia['kind'], string> = {
+const FILE_SUFFIXES: Record<RemoteMedia['kind'], string> = {
   photo: '.jpg',
   thumbnail: '-thumbnail.jpg',
   document: '.pdf',
@@ -25,7 +25,7 @@ export function createMediaCache({api, files, copies}: MediaCacheParts) {
     {fileId: string; request: AbortController; stored: Promise<void>}
   >();
   const waiting: (() => void)[] = [];
-  let freeSlots = MOST_DOWNLOADS;
+  let freeSlots = MAX_CONCURRENT_DOWNLOADS;
 
   async function takeSlot({kind}: RemoteMedia): Promise<void> {
     if (freeSlots > 0) {
@@ -71,10 +71,16 @@ export function createMediaCache({api, files, copies}: MediaCacheParts) {
     return stored;
   }
 
+  function getCachePath({kind, fileId, mediaRef}: RemoteMedia): string {
+    return `${copies.folderOf(fileId)}/${encodeURIComponent(mediaRef)}${FILE_SUFFIXES[kind]}`;
+  }
+
   return {
+    remove: (source: RemoteMedia) => files.remove(getCachePath(source)),
+
     /** The medium's local path. The signal only gives up its place in the line. */
     async pathOf(source: RemoteMedia, signal?: AbortSignal): Promise<string> {
-      const path = `${copies.folderOf(source.fileId)}/${encodeURIComponent(source.mediaRef)}${ENDINGS[source.kind]}`;
+      const path = getCachePath(source);
       const isStored = async () => (await files.sizeOf(path)) !== null;
       if (await isStored()) {
         copies.touch(source.fileId);

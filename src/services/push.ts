@@ -4,8 +4,9 @@ import {z} from 'zod';
 import type {Backend} from '../api/backend';
 import type {Notifier} from '../device/notifier';
 import type {Clock} from '../utils/clock';
+import {newId} from '../utils/newId';
 import {onAbort} from '../utils/onAbort';
-import {requestedPause} from './queue/tries';
+import {getRetryAfterMs} from './queue/retry';
 import type {Records} from './records';
 
 /** Under the minute after which proxies drop a silent request. */
@@ -39,6 +40,7 @@ export async function openPush({
   onError,
 }: PushParts) {
   let shownIds = (await records.read(SHOWN_KEY, z.array(z.string()))) ?? [];
+  const notifiedFailureIds = new Set<string>();
   let isRegistered = false;
   let listening: AbortController | undefined;
 
@@ -86,7 +88,7 @@ export async function openPush({
         }
         backoff = SHORTEST_PAUSE_MS;
       } catch (error) {
-        await pause(Math.max(clock.jitter(backoff), requestedPause(error)), signal);
+        await pause(Math.max(clock.jitter(backoff), getRetryAfterMs(error)), signal);
         backoff = Math.min(2 * backoff, LONGEST_PAUSE_MS);
       }
     }
@@ -101,6 +103,23 @@ export async function openPush({
       listening?.abort();
       listening = new AbortController();
       void keepCollecting(listening.signal);
+    },
+
+    /** A local notification, once per file: the queue may fail while the app is in the background. */
+    async notifySendFailure(fileId: string): Promise<void> {
+      if (notifiedFailureIds.has(fileId)) {
+        return;
+      }
+      notifiedFailureIds.add(fileId);
+      const notification = {
+        id: newId(),
+        kind: 'send_failed',
+        fileId,
+        title: t('sending.status.failed'),
+        body: t('sending.hint.failed'),
+        at: new Date(clock.now()).toISOString(),
+      };
+      await notifier.show(notification, t('sending.channelName')).catch(onError);
     },
 
     async askPermissionOnce(): Promise<void> {

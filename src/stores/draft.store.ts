@@ -103,7 +103,9 @@ export async function openDraftStore(parts: DraftStoreParts) {
     read,
     folderOf: (id: string) => shelf.within(id).folder,
     saveAgain: () => saveWithUnsaved(),
-    sweep: () => shelf.sweep(id => read(id) !== undefined),
+    /** A queued submission keeps its media even if a full disk kept its draft from being stored. */
+    sweep: (isQueued: (id: string) => boolean) =>
+      shelf.sweep(id => read(id) !== undefined || isQueued(id)),
 
     create(): string {
       const {drafts, untouchedId} = store.getState();

@@ -47,6 +47,8 @@ export async function openJobStore(shelf: Shelf) {
     read,
     put,
     change,
+    /** Deletes the stored record and keeps the job in memory. */
+    removeRecord: records.remove,
     /** Where a late document or a report waits. */
     folderOf: (fileId: string) => shelf.within(fileId).folder,
     sweep: () => shelf.sweep(fileId => fileIds.includes(fileId)),

@@ -15,15 +15,15 @@ const failureSchema = z.object({
 export type SendFailure = z.infer<typeof failureSchema>;
 
 /** `failure` is set once the queue has given up. */
-const triesSchema = z.object({
+const retryStateSchema = z.object({
   attempts: z.number(),
   retryAt: z.number(),
   failure: failureSchema.nullable(),
 });
-export type Tries = z.infer<typeof triesSchema>;
+export type RetryState = z.infer<typeof retryStateSchema>;
 
-const documentPlaceSchema = documentNamingSchema.extend({documentId: z.string()});
-export type DocumentPlace = z.infer<typeof documentPlaceSchema>;
+const documentTargetSchema = documentNamingSchema.extend({documentId: z.string()});
+export type DocumentTarget = z.infer<typeof documentTargetSchema>;
 
 const targetSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -33,7 +33,7 @@ const targetSchema = z.discriminatedUnion('kind', [
     position: z.number(),
     thumbnailPath: z.string(),
   }),
-  documentPlaceSchema.extend({kind: z.literal('document'), pages: z.number()}),
+  documentTargetSchema.extend({kind: z.literal('document'), pages: z.number()}),
   z.object({kind: z.literal('report'), expectedVersion: z.number()}),
 ]);
 export type UploadTarget = z.infer<typeof targetSchema>;
@@ -42,7 +42,7 @@ const itemSchema = z.object({
   media: localMediaSchema,
   target: targetSchema,
   isUploaded: z.boolean(),
-  tries: triesSchema,
+  retry: retryStateSchema,
 });
 export type QueueItem = z.infer<typeof itemSchema>;
 
@@ -53,7 +53,7 @@ export type QueueItem = z.infer<typeof itemSchema>;
 export const jobSchema = z.object({
   fileId: z.string(),
   step: z.enum(['save', 'submit', 'withdraw', 'reread']),
-  tries: triesSchema,
+  retry: retryStateSchema,
   /** Only a submission has content. */
   content: z
     .custom<FileContentInput>(value => fileContentSchema.safeParse(value).success)

@@ -1,27 +1,35 @@
 import type {FileContentInput} from '@heemfolio/contract';
 import type {Draft} from '../../types/draft.types';
-import type {LocalMedia} from '../../types/media.types';
+import type {LocalMedia, LocalPdf, LocalPhoto} from '../../types/media.types';
 import type {Job, QueueItem, UploadTarget} from '../../types/queue.types';
-import {UNTRIED} from './tries';
+import {INITIAL_RETRY_STATE} from './retry';
 
-export function itemOf({id, path, sizeBytes, sha256}: LocalMedia, target: UploadTarget): QueueItem {
-  return {media: {id, path, sizeBytes, sha256}, target, isUploaded: false, tries: UNTRIED};
+export function createItem(
+  {id, path, sizeBytes, sha256}: LocalMedia,
+  target: UploadTarget,
+): QueueItem {
+  return {
+    media: {id, path, sizeBytes, sha256},
+    target,
+    isUploaded: false,
+    retry: INITIAL_RETRY_STATE,
+  };
 }
 
 /** The id under which the server lists what this item fills. */
-export function placeOf({media, target}: QueueItem): string {
+export function getTargetId({media, target}: QueueItem): string {
   if (target.kind === 'report') {
     return target.kind;
   }
   return target.kind === 'document' ? target.documentId : media.id;
 }
 
-export function emptyJob(fileId: string, step: Job['step']): Job {
-  return {fileId, step, tries: UNTRIED, content: null, mayBeReceived: false, items: []};
+export function createEmptyJob(fileId: string, step: Job['step']): Job {
+  return {fileId, step, retry: INITIAL_RETRY_STATE, content: null, mayBeReceived: false, items: []};
 }
 
 /** The media come from the draft, so that the content never lists what the phone cannot send. */
-export function submissionOf(draft: Draft, content: FileContentInput): Job {
+export function createSubmission(draft: Draft, content: FileContentInput): Job {
   const documents = content.documents.map(listed => ({
     listed,
     pdf: draft.documents.find(({id}) => id === listed.id)?.pdf,
@@ -34,7 +42,7 @@ export function submissionOf(draft: Draft, content: FileContentInput): Job {
     ({listed: {id, docType, otherKind = null, title = null}, pdf}) =>
       pdf
         ? [
-            itemOf(pdf, {
+            createItem(pdf, {
               kind: 'document',
               documentId: id,
               docType,
@@ -47,7 +55,7 @@ export function submissionOf(draft: Draft, content: FileContentInput): Job {
   );
   const photoItems = rooms.flatMap(({listed, photos}) =>
     photos.map((photo, index) =>
-      itemOf(photo, {
+      createItem(photo, {
         kind: 'photo',
         roomId: listed.id,
         roomName: listed.name,
@@ -58,7 +66,7 @@ export function submissionOf(draft: Draft, content: FileContentInput): Job {
   );
 
   return {
-    ...emptyJob(draft.id, 'save'),
+    ...createEmptyJob(draft.id, 'save'),
     content: {
       ...content,
       documents: documents.map(({listed, pdf}) => ({
@@ -74,12 +82,50 @@ export function submissionOf(draft: Draft, content: FileContentInput): Job {
   };
 }
 
-/** The same submission after its draft lost or replaced an item; what was sent stays sent. */
-export function amended(job: Job, draft: Draft, content: FileContentInput): Job {
-  const next = submissionOf(draft, content);
+export function createReplacementItem(
+  {target}: QueueItem,
+  media: LocalPdf | LocalPhoto,
+): QueueItem {
+  if (target.kind === 'photo' && 'thumbnailPath' in media) {
+    return createItem(media, {...target, thumbnailPath: media.thumbnailPath});
+  }
+  if (target.kind === 'document' && 'pages' in media) {
+    return createItem(media, {...target, pages: media.pages});
+  }
+  return createItem(media, target);
+}
+
+/** With a null `replacement`, a document becomes `pending_later` and a photo is unlisted. */
+function replaceInContent(
+  content: FileContentInput,
+  item: QueueItem,
+  replacement: QueueItem | null,
+): FileContentInput {
+  const targetId = getTargetId(item);
+  const replacementIds = replacement ? [replacement.media.id] : [];
   return {
-    ...next,
-    mayBeReceived: job.mayBeReceived,
-    items: next.items.map(item => job.items.find(({media}) => media.id === item.media.id) ?? item),
+    ...content,
+    documents: content.documents.map(document =>
+      document.id === targetId && !replacement ? {...document, state: 'pending_later'} : document,
+    ),
+    rooms: content.rooms
+      .map(room => ({
+        ...room,
+        photos: room.photos.flatMap(photo =>
+          photo.id === targetId ? replacementIds.map(id => ({...photo, id})) : photo,
+        ),
+      }))
+      .filter(room => room.photos.length > 0),
+  };
+}
+
+/** Reads only the job, so a damaged draft cannot remove other items. Uploaded items stay uploaded. */
+export function replaceInJob(job: Job, item: QueueItem, replacement: QueueItem | null): Job {
+  return {
+    ...job,
+    step: job.content ? 'save' : job.step,
+    retry: INITIAL_RETRY_STATE,
+    content: job.content && replaceInContent(job.content, item, replacement),
+    items: job.items.flatMap(other => (other === item ? (replacement ?? []) : other)),
   };
 }

@@ -1,170 +1,170 @@
-import type {FileContentInput} from '@heemfolio/contract';
+import type {FileContentInput, ValuationFile} from '@heemfolio/contract';
 import type {LocalPdf, LocalPhoto} from '../../types/media.types';
-import type {DocumentPlace, Job, QueueItem, UploadTarget} from '../../types/queue.types';
-import {amended, emptyJob, itemOf, placeOf, submissionOf} from './jobs';
+import type {DocumentTarget, Job, QueueItem, UploadTarget} from '../../types/queue.types';
+import {
+  createEmptyJob,
+  createItem,
+  createReplacementItem,
+  createSubmission,
+  getTargetId,
+  replaceInJob,
+} from './jobs';
+import {INITIAL_RETRY_STATE, clearTransientFailure} from './retry';
 import {createSender, type SenderParts} from './sender';
-import {createSteps} from './steps';
+import {createSteps, type WithdrawalOutcome} from './steps';
 import {swapInDraft} from './swapInDraft';
-import {UNTRIED, revived} from './tries';
 
 interface QueueParts extends SenderParts {
-  /** The file's version as the expert now sees it. */
-  versionOf(fileId: string): number | undefined;
+  /** The version of the file that the expert currently sees. */
+  getFileVersion(fileId: string): number | undefined;
 }
 
-/** One account's submissions, late documents and reports, from the tap until the server holds them. */
+/**
+ * One account's submissions, late documents and reports, from the tap until the server holds them.
+ * `submit`, `sendDocument` and `sendReport` resolve to whether the job was persisted.
+ */
 export function createQueue(parts: QueueParts) {
-  const {jobs, drafts, files, versionOf} = parts;
+  const {jobs, drafts, files, getFileVersion} = parts;
   const steps = createSteps(parts);
   const sender = createSender(parts, steps);
 
-  /** A job that the phone cannot store is still sent, which is also what frees its disk. */
-  function enqueue(job: Job): Promise<boolean> {
-    sender.abort(
+  /** A job that cannot be persisted is still sent, which is also what frees the disk. */
+  function enqueueJob(job: Job): Promise<boolean> {
+    sender.abortTasks(
       ({job: {fileId}, item}) =>
         fileId === job.fileId && !job.items.some(({media}) => media.id === item?.media.id),
     );
-    const stored = jobs.put(job.fileId, job);
-    sender.pump();
-    return stored;
+    const isStored = jobs.put(job.fileId, job);
+    sender.startDueTasks();
+    return isStored;
   }
 
-  /** A newer PDF for the same document or report replaces the one that still waits. */
-  async function enqueueLate(
-    fileId: string,
-    pdf: LocalPdf,
-    target: UploadTarget,
-  ): Promise<boolean> {
-    const job = jobs.read(fileId) ?? emptyJob(fileId, 'reread');
-    const added = itemOf(pdf, target);
-    const replaced = job.items.find(item => placeOf(item) === placeOf(added));
-    const isStored = await enqueue({
-      ...job,
-      tries: UNTRIED,
-      items: [...job.items.filter(item => item !== replaced), added],
+  /** A newer PDF for the same document or report replaces the one that is still queued. */
+  async function enqueueLateItem(fileId: string, added: QueueItem): Promise<boolean> {
+    const existing = jobs.read(fileId);
+    const items = existing?.step === 'reread' ? existing.items : [];
+    const replaced = items.find(item => getTargetId(item) === getTargetId(added));
+    const isStored = await enqueueJob({
+      ...createEmptyJob(fileId, 'reread'),
+      items: [...items.filter(item => item !== replaced), added],
     });
-    if (replaced && replaced.media.path !== pdf.path) {
+    if (isStored && replaced && replaced.media.path !== added.media.path) {
       await files.remove(replaced.media.path);
     }
     return isStored;
   }
 
-  /** Without a replacement the item is left out; a submission's document becomes one to send later. */
-  async function replace(
+  /** A null `media` drops the item; a submission's document then becomes one to send later. */
+  async function replaceItem(
     fileId: string,
     mediaId: string,
-    replacement: LocalPdf | LocalPhoto | null,
+    media: LocalPdf | LocalPhoto | null,
   ): Promise<void> {
     const job = jobs.read(fileId);
-    const item = job?.items.find(({media}) => media.id === mediaId);
+    const item = job?.items.find(candidate => candidate.media.id === mediaId);
     if (!job || !item) {
       return;
     }
+    const replacement = media && createReplacementItem(item, media);
     if (job.content) {
-      const swapped = swapInDraft(drafts, fileId, item, replacement);
-      const draft = drafts.read(fileId);
-      await Promise.all([swapped, draft && enqueue(amended(job, draft, job.content))]);
-      await files.remove(item.media.path);
-    } else if (replacement && 'pages' in replacement) {
-      const {target} = item;
-      await enqueueLate(
-        fileId,
-        replacement,
-        target.kind === 'document' ? {...target, pages: replacement.pages} : target,
-      );
+      const [isStored] = await Promise.all([
+        enqueueJob(replaceInJob(job, item, replacement)),
+        swapInDraft(drafts, fileId, item, media),
+      ]);
+      if (isStored) {
+        await files.remove(item.media.path);
+      }
+    } else if (replacement) {
+      await enqueueLateItem(fileId, replacement);
     } else {
-      sender.abort(({key}) => key === mediaId);
-      await steps.release(fileId, [item]);
+      sender.abortTasks(({key}) => key === mediaId);
+      await steps.removeLateItems(fileId, [item]);
     }
   }
 
-  function retried(fileId: string, item: QueueItem): QueueItem {
+  /** Needs the server, and rejects without it, only when a submit call went unanswered. */
+  async function withdrawSubmission(fileId: string): Promise<WithdrawalOutcome> {
+    if (jobs.read(fileId)?.mayBeReceived) {
+      await steps.withdrawFile(fileId);
+    }
+    if (!drafts.read(fileId)) {
+      return 'received';
+    }
+    if (!(await enqueueJob(createEmptyJob(fileId, 'withdraw')))) {
+      // On a full disk the stored submission would otherwise be sent after a restart.
+      await jobs.removeRecord(fileId);
+    }
+    return 'withdrawn';
+  }
+
+  function resetItem(fileId: string, item: QueueItem): QueueItem {
     const {target} = item;
     return {
       ...item,
-      tries: UNTRIED,
+      retry: INITIAL_RETRY_STATE,
       target:
         target.kind === 'report'
-          ? {...target, expectedVersion: versionOf(fileId) ?? target.expectedVersion}
+          ? {...target, expectedVersion: getFileVersion(fileId) ?? target.expectedVersion}
           : target,
     };
   }
 
   return {
-    replace,
+    replace: replaceItem,
     stop: sender.stop,
-    whenIdle: sender.whenIdle,
+    waitUntilIdle: sender.waitUntilIdle,
 
-    /** Like the other two ways in, it tells whether the job will outlive a restart. */
     async submit(draftId: string, content: FileContentInput): Promise<boolean> {
       const draft = drafts.read(draftId);
       const isRepeat = !draft || jobs.read(draftId)?.content;
-      return isRepeat ? true : enqueue(submissionOf(draft, content));
+      return isRepeat ? true : enqueueJob(createSubmission(draft, content));
     },
 
-    sendDocument: (
-      fileId: string,
-      {documentId, docType, otherKind, title}: DocumentPlace,
-      pdf: LocalPdf,
-    ) =>
-      enqueueLate(fileId, pdf, {
-        kind: 'document',
-        documentId,
-        docType,
-        otherKind,
-        title,
-        pages: pdf.pages,
-      }),
+    sendDocument(fileId: string, document: DocumentTarget, pdf: LocalPdf): Promise<boolean> {
+      const target: UploadTarget = {...document, kind: 'document', pages: pdf.pages};
+      return enqueueLateItem(fileId, createItem(pdf, target));
+    },
 
     sendReport: (fileId: string, pdf: LocalPdf, expectedVersion: number) =>
-      enqueueLate(fileId, pdf, {kind: 'report', expectedVersion}),
+      enqueueLateItem(fileId, createItem(pdf, {kind: 'report', expectedVersion})),
 
-    /** Where to put a photo or PDF before handing it to the queue. */
+    /** The directory in which to store a photo or PDF before passing it to the queue. */
     folderOf: (fileId: string) => (jobs.read(fileId)?.content ? drafts : jobs).folderOf(fileId),
 
-    /** Tries one failed item again, or else everything of the file that failed. */
+    /** Retries the failed item `mediaId`, or without it everything of the file that failed. */
     retry(fileId: string, mediaId?: string): void {
       void jobs.change(fileId, ({items}) => ({
-        tries: UNTRIED,
+        retry: INITIAL_RETRY_STATE,
         items: items.map(item =>
-          item.tries.failure && (mediaId ?? item.media.id) === item.media.id
-            ? retried(fileId, item)
+          item.retry.failure && (mediaId ?? item.media.id) === item.media.id
+            ? resetItem(fileId, item)
             : item,
         ),
       }));
-      sender.pump();
+      sender.startDueTasks();
     },
 
-    /** Needs the server, and rejects without it, only when a submit call went unanswered. */
-    async takeBack(fileId: string): Promise<'withdrawn' | 'received'> {
+    /** Paused meanwhile, or the sender would rebuild and submit the draft that was just deleted. */
+    takeBack: (fileId: string) => sender.withJobPaused(fileId, () => withdrawSubmission(fileId)),
+
+    /** Deletes the local data that the server's `file` makes obsolete; null means erased. */
+    async reconcileFile(fileId: string, file: ValuationFile | null): Promise<void> {
       const job = jobs.read(fileId);
-      if (job?.mayBeReceived) {
-        await steps.withdraw(fileId);
+      if (job?.step === 'reread' && (!file || file.status === 'deletion_requested')) {
+        sender.abortTasks(task => task.job.fileId === fileId);
+        await steps.removeLateItems(fileId, job.items);
       }
-      if (!drafts.read(fileId)) {
-        return 'received';
-      }
-      await enqueue(emptyJob(fileId, 'withdraw'));
-      return 'withdrawn';
-    },
-
-    /** Drops the late documents or the report of a file that takes no more. */
-    async cancelLate(fileId: string): Promise<void> {
-      const job = jobs.read(fileId);
-      if (job?.step === 'reread') {
-        sender.abort(task => task.job.fileId === fileId);
-        await steps.release(fileId, job.items);
+      if (file?.fileNumber && drafts.read(fileId)) {
+        await steps.clearSubmission(fileId);
       }
     },
 
+    /** Rewriting every job also persists those that a full disk rejected earlier. */
     resume(isOnline: boolean): void {
-      const failedJobs = Object.values(jobs.store.getState().jobs).filter(job =>
-        [job, ...job.items].some(({tries}) => tries.failure),
-      );
-      for (const {fileId} of failedJobs) {
-        void jobs.change(fileId, ({tries, items}) => ({
-          tries: revived(tries),
-          items: items.map(item => ({...item, tries: revived(item.tries)})),
+      for (const fileId of Object.keys(jobs.store.getState().jobs)) {
+        void jobs.change(fileId, ({retry, items}) => ({
+          retry: clearTransientFailure(retry),
+          items: items.map(item => ({...item, retry: clearTransientFailure(item.retry)})),
         }));
       }
       sender.resume(isOnline);

@@ -1,9 +1,9 @@
 import {LIMITS, MB} from '@heemfolio/contract';
-import type {Job, QueueItem, Tries} from '../../types/queue.types';
+import type {Job, QueueItem, RetryState} from '../../types/queue.types';
 
-export const MOST_UPLOADS = 3;
+const MAX_CONCURRENT_UPLOADS = 3;
 /** iOS holds each request's body in memory. The largest document still leaves room for a photo. */
-export const MOST_BYTES_IN_FLIGHT = LIMITS.mediaBytes + 4 * MB;
+const MAX_BYTES_IN_FLIGHT = LIMITS.mediaBytes + 4 * MB;
 /**
  * The next upload starts when the running ones have this little left to send. That keeps the wire
  * busy across round trips, while a cut connection loses hardly more than one item's progress.
@@ -15,7 +15,7 @@ export interface Task {
   key: string;
   job: Job;
   item?: QueueItem;
-  tries: Tries;
+  retry: RetryState;
 }
 
 function isStepReady({step, items}: Job): boolean {
@@ -26,15 +26,15 @@ function isStepReady({step, items}: Job): boolean {
 }
 
 /** What a job can do next, whatever the network and the time. */
-export function tasksOf(job: Job): Task[] {
-  const step = isStepReady(job) ? [{key: job.fileId, job, tries: job.tries}] : [];
+export function listTasks(job: Job): Task[] {
+  const step = isStepReady(job) ? [{key: job.fileId, job, retry: job.retry}] : [];
   const uploads = (job.step === 'save' ? [] : job.items)
     .filter(item => !item.isUploaded)
-    .map(item => ({key: item.media.id, job, item, tries: item.tries}));
-  return [...step, ...uploads].filter(task => !task.tries.failure);
+    .map(item => ({key: item.media.id, job, item, retry: item.retry}));
+  return [...step, ...uploads].filter(task => !task.retry.failure);
 }
 
-export function hasRoomFor(
+export function hasCapacityFor(
   item: QueueItem,
   running: QueueItem[],
   bytesSent: Record<string, number>,
@@ -43,8 +43,8 @@ export function hasRoomFor(
   const sent = running.reduce((sum, {media}) => sum + (bytesSent[media.id] ?? 0), 0);
   return (
     running.length === 0 ||
-    (running.length < MOST_UPLOADS &&
+    (running.length < MAX_CONCURRENT_UPLOADS &&
       inFlight - sent <= OVERLAP_BYTES &&
-      inFlight + item.media.sizeBytes <= MOST_BYTES_IN_FLIGHT)
+      inFlight + item.media.sizeBytes <= MAX_BYTES_IN_FLIGHT)
   );
 }

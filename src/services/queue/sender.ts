@@ -1,40 +1,44 @@
-import {Unreachable, type Backend} from '../../api/backend';
+import {Refusal} from '@heemfolio/contract';
+import type {Backend} from '../../api/backend';
 import type {QueueItem, SendFailure} from '../../types/queue.types';
 import type {Clock} from '../../utils/clock';
-import {watchLink} from './link';
-import {hasRoomFor, tasksOf, type Task} from './schedule';
-import {recoveryFrom, type StepParts, type Steps} from './steps';
-import {afterAttempt, failureOf, isPassing, requestedPause, waitLeft} from './tries';
+import {isOutageError, watchLink} from './link';
+import {countFailedAttempt, getRemainingDelayMs, getRetryAfterMs} from './retry';
+import {hasCapacityFor, listTasks, type Task} from './schedule';
+import {planRecovery, type StepParts, type Steps} from './steps';
 import {uploadItem} from './upload';
 
-/** A background wake lasts half a minute, so a retry further off than this is left to the next. */
-const WORTH_WAITING_MS = 10_000;
+/** A background wake lasts 30 s, so a retry due later than this does not delay `waitUntilIdle`. */
+const IDLE_THRESHOLD_MS = 10_000;
 
 export interface SenderParts extends StepParts {
-  /** Without a token, for asking whether the server is there. */
+  /** Unauthenticated, for health probes. */
   backend: Backend;
   clock: Clock;
-  onGivenUp(fileId: string, failure: SendFailure, error: unknown): void;
+  /** Called after a permanent refusal or the last attempt. */
+  onFinalFailure(fileId: string, failure: SendFailure, error: unknown): void;
 }
 
-interface Running {
+interface RunningTask {
   task: Task;
   request: AbortController;
-  ended: Promise<void>;
+  completion: Promise<void>;
 }
 
-/** Works through the stored jobs for as long as the link is up. */
+/** Runs the tasks of the stored jobs while the link is up. */
 export function createSender(parts: SenderParts, steps: Steps) {
-  const {backend, jobs, clock, onGivenUp} = parts;
-  const running = new Map<string, Running>();
+  const {backend, jobs, clock, onFinalFailure} = parts;
+  const running = new Map<string, RunningTask>();
+  const pausedFileIds = new Set<string>();
   const idleListeners: (() => void)[] = [];
   let isActive = false;
-  let pausedUntil = 0;
+  /** A Retry-After applies to every task. */
+  let throttledUntil = 0;
   let cancelTimer: (() => void) | undefined;
 
   const link = watchLink(backend, clock, isLinkUp => {
     jobs.store.setState({isLinkUp});
-    pump();
+    startDueTasks();
   });
 
   async function upload(fileId: string, item: QueueItem, signal: AbortSignal): Promise<void> {
@@ -45,7 +49,7 @@ export function createSender(parts: SenderParts, steps: Steps) {
         signal,
         onProgress(bytes) {
           jobs.setBytesSent(id, Math.min(bytes, sizeBytes));
-          pump();
+          startDueTasks();
         },
       });
       if (!signal.aborted) {
@@ -56,101 +60,127 @@ export function createSender(parts: SenderParts, steps: Steps) {
     }
   }
 
-  async function recordFailure(
-    {job: {fileId}, item, tries}: Task,
-    error: unknown,
-    signal: AbortSignal,
-  ): Promise<void> {
-    // Only a server that answers can use up an attempt.
-    const isOutage = !signal.aborted && error instanceof Unreachable && !(await link.check());
+  async function recordFailure(task: Task, error: unknown, signal: AbortSignal): Promise<void> {
+    const {fileId} = task.job;
+    const throttleMs = Math.max(getRemainingDelayMs(throttledUntil, clock), getRetryAfterMs(error));
+    throttledUntil = throttleMs > 0 ? clock.now() + throttleMs : 0;
+    // A failure counts as an attempt only while the server is healthy.
+    const isOutage = !signal.aborted && isOutageError(error) && !(await link.check());
     const job = jobs.read(fileId);
     if (isOutage || signal.aborted || !job) {
       return;
     }
-    const recovery = recoveryFrom(error, job);
-    const next = afterAttempt(
-      tries,
-      error,
-      recovery !== undefined || isPassing(failureOf(error)),
-      clock,
-    );
-    pausedUntil = Math.max(pausedUntil, clock.now() + requestedPause(error));
-    void jobs.change(fileId, () => ({...recovery, ...(!item && {tries: next})}));
-    if (item) {
-      void jobs.changeItem(fileId, item.media.id, () => ({tries: next}));
+
+    const recovery = planRecovery(error, job);
+    if (recovery) {
+      // The job's other uploads were addressed to the server draft that is about to be rebuilt.
+      abortTasks(other => other.job.fileId === fileId);
+      void jobs.change(fileId, () => recovery);
     }
-    if (next.failure) {
-      onGivenUp(fileId, next.failure, error);
+    const cause = recovery ? new Refusal('items_missing') : error;
+    const retry = countFailedAttempt(task.retry, cause, clock);
+    if (task.item) {
+      void jobs.changeItem(fileId, task.item.media.id, () => ({retry}));
+    } else {
+      void jobs.change(fileId, () => ({retry}));
+    }
+    if (retry.failure) {
+      onFinalFailure(fileId, retry.failure, error);
     }
   }
 
-  function start(task: Task): void {
+  function startTask(task: Task): void {
     const request = new AbortController();
     const {signal} = request;
-    const ended = (
-      task.item ? upload(task.job.fileId, task.item, signal) : steps.run(task.job, signal)
+    const completion = (
+      task.item ? upload(task.job.fileId, task.item, signal) : steps.runStep(task.job, signal)
     )
       .catch((error: unknown) => recordFailure(task, error, signal))
       .finally(() => {
         running.delete(task.key);
-        pump();
+        startDueTasks();
       });
-    running.set(task.key, {task, request, ended});
+    running.set(task.key, {task, request, completion});
   }
 
-  function mayStart({item}: Task): boolean {
+  function canStart({item}: Task): boolean {
     const uploads = [...running.values()].flatMap(({task}) => task.item ?? []);
-    return !item || hasRoomFor(item, uploads, jobs.store.getState().bytesSent);
+    return !item || hasCapacityFor(item, uploads, jobs.store.getState().bytesSent);
   }
 
-  function pump(): void {
-    cancelTimer?.();
+  function listPendingTasks(): Task[] {
     const state = jobs.store.getState();
-    const tasks = isActive && state.isLinkUp ? Object.values(state.jobs).flatMap(tasksOf) : [];
-    let shortestWait = Infinity;
-    for (const task of tasks.filter(({key}) => !running.has(key))) {
-      const wait = waitLeft(Math.max(task.tries.retryAt, pausedUntil), clock);
-      if (wait > 0) {
-        shortestWait = Math.min(shortestWait, wait);
-      } else if (mayStart(task)) {
-        start(task);
+    if (!isActive || !state.isLinkUp) {
+      return [];
+    }
+    return Object.values(state.jobs)
+      .filter(({fileId}) => !pausedFileIds.has(fileId))
+      .flatMap(listTasks)
+      .filter(({key}) => !running.has(key));
+  }
+
+  function startDueTasks(): void {
+    cancelTimer?.();
+    let minDelayMs = Infinity;
+    for (const task of listPendingTasks()) {
+      const delayMs = getRemainingDelayMs(Math.max(task.retry.retryAt, throttledUntil), clock);
+      if (delayMs > 0) {
+        minDelayMs = Math.min(minDelayMs, delayMs);
+      } else if (canStart(task)) {
+        startTask(task);
       }
     }
-    if (shortestWait < Infinity) {
-      cancelTimer = clock.after(shortestWait, pump);
+    if (minDelayMs < Infinity) {
+      cancelTimer = clock.after(minDelayMs, startDueTasks);
     }
-    if (running.size === 0 && shortestWait > WORTH_WAITING_MS) {
+    if (running.size === 0 && minDelayMs > IDLE_THRESHOLD_MS) {
       idleListeners.splice(0).forEach(listener => listener());
     }
   }
 
-  /** An aborted task changes nothing, and starts again if its job still wants it. */
-  function abort(isMeant: (task: Task) => boolean): void {
-    [...running.values()].filter(({task}) => isMeant(task)).forEach(({request}) => request.abort());
+  /** An aborted task changes no state, and restarts if its job still lists it. */
+  function abortTasks(predicate: (task: Task) => boolean): void {
+    for (const {task, request} of running.values()) {
+      if (predicate(task)) {
+        request.abort();
+      }
+    }
   }
 
   return {
-    pump,
-    abort,
+    startDueTasks,
+    abortTasks,
 
     resume(isOnline: boolean): void {
       isActive = true;
       link.reset(isOnline);
-      abort(() => !isOnline);
+      abortTasks(() => !isOnline);
     },
 
     async stop(): Promise<void> {
       isActive = false;
       link.reset(false);
-      abort(() => true);
-      await Promise.all([...running.values()].map(({ended}) => ended));
+      abortTasks(() => true);
+      await Promise.all([...running.values()].map(({completion}) => completion));
     },
 
-    /** Resolves once nothing more can be sent for now. */
-    whenIdle: () =>
+    /** Aborts the tasks of `fileId`, and starts none until `operation` has settled. */
+    async withJobPaused<Result>(fileId: string, operation: () => Promise<Result>): Promise<Result> {
+      pausedFileIds.add(fileId);
+      abortTasks(task => task.job.fileId === fileId);
+      try {
+        return await operation();
+      } finally {
+        pausedFileIds.delete(fileId);
+        startDueTasks();
+      }
+    },
+
+    /** Resolves once no task is running or due within IDLE_THRESHOLD_MS. */
+    waitUntilIdle: () =>
       new Promise<void>(resolve => {
         idleListeners.push(resolve);
-        pump();
+        startDueTasks();
       }),
   };
 }

@@ -1,7 +1,7 @@
 import type {UploadState} from '@heemfolio/contract';
 import type {JobState} from '../../stores/job.store';
 import type {Job, QueueItem, Sending} from '../../types/queue.types';
-import {isPassing} from './tries';
+import {isTransient} from './retry';
 
 type Activity = Pick<JobState, 'bytesSent' | 'isLinkUp'>;
 
@@ -9,7 +9,7 @@ function stateOf(item: QueueItem, {bytesSent}: Activity): UploadState {
   if (item.isUploaded) {
     return 'uploaded';
   }
-  if (item.tries.failure) {
+  if (item.retry.failure) {
     return 'failed';
   }
   return item.media.id in bytesSent ? 'uploading' : 'local';
@@ -23,19 +23,19 @@ export function sendingOf(job: Job, activity: Activity): Sending {
       sum + (isUploaded ? media.sizeBytes : (activity.bytesSent[media.id] ?? 0)),
     0,
   );
-  const hasFailed = [job, ...job.items].some(({tries}) => tries.failure);
+  const hasFailed = [job, ...job.items].some(({retry}) => retry.failure);
   const progress = activity.isLinkUp ? 'sending' : 'waiting';
 
   return {
     fileId: job.fileId,
     isSubmission: job.content !== null,
     status: hasFailed ? 'failed' : progress,
-    failure: job.tries.failure,
+    failure: job.retry.failure,
     items: job.items.map(item => {
       const {
         media,
         target,
-        tries: {failure},
+        retry: {failure},
       } = item;
       return {
         id: media.id,
@@ -44,7 +44,7 @@ export function sendingOf(job: Job, activity: Activity): Sending {
         state: stateOf(item, activity),
         failure,
         // A report that met a changed file can go again once the expert has seen the change.
-        isRefused: failure !== null && !isPassing(failure) && failure.cause !== 'stale_version',
+        isRefused: failure !== null && !isTransient(failure) && failure.cause !== 'stale_version',
         canDrop: target.kind !== 'photo' || photoCount > 1,
       };
     }),

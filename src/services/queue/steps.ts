@@ -4,48 +4,58 @@ import type {LocalFiles} from '../../device/localFiles';
 import type {DraftStore} from '../../stores/draft.store';
 import type {JobStore} from '../../stores/job.store';
 import type {Job, QueueItem} from '../../types/queue.types';
-import {placeOf} from './jobs';
+import {getTargetId} from './jobs';
+import {INITIAL_RETRY_STATE} from './retry';
 
 export interface StepParts {
   api: Backend;
   files: LocalFiles;
   jobs: JobStore;
   drafts: DraftStore;
-  /** Hands over the server's answer before the phone lets go of its own copy. */
+  /** Caches the server's file. Awaited before the local draft or item is deleted. */
   onFile(file: ValuationFile): Promise<void>;
 }
+
+export type WithdrawalOutcome = 'withdrawn' | 'received';
 
 function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refusal {
   return error instanceof Refusal && codes.includes(error.code);
 }
 
 /**
- * Where a submission goes on when the server's draft is not what the phone believed: erased,
- * incomplete or already received. Saving again finds out which. Undefined for any other error.
+ * The changes that restart a submission whose server draft is erased, incomplete or already
+ * received; the `save` step finds out which. Undefined for any other error.
  */
-export function recoveryFrom(error: unknown, job: Job): Partial<Job> | undefined {
+export function planRecovery(error: unknown, job: Job): Partial<Job> | undefined {
   if (!job.content || !isRefusal(error, 'not_found', 'items_missing', 'status_forbids')) {
     return undefined;
   }
   const isMissing = (item: QueueItem) =>
-    error.code === 'not_found' || error.details.missingIds?.includes(placeOf(item));
+    error.code === 'not_found' || error.details.missingIds?.includes(getTargetId(item));
   return {
     step: 'save',
     items: job.items.map(item => (isMissing(item) ? {...item, isUploaded: false} : item)),
   };
 }
 
-/** The calls around a job's uploads. Each is safe to repeat from any point. */
+/** The calls around a job's uploads. Each is idempotent, so a step can restart at any point. */
 export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
-  /** The job goes last: as long as it is stored, a restart finishes the clean-up. */
+  /** The job is deleted last: while it is stored, a restart completes the clean-up. */
+  async function clearSubmission(fileId: string): Promise<void> {
+    await drafts.remove(fileId);
+    const hasLateItems = jobs.read(fileId)?.step === 'reread';
+    if (!hasLateItems) {
+      await jobs.put(fileId, undefined);
+    }
+  }
+
   async function finishSubmission(file: ValuationFile): Promise<void> {
     await onFile(file);
-    await drafts.remove(file.id);
-    await jobs.put(file.id, undefined);
+    await clearSubmission(file.id);
   }
 
   /** Deletes the server's draft, unless it turns out to have been received. */
-  async function withdraw(fileId: string, signal?: AbortSignal): Promise<'withdrawn' | 'received'> {
+  async function withdrawFile(fileId: string, signal?: AbortSignal): Promise<WithdrawalOutcome> {
     const params = {id: fileId};
     try {
       await api.call('deleteDraft', {params}, {signal});
@@ -61,17 +71,18 @@ export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
     return 'withdrawn';
   }
 
-  /** Lets go of late documents or reports, and of their job with the last one. */
-  async function release(fileId: string, released: QueueItem[]): Promise<void> {
+  /** Deletes late documents or reports, and their job with the last one. */
+  async function removeLateItems(fileId: string, removed: QueueItem[]): Promise<void> {
     const job = jobs.read(fileId);
-    const items = job?.items.filter(
-      item => !released.some(({media}) => media.id === item.media.id),
-    );
-    await jobs.put(fileId, job && items?.length ? {...job, items} : undefined);
-    await Promise.all(released.map(({media}) => files.remove(media.path)));
+    const items = job?.items.filter(item => !removed.some(({media}) => media.id === item.media.id));
+    const isStored = await jobs.put(fileId, job && items?.length ? {...job, items} : undefined);
+    // Otherwise the stored job still lists these paths, and needs them after a restart.
+    if (isStored) {
+      await Promise.all(removed.map(({media}) => files.remove(media.path)));
+    }
   }
 
-  async function run({fileId, step, content, items}: Job, signal: AbortSignal): Promise<void> {
+  async function runStep({fileId, step, content, items}: Job, signal: AbortSignal): Promise<void> {
     const params = {id: fileId};
     if (step === 'save' && content) {
       const file = await api.call('createFile', {body: params}, {signal});
@@ -80,7 +91,11 @@ export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
       }
       await api.call('saveFile', {params, body: content}, {signal});
       if (!signal.aborted) {
-        void jobs.change(fileId, () => ({step: 'submit'}));
+        // From the first submit call on, attempts accumulate, which bounds a recovery loop.
+        void jobs.change(fileId, ({mayBeReceived, retry}) => ({
+          step: 'submit',
+          retry: mayBeReceived ? retry : INITIAL_RETRY_STATE,
+        }));
       }
     } else if (step === 'submit') {
       await jobs.change(fileId, () => ({mayBeReceived: true}));
@@ -88,20 +103,20 @@ export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
         await api.call('submitFile', {params, body: {consent: true}}, {signal}),
       );
     } else if (step === 'withdraw') {
-      await withdraw(fileId, signal);
+      await withdrawFile(fileId, signal);
       if (!signal.aborted) {
         await jobs.put(fileId, undefined);
       }
     } else {
       await onFile(await api.call('getFile', {params}, {signal}));
-      await release(
+      await removeLateItems(
         fileId,
         items.filter(item => item.isUploaded),
       );
     }
   }
 
-  return {run, withdraw, release};
+  return {runStep, withdrawFile, removeLateItems, clearSubmission};
 }
 
 export type Steps = ReturnType<typeof createSteps>;

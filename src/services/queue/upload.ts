@@ -2,7 +2,7 @@ import {DOCUMENT_TYPE, PHOTO_TYPE, Refusal, type MediaReceipt} from '@heemfolio/
 import type {Backend, CallOptions, UploadOptions} from '../../api/backend';
 import type {LocalFiles} from '../../device/localFiles';
 import type {QueueItem} from '../../types/queue.types';
-import {CopyLost} from './tries';
+import {LocalCopyError} from './retry';
 
 function send(
   api: Backend,
@@ -51,11 +51,11 @@ export async function uploadItem(
   const {path, sizeBytes, sha256} = item.media;
   // On iOS, a request for a missing file never ends.
   if ((await files.sizeOf(path)) !== sizeBytes) {
-    throw new CopyLost();
+    throw new LocalCopyError();
   }
   const receipt = await send(api, fileId, item, options).catch(async (error: unknown) => {
     const isMismatch = error instanceof Refusal && error.code === 'checksum_mismatch';
-    throw isMismatch && (await files.sha256(path)) !== sha256 ? new CopyLost() : error;
+    throw isMismatch && (await files.sha256(path)) !== sha256 ? new LocalCopyError() : error;
   });
   if (receipt.sizeBytes !== sizeBytes || receipt.sha256 !== sha256) {
     throw new Refusal('checksum_mismatch');
