@@ -1,6 +1,7 @@
 import type {Context} from '../context';
 import {changeFile} from '../files/changeFile';
 import type {Call, JsonText} from '../http/handlers';
+import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {appointments} from './tables';
 import {calendarEvent, isVisit, standingVisit, timeOf} from './visits';
 
@@ -12,6 +13,7 @@ export function cancelVisit(
   return changeFile(context, {...body, viewer, fileId, action: 'cancelVisit'}, async (tx, file) => {
     const visit = await standingVisit(tx, fileId, body.appointmentId);
     await tx.delete(appointments).where(isVisit(visit));
+    await notifyDisplacedExpert(tx, context, [visit], viewer.id);
     return {
       announcement:
         visit.state === 'confirmed'

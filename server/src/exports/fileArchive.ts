@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {Refusal} from '@heemfolio/contract';
+import {Refusal, luxembourgDay} from '@heemfolio/contract';
 import type {Context} from '../context';
 import {findFile, type FileHead} from '../files/findFile';
 import {readFile, type Reader} from '../files/readFile';
@@ -47,18 +47,19 @@ export async function fileArchive(
     throw new Refusal('status_forbids');
   }
 
-  const subject = {
+  const sheetData = {
     file: {...file, property},
     language,
-    now: context.clock.now(),
+    firm: context.settings.firm,
+    today: luxembourgDay(context.clock.now()),
     readThumbnail: (mediaRef: string) => readThumbnail(context, head, mediaRef),
   };
   const sheet = {
     path: `${TEXTS[language].sheet.title}.pdf`,
     async open() {
       // Loaded on first use, which spares every start the PDF library's time and memory.
-      const {visitSheet} = await import('./visitSheet/visitSheet');
-      return Readable.from(visitSheet(subject), {objectMode: false});
+      const {streamVisitSheet} = await import('./visitSheet/visitSheet');
+      return Readable.from(streamVisitSheet(sheetData), {objectMode: false});
     },
   };
   return {

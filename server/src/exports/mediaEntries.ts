@@ -10,14 +10,14 @@ import type {ArchiveEntry} from './zip';
 /** Keeps whole paths under the 260 characters that Windows unpacks. */
 const LONGEST_NAME = 48;
 
-export function numbered(index: number): string {
+export function formatPosition(index: number): string {
   return String(index + 1).padStart(2, '0');
 }
 
 /** The number keeps the order, and keeps equal names apart. */
 function safeName(index: number, ...words: (string | null)[]): string {
   const label = words.filter(Boolean).join(' - ').replace(/\s+/g, ' ');
-  return sanitize(`${numbered(index)} ${[...label].slice(0, LONGEST_NAME).join('')}`.trim(), {
+  return sanitize(`${formatPosition(index)} ${[...label].slice(0, LONGEST_NAME).join('')}`.trim(), {
     replacement: '_',
   });
 }

@@ -1,62 +1,71 @@
 import type {Context} from '../context';
 import {LINK_MINUTES, createLink} from '../exports/links';
-import {joinFacts, postalAddress} from '../texts/formats';
+import {formatAddressLines, joinFacts} from '../texts/formats';
 import {wordNotice} from '../texts/notice';
 import {TEXTS, fill} from '../texts/texts';
-import {letterHtml, letterText, type Letter} from './letter';
 import type {Mail} from './mailer';
-import type {DueMail} from './outbox';
-import {visitCalendar} from './visitCalendar';
+import type {QueuedMail} from './outbox';
+import {TIMELINE_STATUSES, renderMailBodies, type TemplateData} from './template';
+import {buildVisitCalendar} from './visitCalendar';
 
-/** Made at sending, so that a delayed mail still brings a fresh link and none is ever stored. */
-async function linkFor(
+/** The link is signed at send time, so it is never stored and a delayed mail has a valid one. */
+async function buildDownloadLink(
   context: Context,
-  {notice, userId, fileId, reader}: DueMail,
-): Promise<Pick<Letter, 'link' | 'hint'>> {
+  {notice, userId, fileId, recipient}: QueuedMail,
+): Promise<Pick<TemplateData, 'link' | 'hint'>> {
   if (!userId || (notice.kind !== 'file_export' && notice.kind !== 'account_export')) {
     return {};
   }
-  const {open, hint} = TEXTS[reader.language].download;
+  const {download} = TEXTS[recipient.language];
   return {
-    link: {label: open, url: await createLink(context, {userId, fileId})},
-    hint: fill(hint, {minutes: LINK_MINUTES}),
+    link: {label: download.open, url: await createLink(context, {userId, fileId})},
+    hint: fill(download.hint, {minutes: LINK_MINUTES}),
   };
 }
 
-function calendarFor(
-  {settings}: Context,
-  {notice, fileId, queuedAt, property, reader}: DueMail,
-): Mail['calendar'] {
+/** Only the owner gets the address: erasure cannot reach an expert's mailbox. */
+function getVisitAddressLines({notice, userId, ownerId, property}: QueuedMail): string[] {
+  return notice.visit && property && userId === ownerId ? formatAddressLines(property) : [];
+}
+
+function buildAttachment({settings}: Context, mail: QueuedMail): Mail['calendar'] {
+  const {notice, fileId} = mail;
   if (!fileId || !notice.visit || notice.calendarSequence === undefined) {
     return undefined;
   }
-  return visitCalendar({
+  return buildVisitCalendar({
     fileId,
     visit: notice.visit,
     sequence: notice.calendarSequence,
     isCancelled: notice.kind === 'visit_cancelled',
-    changedAt: queuedAt,
-    location: property && postalAddress(property),
+    changedAt: mail.queuedAt,
+    location: getVisitAddressLines(mail).join(', '),
     sender: settings.mailFrom,
-    reader,
+    recipient: mail.recipient,
   });
 }
 
-export async function composeMail(context: Context, mail: DueMail): Promise<Mail> {
-  const {reader, fileNumber} = mail;
-  const letter: Letter = {
-    language: reader.language,
+export async function composeMail(context: Context, mail: QueuedMail): Promise<Mail> {
+  const {notice, recipient, fileNumber} = mail;
+  const {title, body, details} = wordNotice(notice, recipient.language);
+  const calendar = buildAttachment(context, mail);
+  const bodies = renderMailBodies({
+    language: recipient.language,
     firm: context.settings.firm,
     fileNumber,
-    ...wordNotice(mail.notice, reader.language),
-    ...(await linkFor(context, mail)),
-  };
+    title,
+    body,
+    details: [...details, ...getVisitAddressLines(mail)],
+    isCancelled: ['visit_cancelled', 'visit_removed', 'proposal_withdrawn'].includes(notice.kind),
+    status: TIMELINE_STATUSES.find(status => status === notice.kind),
+    hint: calendar && TEXTS[recipient.language].mail.calendarHint,
+    ...(await buildDownloadLink(context, mail)),
+  });
   return {
-    to: reader.email,
+    to: recipient.email,
     messageId: `<${mail.id}@${new URL(context.settings.publicUrl).hostname}>`,
-    subject: joinFacts(letter.title, fileNumber),
-    text: letterText(letter),
-    html: letterHtml(letter),
-    calendar: calendarFor(context, mail),
+    subject: joinFacts(title, fileNumber),
+    calendar,
+    ...bodies,
   };
 }

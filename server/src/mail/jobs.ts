@@ -3,7 +3,8 @@ import {eq, lt} from 'drizzle-orm';
 import type {Context} from '../context';
 import {defineJob} from '../jobs/jobs';
 import {composeMail} from './composeMail';
-import {findDueMail, sendMailJob} from './outbox';
+import {findQueuedMail, sendMailJob} from './outbox';
+import {deleteSupersededMails, isExpiredReminder} from './outdatedMail';
 import {outbox} from './tables';
 
 /** Longer than the retries last. */
@@ -12,11 +13,15 @@ const GIVE_UP_DAYS = 7;
 const sweepOutboxJob = defineJob('sweep-outbox');
 
 async function sendQueuedMail(context: Context, mailId: string): Promise<void> {
-  const mail = await findDueMail(context.db, mailId);
-  if (mail) {
-    await context.mailer.send(await composeMail(context, mail));
-    await context.db.delete(outbox).where(eq(outbox.id, mailId));
+  const mail = await findQueuedMail(context.db, mailId);
+  if (!mail) {
+    return;
   }
+  if (!isExpiredReminder(mail, context.clock.now())) {
+    await context.mailer.send(await composeMail(context, mail));
+  }
+  await deleteSupersededMails(context.db, mail);
+  await context.db.delete(outbox).where(eq(outbox.id, mailId));
 }
 
 /** An address that no mail server accepts must not stay for ever. */

@@ -8,15 +8,19 @@ import {defineJob} from '../jobs/jobs';
 import type {Notice} from '../texts/notice';
 import {outbox} from './tables';
 
-export const sendMailJob = defineJob<{mailId: string}>('send-mail', {concurrency: 4});
+/** A mail that a killed server was sending is retried after `expireInSeconds`. */
+export const sendMailJob = defineJob<{mailId: string}>('send-mail', {
+  concurrency: 4,
+  expireInSeconds: 60,
+});
 
-type QueuedMail = Omit<typeof outbox.$inferInsert, 'id' | 'queuedAt'>;
+type NewMail = Omit<typeof outbox.$inferInsert, 'id' | 'queuedAt'>;
 
 /** The mails leave if, and only if, `tx` commits. */
 export async function queueMails(
   tx: Queryable,
   {jobs, clock}: Pick<Context, 'jobs' | 'clock'>,
-  mails: QueuedMail[],
+  mails: NewMail[],
 ): Promise<void> {
   const payloads = await tx
     .insert(outbox)
@@ -40,13 +44,14 @@ export function queueMail(
 }
 
 /** Null when the mail has left already, or was erased with its file or account. */
-export async function findDueMail(db: Queryable, mailId: string) {
+export async function findQueuedMail(db: Queryable, mailId: string) {
   const {addressLine, postcode, locality} = properties;
   const [row] = await db
     .select({
       queued: outbox,
       account: {email: users.email, language: users.language},
       fileNumber: files.fileNumber,
+      ownerId: files.ownerId,
       property: {addressLine, postcode, locality},
     })
     .from(outbox)
@@ -58,7 +63,8 @@ export async function findDueMail(db: Queryable, mailId: string) {
   if (!row || !email || !language) {
     return null;
   }
-  const fileNumber = row.fileNumber ?? row.queued.notice.fileNumber;
-  return {...row.queued, fileNumber, property: row.property, reader: {email, language}};
+  const {queued, ownerId, property} = row;
+  const fileNumber = row.fileNumber ?? queued.notice.fileNumber;
+  return {...queued, fileNumber, ownerId, property, recipient: {email, language}};
 }
-export type DueMail = NonNullable<Awaited<ReturnType<typeof findDueMail>>>;
+export type QueuedMail = NonNullable<Awaited<ReturnType<typeof findQueuedMail>>>;

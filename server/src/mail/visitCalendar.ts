@@ -17,14 +17,14 @@ interface CalendarChange {
   sequence: number;
   isCancelled: boolean;
   changedAt: Date;
-  location: string | null;
+  location: string;
   sender: string;
-  reader: {email: string; language: Language};
+  recipient: {email: string; language: Language};
 }
 
 /** A file's visit keeps one UID however often it moves, so that calendars update their one event. */
-export function visitCalendar(change: CalendarChange): Mail['calendar'] {
-  const {visit, reader, isCancelled} = change;
+export function buildVisitCalendar(change: CalendarChange): Mail['calendar'] {
+  const {visit, recipient, isCancelled} = change;
   const method = isCancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
   const start = new Date(visit.startsAt);
   const [sender] = parseAddresses(change.sender, {flatten: true});
@@ -36,13 +36,14 @@ export function visitCalendar(change: CalendarChange): Mail['calendar'] {
     stamp: change.changedAt,
     start,
     end: new Date(start.getTime() + visit.durationMin * MINUTE_MS),
-    summary: TEXTS[reader.language].mail.calendarTitle,
+    summary: TEXTS[recipient.language].mail.calendarTitle,
     location: change.location,
     class: ICalEventClass.PRIVATE,
     status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     organizer: sender && {name: PRODUCT_NAME, email: sender.address},
     // Owners answer in the app; a reply from their calendar would reach no expert.
-    attendees: [{email: reader.email, status: ICalAttendeeStatus.ACCEPTED, rsvp: false}],
+    attendees: [{email: recipient.email, status: ICalAttendeeStatus.ACCEPTED, rsvp: false}],
   });
-  return {method, content: calendar.toString()};
+  // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
+  return {method, content: `${calendar.toString()}\r\n`};
 }

@@ -1,5 +1,5 @@
-import {TERMS, type Language, type RejectionReason} from '@heemfolio/contract';
-import {FORMATS, joinFacts, type DocumentKind, type VisitTime} from './formats';
+import {TERMS, luxembourgDay, type Language, type RejectionReason} from '@heemfolio/contract';
+import {FORMATS, formatVisitHours, joinFacts, type DocumentKind, type VisitTime} from './formats';
 import {TEXTS, type Texts} from './texts';
 
 export type NoticeKind = keyof Texts['notices'];
@@ -22,11 +22,12 @@ export interface Notice {
 
 export function wordNotice(notice: Notice, language: Language) {
   const format = FORMATS[language];
-  const detail = joinFacts(
-    notice.visit && format.visit(notice.visit),
+  const details = [
+    notice.visit && format.weekday(luxembourgDay(notice.visit.startsAt)),
+    notice.visit && formatVisitHours(notice.visit, language),
     notice.document && format.documentKind(notice.document),
     notice.rejection && TERMS[language].rejection[notice.rejection],
     notice.day && format.day(notice.day),
-  );
-  return {...TEXTS[language].notices[notice.kind], detail};
+  ].filter(line => line !== undefined);
+  return {...TEXTS[language].notices[notice.kind], details, detail: joinFacts(...details)};
 }

@@ -1,70 +1,109 @@
-import {TERMS, type ExpertFile, type Language, type Property} from '@heemfolio/contract';
-import {FORMATS, joinFacts} from '../../texts/formats';
+import {
+  TERMS,
+  formatPhone,
+  luxembourgDay,
+  type Appointment,
+  type ExpertFile,
+  type Language,
+  type Property,
+} from '@heemfolio/contract';
+import {FORMATS, formatVisitHours, joinFacts} from '../../texts/formats';
 import {TEXTS, fill} from '../../texts/texts';
-import type {Fact} from './paper';
+import type {FactSection} from './pageLayout';
 
-export function propertyFacts(property: Property, language: Language): Fact[] {
+export function buildPropertySection(property: Property, language: Language): FactSection {
   const {field, ...terms} = TERMS[language];
   const {sheet} = TEXTS[language];
   const {floorArea, landArea, yearBuilt, condition, energyClass, areaApproximate} = property;
 
-  const roughly = (value: string | number, isApproximate: boolean) =>
+  const formatEstimate = (value: string | number, isApproximate: boolean) =>
     isApproximate ? fill(sheet.about, {value}) : value;
-  const area = (squareMetres: number) => `${FORMATS[language].number(squareMetres)} m²`;
+  const formatArea = (squareMetres: number) => `${FORMATS[language].number(squareMetres)} m²`;
 
-  return [
-    [field.propertyType, terms.propertyType[property.type]],
-    [field.floorArea, floorArea && roughly(area(floorArea), areaApproximate)],
-    [field.landArea, landArea && roughly(area(landArea), areaApproximate && !floorArea)],
-    [field.yearBuilt, yearBuilt && roughly(yearBuilt, property.yearApproximate)],
-    [field.condition, condition && terms.condition[condition]],
-    [field.energyClass, energyClass === 'unknown' ? terms.unknown : energyClass],
-    [field.rooms, property.rooms],
-    [field.floor, property.floor],
-    [field.cadastralReference, property.cadastralReference],
-    [sheet.position, `${property.lat.toFixed(5)}, ${property.lon.toFixed(5)}`],
-  ];
+  return {
+    title: sheet.property,
+    facts: [
+      [field.propertyType, terms.propertyType[property.type]],
+      [field.floorArea, floorArea && formatEstimate(formatArea(floorArea), areaApproximate)],
+      [
+        field.landArea,
+        landArea && formatEstimate(formatArea(landArea), areaApproximate && !floorArea),
+      ],
+      [field.yearBuilt, yearBuilt && formatEstimate(yearBuilt, property.yearApproximate)],
+      [field.condition, condition && terms.condition[condition]],
+      [field.energyClass, energyClass === 'unknown' ? terms.unknown : energyClass],
+      [field.rooms, property.rooms],
+      [field.floor, property.floor === 0 ? sheet.groundFloor : property.floor],
+      [field.cadastralReference, property.cadastralReference],
+      [sheet.position, `${property.lat.toFixed(5)}, ${property.lon.toFixed(5)}`],
+    ],
+  };
 }
 
-export function contactFacts({contact, owner}: ExpertFile, language: Language): Fact[] {
-  const {field, channel} = TERMS[language];
+export function buildOwnerSection({contact, owner}: ExpertFile, language: Language): FactSection {
+  const {field, channel, role} = TERMS[language];
   const {sheet} = TEXTS[language];
-  return [
-    [field.name, contact?.name],
-    [field.phone, contact?.phone],
-    [field.email, owner?.email],
-    [sheet.channel, contact && channel[contact.channel]],
-    [sheet.language, owner && FORMATS[language].language(owner.language)],
-    [sheet.keyHolder, joinFacts(contact?.keyHolder?.name, contact?.keyHolder?.phone)],
-  ];
+  const keyHolder = contact?.keyHolder;
+  return {
+    title: role.owner,
+    facts: [
+      [field.name, contact?.name],
+      [field.phone, contact && formatPhone(contact.phone)],
+      [field.email, owner?.email],
+      [sheet.channel, contact && channel[contact.channel]],
+      [sheet.language, owner && FORMATS[language].language(owner.language)],
+      [sheet.keyHolder, keyHolder?.name, keyHolder && formatPhone(keyHolder.phone)],
+    ],
+  };
 }
 
-export function visitFacts(
-  {appointment, proposal, ...file}: ExpertFile,
+function formatVisit(visit: Appointment, language: Language): string {
+  const day = FORMATS[language].weekday(luxembourgDay(visit.startsAt));
+  return joinFacts(day, formatVisitHours(visit, language));
+}
+
+/** One line per day, from `today` on. */
+function formatSlots(slots: ExpertFile['slots'], today: string, language: Language): string[] {
+  const days = new Set(slots.map(slot => slot.date).filter(day => day >= today));
+  return [...days].map(day => {
+    const halves = slots
+      .filter(slot => slot.date === day)
+      .map(slot => TERMS[language].half[slot.half]);
+    return joinFacts(FORMATS[language].weekday(day), ...halves);
+  });
+}
+
+export function buildVisitSection(
+  file: ExpertFile,
+  today: string,
   language: Language,
-): Fact[] {
-  const {role, half} = TERMS[language];
+): FactSection {
   const {sheet} = TEXTS[language];
-  const format = FORMATS[language];
-  const slots = file.slots.map(slot => `${format.weekday(slot.date)} (${half[slot.half]})`);
-  return [
-    [sheet.appointment, appointment && format.visit(appointment)],
-    [sheet.proposal, proposal && format.visit(proposal)],
-    [sheet.availability, appointment ? null : joinFacts(...slots)],
-    [role.expert, appointment?.expertName ?? file.assignee?.name],
-  ];
+  const {appointment, proposal} = file;
+  return {
+    title: sheet.visit,
+    facts: [
+      [sheet.appointment, appointment ? formatVisit(appointment, language) : sheet.unscheduled],
+      [sheet.proposal, proposal && formatVisit(proposal, language)],
+      [sheet.availability, ...(appointment ? [] : formatSlots(file.slots, today, language))],
+      [TERMS[language].role.expert, appointment ? appointment.expertName : file.assignee?.name],
+    ],
+  };
 }
 
-export function situationFacts(file: ExpertFile, language: Language): Fact[] {
+export function buildSituationSection(file: ExpertFile, language: Language): FactSection {
   const {field, reason, yes, no} = TERMS[language];
   const {sheet} = TEXTS[language];
-  const {day} = FORMATS[language];
-  const yesOrNo = (value: boolean) => (value ? yes : no);
-  return [
-    [field.reason, file.reason && reason[file.reason]],
-    [field.valuationDate, file.valuationDate && day(file.valuationDate)],
-    [field.deadline, file.deadline && day(file.deadline)],
-    [sheet.isLet, file.isLet === null ? null : yesOrNo(file.isLet)],
-    [sheet.note, file.situationNote],
-  ];
+  const format = FORMATS[language];
+  const formatBoolean = (value: boolean) => (value ? yes : no);
+  return {
+    title: sheet.situation,
+    facts: [
+      [field.reason, file.reason && reason[file.reason]],
+      [field.valuationDate, file.valuationDate && format.day(file.valuationDate)],
+      [field.deadline, file.deadline && format.day(file.deadline)],
+      [sheet.isLet, file.isLet === null ? null : formatBoolean(file.isLet)],
+      [sheet.note, ...(file.situationNote?.split('\n') ?? [])],
+    ],
+  };
 }
