@@ -385,6 +385,7 @@ CREATE INDEX "files_by_erase_date" ON "files" USING btree ("erase_at");--> state
 CREATE INDEX "writings_of_author" ON "writings" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "outbox_of_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_of_file" ON "outbox" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "outbox_queued_at" ON "outbox" USING btree ("queued_at");--> statement-breakpoint
 CREATE INDEX "loose_objects_by_sweep_date" ON "loose_objects" USING btree ("sweep_at");--> statement-breakpoint
 CREATE INDEX "notifications_of_device" ON "notifications" USING btree ("session_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_of_file" ON "notifications" USING btree ("file_id");
