@@ -42,6 +42,7 @@ export async function openPush({
   let shownIds = (await records.read(SHOWN_KEY, z.array(z.string()))) ?? [];
   const notifiedFailureIds = new Set<string>();
   let isRegistered = false;
+  let permissionRequest: Promise<void> | undefined;
   let listening: AbortController | undefined;
 
   // The server repeats a notification whose acknowledgement was lost.
@@ -94,6 +95,13 @@ export async function openPush({
     }
   }
 
+  async function requestPermissionUnlessAsked(): Promise<void> {
+    if (!(await records.read(ASKED_KEY, z.boolean()))) {
+      await notifier.requestPermission();
+      await records.write(ASKED_KEY, true);
+    }
+  }
+
   return {
     collect,
     stop: () => listening?.abort(),
@@ -122,11 +130,6 @@ export async function openPush({
       await notifier.show(notification, t('sending.channelName')).catch(onError);
     },
 
-    async askPermissionOnce(): Promise<void> {
-      if (!(await records.read(ASKED_KEY, z.boolean()))) {
-        await notifier.requestPermission();
-        await records.write(ASKED_KEY, true);
-      }
-    },
+    askPermissionOnce: () => (permissionRequest ??= requestPermissionUnlessAsked()),
   };
 }
