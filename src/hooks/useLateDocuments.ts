@@ -1,4 +1,5 @@
 import {LIMITS, type OwnerFile} from '@heemfolio/contract';
+import {useState} from 'react';
 import {checklistOf, kindKey, type DocumentKind} from '../utils/documentChecklist';
 import {totalBytes} from '../utils/draftMedia';
 import {newId} from '../utils/newId';
@@ -18,20 +19,33 @@ export function useLateDocuments(file: OwnerFile) {
   const isQueued = (id: string) =>
     queued.some(({target}) => target.kind === 'document' && target.documentId === id);
   const missing = file.documents.filter(({id, state}) => state !== 'uploaded' && !isQueued(id));
+  const [initialMediaRefs] = useState(() => file.documents.map(({mediaRef}) => mediaRef));
+  const newlyUploaded = file.documents.filter(
+    ({state, mediaRef}) => state === 'uploaded' && !initialMediaRefs.includes(mediaRef),
+  );
 
   /** A document of a kind that is missing fills that gap; any other is added beside those sent. */
   function add(
     kind: DocumentKind,
     id = missing.find(document => kindKey(document) === kindKey(kind))?.id,
   ): void {
+    // Only the first PDF fills the missing document; further PDFs are added beside it.
+    const unfilledIds = id ? [id] : [];
+    const addableCount = Math.max(LIMITS.documents - file.documents.length - queued.length, 0);
     intake.start('any', {
       title: documentName(kind),
       folder: queue.folderOf(file.id),
+      most: unfilledIds.length + addableCount,
       spareBytes: LIMITS.fileBytes - file.sizeBytes - totalBytes(queued),
-      onPdf: pdf => void queue.sendDocument(file.id, {...kind, documentId: id ?? newId()}, pdf),
+      onPdf: pdf =>
+        void queue.sendDocument(
+          file.id,
+          {...kind, documentId: unfilledIds.shift() ?? newId()},
+          pdf,
+        ),
     });
   }
 
   const expected = checklistOf(file.property?.type ?? null, []).map(({kind}) => kind);
-  return {intake, missing, add, kinds: [...expected, ANY_OTHER]};
+  return {intake, missing, newlyUploaded, add, kinds: [...expected, ANY_OTHER]};
 }

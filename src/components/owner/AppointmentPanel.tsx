@@ -2,6 +2,7 @@ import type {Appointment, OwnerFile} from '@heemfolio/contract';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFileAction} from '../../hooks/useFileAction';
 import {useFormat} from '../../hooks/useFormat';
 import {newId} from '../../utils/newId';
@@ -38,6 +39,7 @@ export function AppointmentPanel({
   const {run, isBusy} = useFileAction(file.id);
   const [isChoosing, setChoosing] = useState(false);
   const {id: appointmentId, startsAt, durationMin, expertName, ownerAnswer} = appointment;
+  useAnnouncement(ownerAnswer ? t(ANSWERS[ownerAnswer].text) : undefined);
 
   const accept = () =>
     run(api =>
@@ -71,7 +73,7 @@ export function AppointmentPanel({
         </>
       }>
       {ownerAnswer && (
-        <View role="status" aria-live="polite" className="mt-1.5 flex-row gap-2">
+        <View role="status" className="mt-1.5 flex-row gap-2">
           <Icon name={ANSWERS[ownerAnswer].icon} color="gold-light" />
           <Text color="white" className="flex-1">
             {t(ANSWERS[ownerAnswer].text)}

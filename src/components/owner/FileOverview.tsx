@@ -10,6 +10,7 @@ import {photosOf} from '../../utils/filePhotos';
 import {openSlots} from '../../utils/slotCalendar';
 import {PdfIntakeSheets} from '../documents/PdfIntakeSheets';
 import {SendingCard} from '../sending/SendingCard';
+import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
@@ -42,6 +43,8 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
   const {status, report, eraseAt} = file;
   const may = (action: FileAction) => isAllowed(action, 'owner', status);
   const lastMessage = file.messages.at(-1);
+  const hasDocumentRequest = file.documents.some(({state}) => state === 'requested');
+  const timeline = <Timeline file={file} now={now} />;
   const slotCount = openSlots(file.slots, now).length;
 
   return (
@@ -79,7 +82,15 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
       {may('writeMessage') && lastMessage?.authorRole === 'expert' && (
         <ExpertMessage message={lastMessage} onOpen={onOpenThread} />
       )}
-      <Timeline file={file} now={now} />
+      {!hasDocumentRequest && timeline}
+      {late.newlyUploaded.length > 0 && (
+        <Banner
+          tone="success"
+          message={t('owner.documents.uploaded', {
+            names: [...new Set(late.newlyUploaded.map(documentName))].join(', '),
+          })}
+        />
+      )}
       <SendingCard fileId={file.id} />
       {may('addDocument') && late.missing.length > 0 && (
         <MissingDocuments
@@ -87,6 +98,7 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
           onAdd={document => late.add(document, document.id)}
         />
       )}
+      {hasDocumentRequest && timeline}
       <Card rows>
         <Divided>
           <ListRow

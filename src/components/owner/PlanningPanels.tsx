@@ -57,11 +57,13 @@ export function PlanningPanels({file, now, onChooseSlots}: PlanningPanelsProps) 
     );
   }
 
-  return status === 'received' ? (
+  const stageBeforeVisit = status === 'received' ? 'thanks' : 'reviewing';
+  const stage = next === 'report' ? 'writing' : stageBeforeVisit;
+  return (
     <LeadPanel
-      overline={t('owner.thanks.overline')}
-      title={t('owner.thanks.title')}
-      message={t('owner.thanks.message')}
+      overline={t(`owner.${stage}.overline`)}
+      title={t(`owner.${stage}.title`)}
+      message={t(`owner.${stage}.message`)}
     />
-  ) : null;
+  );
 }

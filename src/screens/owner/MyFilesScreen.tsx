@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {PasskeyOffer} from '../../components/account/PasskeyOffer';
 import {DraftRow} from '../../components/owner/DraftRow';
-import {StaleBanner} from '../../components/owner/StaleBanner';
 import {SubmittedRow} from '../../components/owner/SubmittedRow';
 import {Banner} from '../../components/ui/Banner';
 import {EmptyState} from '../../components/ui/EmptyState';
@@ -10,6 +9,7 @@ import {ErrorState} from '../../components/ui/ErrorState';
 import {Header} from '../../components/ui/Header';
 import {Screen, ScreenScroll} from '../../components/ui/Screen';
 import {Skeleton} from '../../components/ui/Skeleton';
+import {StaleNotice} from '../../components/ui/StaleNotice';
 import {useDraftIds} from '../../hooks/useDraft';
 import {useDraftActions} from '../../hooks/useDraftActions';
 import {useOwnerFiles} from '../../hooks/useOwnerFiles';
@@ -34,7 +34,7 @@ export function MyFilesScreen() {
     <Screen>
       <Header title={t('common.tab.myFiles')} />
       <ScreenScroll refresh={refresh}>
-        {!hasNothingToShow && <StaleBanner error={error} onRetry={refetch} />}
+        {!hasNothingToShow && <StaleNotice query={{error, refetch}} />}
         {dismissUnreadable && (
           <Banner
             message={t('owner.unreadableJob')}

@@ -1,63 +1,64 @@
 import type {Report} from '@heemfolio/contract';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FileFallback} from '../../components/owner/FileFallback';
+import {FileAbsent} from '../../components/file/FileAbsent';
 import {FileOverview} from '../../components/owner/FileOverview';
-import {StaleBanner} from '../../components/owner/StaleBanner';
 import {Header} from '../../components/ui/Header';
 import {IconButton} from '../../components/ui/IconButton';
 import {Screen, ScreenScroll} from '../../components/ui/Screen';
+import {StaleNotice} from '../../components/ui/StaleNotice';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useOwnerFile} from '../../hooks/useFile';
 import {useMarkSeen} from '../../hooks/useMarkSeen';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useAccount} from '../../hooks/useRuntime';
 import type {ScreenProps} from '../../navigation/types';
 
 export function ReceivedFile({route, navigation}: ScreenProps<'FileDetail'>) {
   const {t} = useTranslation();
   const {fileId} = route.params;
   const {data: file, error, refetch} = useOwnerFile(fileId);
+  const {askForNotifications} = useAccount();
   const refresh = usePullToRefresh(refetch);
   useMarkSeen(file);
   useAnnouncement(file && t(`terms.status.${file.status}`));
+  // The file may have been submitted from another phone, where the permission was requested.
+  useEffect(askForNotifications, [askForNotifications]);
+
+  if (!file) {
+    return <FileAbsent query={{error, refetch}} onBack={navigation.goBack} />;
+  }
 
   const openThread = () => navigation.navigate('Thread', {fileId});
   const openReport = ({mediaRef}: Report) =>
     navigation.navigate('Pdf', {
       title: t('sending.report'),
       source: {kind: 'report', fileId, mediaRef},
-      saveAs: `${file?.fileNumber}.pdf`,
+      saveAs: `${file.fileNumber}.pdf`,
     });
 
   return (
     <Screen>
       <Header
-        overline={file?.fileNumber ?? undefined}
-        title={file?.property?.addressLine ?? t('owner.yourFile')}
+        overline={file.fileNumber ?? undefined}
+        title={file.property?.addressLine ?? t('owner.yourFile')}
         onBack={navigation.goBack}
         actions={
-          file && (
-            <IconButton
-              icon="message-text-outline"
-              label={t('owner.thread.title')}
-              onPress={openThread}
-            />
-          )
+          <IconButton
+            icon="message-text-outline"
+            label={t('owner.thread.title')}
+            onPress={openThread}
+          />
         }
       />
       <ScreenScroll refresh={refresh}>
-        {file ? (
-          <>
-            <StaleBanner error={error} onRetry={refetch} />
-            <FileOverview
-              file={file}
-              onOpenReport={openReport}
-              onOpenSent={() => navigation.navigate('SentFile', {fileId})}
-              onOpenThread={openThread}
-            />
-          </>
-        ) : (
-          <FileFallback error={error} onRetry={refetch} onLeave={navigation.popToTop} />
-        )}
+        <StaleNotice query={{error, refetch}} />
+        <FileOverview
+          file={file}
+          onOpenReport={openReport}
+          onOpenSent={() => navigation.navigate('SentFile', {fileId})}
+          onOpenThread={openThread}
+        />
       </ScreenScroll>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {FileAbsent} from '../../components/file/FileAbsent';
 import {FileFacts} from '../../components/file/FileFacts';
 import {FileRooms} from '../../components/file/FileRooms';
 import {OrientationSummary} from '../../components/orientation/OrientationSummary';
-import {FileFallback} from '../../components/owner/FileFallback';
 import {SentContact} from '../../components/owner/SentContact';
 import {SentDocuments} from '../../components/owner/SentDocuments';
 import {Card} from '../../components/ui/Card';
@@ -15,35 +15,32 @@ export function SentFileScreen({route, navigation}: ScreenProps<'SentFile'>) {
   const {t} = useTranslation();
   const {fileId} = route.params;
   const {data: file, error, refetch} = useOwnerFile(fileId);
+  if (!file) {
+    return <FileAbsent query={{error, refetch}} onBack={navigation.popToTop} />;
+  }
 
   return (
     <Screen>
       <Header
-        overline={file?.fileNumber ?? undefined}
+        overline={file.fileNumber ?? undefined}
         title={t('owner.sent.title')}
         onBack={navigation.goBack}
       />
       <ScreenScroll>
-        {file ? (
-          <>
-            <SentDocuments
-              documents={file.documents}
-              onOpen={(mediaRef, title) =>
-                navigation.navigate('Pdf', {title, source: {kind: 'document', fileId, mediaRef}})
-              }
-            />
-            <FileRooms file={file} />
-            <FileFacts file={file} />
-            {file.property && file.orientations.length > 0 && (
-              <Card title={t('owner.sent.orientation')}>
-                <OrientationSummary orientations={file.orientations} position={file.property} />
-              </Card>
-            )}
-            {file.contact && <SentContact contact={file.contact} slots={file.slots} />}
-          </>
-        ) : (
-          <FileFallback error={error} onRetry={refetch} onLeave={navigation.popToTop} />
+        <SentDocuments
+          documents={file.documents}
+          onOpen={(mediaRef, title) =>
+            navigation.navigate('Pdf', {title, source: {kind: 'document', fileId, mediaRef}})
+          }
+        />
+        <FileRooms file={file} />
+        <FileFacts file={file} />
+        {file.property && file.orientations.length > 0 && (
+          <Card title={t('owner.sent.orientation')}>
+            <OrientationSummary orientations={file.orientations} position={file.property} />
+          </Card>
         )}
+        {file.contact && <SentContact contact={file.contact} slots={file.slots} />}
       </ScreenScroll>
     </Screen>
   );
