@@ -1,9 +1,10 @@
 import './src/theme/global.css';
-import {KeyboardAvoidingView, StatusBar} from 'react-native';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, initialWindowMetrics} from 'react-native-safe-area-context';
 import type {Backend} from './src/api/backend';
 import {ErrorBoundary} from './src/components/ui/ErrorBoundary';
+import {KeyboardAvoider} from './src/components/ui/KeyboardAvoider';
 import {Toasts} from './src/components/ui/Toasts';
 import type {Device} from './src/device';
 import {RootNavigator} from './src/navigation/RootNavigator';
@@ -14,13 +15,13 @@ export function App({backend, device}: {backend: Backend; device: Device}) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+        <KeyboardAvoider className="bg-page">
           <ErrorBoundary onError={error => device.crashReports.record(error)}>
             <RuntimeProvider backend={backend} device={device}>
               <RootNavigator />
             </RuntimeProvider>
           </ErrorBoundary>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -74,4 +74,4 @@ export const shadows = {
   raised: '0 6px 14px rgba(18, 42, 71, 0.26)',
 } as const;
 
-export const layout = {gutter: 20, contentWidth: 640} as const;
+export const layout = {gutter: 20, contentWidth: 640, footerPadding: 14} as const;

@@ -1,13 +1,16 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, StatusBar, View} from 'react-native';
+import {Modal, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {MediaSource} from '../../types/media.types';
 import {IconButton} from '../ui/IconButton';
+import {KeyboardAvoider} from '../ui/KeyboardAvoider';
 import {COLUMN} from '../ui/Screen';
-import {SheetHost} from '../ui/SheetHost';
+import {SheetHost, type SheetHostHandle} from '../ui/SheetHost';
 import {Text} from '../ui/Text';
+import {Toasts} from '../ui/Toasts';
 import {FullPhoto} from './FullPhoto';
 import {PhotoPages} from './PhotoPages';
 import {Zoomable} from './Zoomable';
@@ -38,17 +41,25 @@ export function PhotoPager<Photo extends PagerPhoto>({
 }: PhotoPagerProps<Photo>) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
-  const [wantedIndex, setWantedIndex] = useState(startIndex);
+  const [selectedIndex, setSelectedIndex] = useState(startIndex);
   const [isZoomed, setZoomed] = useState(false);
-  const index = Math.min(wantedIndex, photos.length - 1);
+  const index = Math.min(selectedIndex, photos.length - 1);
   const current = photos[index];
+  const sheetHost = useRef<SheetHostHandle>(null);
+  useAnnouncement(current && t('file.openPhoto', {room: current.title, position: index + 1}));
   if (!current) {
     return null;
   }
 
-  function show(position: number) {
+  function showPhoto(photoIndex: number) {
     setZoomed(false);
-    setWantedIndex(position);
+    setSelectedIndex(photoIndex);
+  }
+
+  // BackHandler receives no events while an Android Modal is open, so a sheet cannot close itself.
+  function handleBackButton() {
+    const close = sheetHost.current?.topSheet?.close ?? onClose;
+    close();
   }
 
   return (
@@ -56,11 +67,11 @@ export function PhotoPager<Photo extends PagerPhoto>({
       aria-label={current.title}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}>
+      onRequestClose={handleBackButton}>
       <StatusBar barStyle="light-content" />
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-navy-deep">
-          <SheetHost>
+        <KeyboardAvoider className="bg-navy-deep">
+          <SheetHost ref={sheetHost}>
             <View
               className={`${COLUMN} flex-row items-center gap-3 pb-3`}
               style={{paddingTop: top + 16}}>
@@ -82,7 +93,7 @@ export function PhotoPager<Photo extends PagerPhoto>({
             <PhotoPages
               photos={photos}
               index={index}
-              onIndexChange={show}
+              onIndexChange={showPhoto}
               canSwipe={!isZoomed}
               renderPhoto={(photo, position, size) => (
                 <Zoomable
@@ -108,17 +119,14 @@ export function PhotoPager<Photo extends PagerPhoto>({
                   icon="chevron-left"
                   label={t('file.previousPhoto')}
                   disabled={index === 0}
-                  onPress={() => show(index - 1)}
+                  onPress={() => showPhoto(index - 1)}
                 />
-                <Text
-                  aria-live="polite"
-                  variant="label"
-                  color="sky">{`${index + 1} / ${photos.length}`}</Text>
+                <Text variant="label" color="sky">{`${index + 1} / ${photos.length}`}</Text>
                 <IconButton
                   icon="chevron-right"
                   label={t('file.nextPhoto')}
                   disabled={index === photos.length - 1}
-                  onPress={() => show(index + 1)}
+                  onPress={() => showPhoto(index + 1)}
                 />
               </View>
             </View>
@@ -130,7 +138,9 @@ export function PhotoPager<Photo extends PagerPhoto>({
               )}
             </View>
           </SheetHost>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
+        {/* The Modal covers the root Toasts. */}
+        <Toasts />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '../../theme/icons';
 import {shadows} from '../../theme/tokens';
@@ -9,7 +9,9 @@ import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
 const ITEM = 'flex-1 items-center gap-0.5 px-1';
-const MOST_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.3;
+// iOS maps the `tab` role to no trait, so VoiceOver would read a tab as static text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({children}: {children: ReactNode}) {
   const {bottom} = useSafeAreaInsets();
@@ -29,7 +31,7 @@ function TabLabel({label, isActive}: {label: string; isActive: boolean}) {
     <Text
       variant="badge"
       color={isActive ? 'navy' : 'muted'}
-      maxFontSizeMultiplier={MOST_LABEL_SCALE}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
       className="text-center">
       {label}
     </Text>
@@ -47,7 +49,7 @@ interface TabProps {
 export function Tab({label, icon, activeIcon, isActive, onPress}: TabProps) {
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       onPress={onPress}
@@ -63,7 +65,7 @@ export function Tab({label, icon, activeIcon, isActive, onPress}: TabProps) {
 export function RaisedTab({label, onPress}: Pick<TabProps, 'label' | 'onPress'>) {
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={false}
       onPress={onPress}

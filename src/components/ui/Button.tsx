@@ -51,7 +51,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress?.()}
-      className={`flex-row items-center justify-center gap-2 rounded-[27px] py-2 ${classes} ${SIZES[size].classes} ${className}`}>
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-[27px] py-2 ${classes} ${SIZES[size].classes} ${className}`}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (

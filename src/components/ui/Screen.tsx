@@ -1,7 +1,8 @@
 import type {ReactNode, Ref} from 'react';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, layout} from '../../theme/tokens';
+import {layout} from '../../theme/tokens';
+import {PullToRefresh} from './PullToRefresh';
 
 /** The centred column that headers, content and footers share, so that tablets stay readable. */
 export const COLUMN = 'w-full max-w-content self-center px-gutter';
@@ -48,7 +49,9 @@ export function ScreenScroll({ref, refresh, children}: ScreenScrollProps) {
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      refreshControl={refresh && <RefreshControl tintColor={colors.navy} {...refresh} />}
+      // The iOS number pads have no Return key.
+      keyboardDismissMode={Platform.select({ios: 'interactive'})}
+      refreshControl={refresh && <PullToRefresh {...refresh} />}
       contentContainerStyle={[listColumn, {paddingBottom: listColumn.paddingBottom + bottom}]}>
       {children}
     </ScrollView>
@@ -59,8 +62,11 @@ export function StickyFooter({children}: {children: ReactNode}) {
   const {bottom} = useSafeAreaInsets();
   return (
     <View
-      className="border-t border-line bg-white pt-3.5"
-      style={{paddingBottom: Math.max(bottom, 14)}}>
+      className="border-t border-line bg-white"
+      style={{
+        paddingTop: layout.footerPadding,
+        paddingBottom: Math.max(bottom, layout.footerPadding),
+      }}>
       <View className={`${COLUMN} flex-row gap-3`}>{children}</View>
     </View>
   );

@@ -5,14 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {use, useEffect, useRef, type ReactNode} from 'react';
+import {use, useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {IconButton} from './IconButton';
 import {COLUMN} from './Screen';
-import {CoverPage} from './SheetHost';
+import {RegisterSheetContext} from './SheetHost';
 import {Text} from './Text';
 
 const TOP_GAP = 24;
@@ -48,13 +48,15 @@ export function Sheet({title, onClose, children}: SheetProps & {children: ReactN
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
-  const coverPage = use(CoverPage);
+  const registerSheet = use(RegisterSheetContext);
+  const closeSheet = useEffectEvent(onClose);
 
   useBackButton(onClose);
   useEffect(() => {
+    Keyboard.dismiss();
     modal.current?.present();
-    return coverPage();
-  }, [coverPage]);
+    return registerSheet({close: () => closeSheet()});
+  }, [registerSheet]);
 
   return (
     <BottomSheetModal

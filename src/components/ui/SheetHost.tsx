@@ -1,26 +1,43 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
-import {createContext, useCallback, useState, type ReactNode} from 'react';
+import {
+  createContext,
+  useCallback,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {View} from 'react-native';
 
-/** A sheet calls this while it is open, and the returned function when it closes. */
-export const CoverPage = createContext<() => () => void>(() => () => {});
+interface OpenSheet {
+  close(): void;
+}
 
-/** Sheets are drawn here, above the page, which screen readers then skip. */
-export function SheetHost({children}: {children: ReactNode}) {
-  const [openSheets, setOpenSheets] = useState(0);
-  const cover = useCallback(() => {
-    setOpenSheets(count => count + 1);
-    return () => setOpenSheets(count => count - 1);
+/** Registers an open sheet with the nearest host, and returns the function that unregisters it. */
+export const RegisterSheetContext = createContext<(sheet: OpenSheet) => () => void>(() => () => {});
+
+export interface SheetHostHandle {
+  topSheet: OpenSheet | undefined;
+}
+
+/** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
+export function SheetHost({ref, children}: {ref?: Ref<SheetHostHandle>; children: ReactNode}) {
+  const [openSheets, setOpenSheets] = useState<OpenSheet[]>([]);
+  const registerSheet = useCallback((sheet: OpenSheet) => {
+    setOpenSheets(sheets => [...sheets, sheet]);
+    return () => setOpenSheets(sheets => sheets.filter(other => other !== sheet));
   }, []);
+  useImperativeHandle(ref, () => ({topSheet: openSheets.at(-1)}), [openSheets]);
+
   return (
-    <CoverPage value={cover}>
+    <RegisterSheetContext value={registerSheet}>
       <View className="flex-1">
         <BottomSheetModalProvider>
-          <View collapsable={false} aria-hidden={openSheets > 0} className="flex-1">
+          <View collapsable={false} aria-hidden={openSheets.length > 0} className="flex-1">
             {children}
           </View>
         </BottomSheetModalProvider>
       </View>
-    </CoverPage>
+    </RegisterSheetContext>
   );
 }
