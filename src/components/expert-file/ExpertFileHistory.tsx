@@ -16,6 +16,10 @@ export function ExpertFileHistory({file}: {file: ExpertFile}) {
             t(`terms.status.${status}`),
             format.date(at, 'withYear'),
           ]),
+          [
+            t('expert.visit.confirmed.title'),
+            file.appointment && format.dateTime(file.appointment.startsAt),
+          ],
           [t('expert.history.erasedBy'), file.eraseAt && format.date(file.eraseAt, 'withYear')],
         ]}
       />

@@ -12,7 +12,7 @@ interface FileCardProps {
   title: string;
   subtitle?: string;
   badges: ReactNode;
-  /** Ends the badges' line, such as the last update. */
+  /** Rendered at the end of the overline's row, e.g. the time of the last update. */
   aside: string;
   onPress(): void;
   children?: ReactNode;
@@ -40,17 +40,19 @@ export function FileCard({
           className="h-[68px] w-[68px] rounded-thumb"
         />
         <View className="flex-1">
-          <Text variant="overline">{overline}</Text>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text variant="overline" className="shrink">
+              {overline}
+            </Text>
+            <Text variant="caption" className="shrink">
+              {aside}
+            </Text>
+          </View>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
-        {badges}
-        <Text variant="caption" className="ml-auto">
-          {aside}
-        </Text>
-      </View>
+      <View className="flex-row flex-wrap items-center gap-2">{badges}</View>
       {children}
     </Touchable>
   );

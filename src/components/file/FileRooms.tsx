@@ -9,13 +9,15 @@ import {PhotoPager} from '../media/PhotoPager';
 import {Card} from '../ui/Card';
 import {ListRow} from '../ui/ListRow';
 import {Text} from '../ui/Text';
+import {TextButton} from '../ui/TextButton';
 import {Touchable} from '../ui/Touchable';
 
 const THUMBNAILS_PER_ROOM = 3;
+const COLLAPSED_ROOM_COUNT = 6;
 
 function RoomThumbnails({photos, onOpen}: {photos: FilePhoto[]; onOpen(photo: FilePhoto): void}) {
   const {t} = useTranslation();
-  const unseen = photos.length - THUMBNAILS_PER_ROOM;
+  const hiddenCount = photos.length - THUMBNAILS_PER_ROOM;
   return (
     <View className="-mx-1 flex-row pb-3">
       {photos.slice(0, THUMBNAILS_PER_ROOM).map((photo, index) => (
@@ -25,9 +27,9 @@ function RoomThumbnails({photos, onOpen}: {photos: FilePhoto[]; onOpen(photo: Fi
           onPress={() => onOpen(photo)}
           className="w-1/3 px-1">
           <MediaImage source={photo.thumbnail} className="aspect-square w-full rounded-thumb" />
-          {index === THUMBNAILS_PER_ROOM - 1 && unseen > 0 && (
+          {index === THUMBNAILS_PER_ROOM - 1 && hiddenCount > 0 && (
             <View className="absolute inset-x-1 inset-y-0 items-center justify-center rounded-thumb bg-navy-deep/70">
-              <Text variant="title" color="white">{`+${unseen}`}</Text>
+              <Text variant="title" color="white">{`+${hiddenCount}`}</Text>
             </View>
           )}
         </Touchable>
@@ -41,9 +43,11 @@ export function FileRooms({file}: {file: ValuationFile}) {
   const {t} = useTranslation();
   const photos = useMemo(() => photosOf(file), [file]);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [isExpanded, setExpanded] = useState(false);
+  const visibleRooms = isExpanded ? file.rooms : file.rooms.slice(0, COLLAPSED_ROOM_COUNT);
   return (
     <Card rows title={t('file.photos')}>
-      {file.rooms.map(room => (
+      {visibleRooms.map(room => (
         <View key={room.id}>
           <ListRow
             icon={roomIcons[room.roomType]}
@@ -57,6 +61,13 @@ export function FileRooms({file}: {file: ValuationFile}) {
           />
         </View>
       ))}
+      {visibleRooms.length < file.rooms.length && (
+        <TextButton
+          label={t('file.showAllRooms', {total: file.rooms.length})}
+          onPress={() => setExpanded(true)}
+          className="self-center"
+        />
+      )}
       {openIndex !== null && (
         <PhotoPager photos={photos} startIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}

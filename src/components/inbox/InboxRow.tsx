@@ -13,6 +13,12 @@ interface InboxRowProps {
   onOpen(fileId: string): void;
 }
 
+/** The `file` badge applies to unstarted files only, where it replaces the other kinds. */
+function getVisibleNews({news, status}: ExpertSummary): ExpertSummary['news'] {
+  const isNewFile = status === 'received' && news.includes('file');
+  return isNewFile ? ['file'] : news.filter(kind => kind !== 'file');
+}
+
 export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -46,7 +52,7 @@ export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRo
           ) : (
             <FileStatusBadge status={status} hasVisit={false} />
           )}
-          {file.news.map(kind => (
+          {getVisibleNews(file).map(kind => (
             <Badge key={kind} tone="navy" label={t(`expert.news.${kind}`)} />
           ))}
           <DeadlineBadge deadline={file.deadline} status={status} />

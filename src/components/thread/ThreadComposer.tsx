@@ -12,9 +12,10 @@ interface ThreadComposerProps {
 
 export function ThreadComposer({writing, label, sendLabel}: ThreadComposerProps) {
   return (
-    <View className="flex-1 flex-row items-end gap-2">
+    <View className="flex-1 flex-row items-center gap-2">
       <TextField
         multiline
+        compact
         hideLabel
         label={label}
         placeholder={label}

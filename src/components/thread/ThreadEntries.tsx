@@ -1,8 +1,12 @@
-import {useRef, type ReactNode} from 'react';
+import {memo, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {listColumn} from '../ui/Screen';
 import {Text} from '../ui/Text';
+import {TextButton} from '../ui/TextButton';
+
+const COLLAPSED_ENTRY_COUNT = 30;
 
 export interface ThreadEntry {
   id: string;
@@ -12,29 +16,57 @@ export interface ThreadEntry {
   isOwnSide: boolean;
 }
 
-/** Oldest first, kept scrolled to the newest. */
-export function ThreadEntries({entries, children}: {entries: ThreadEntry[]; children: ReactNode}) {
+// Memoised, because every keystroke in the composer re-renders the screen.
+const ThreadBubble = memo(function ThreadBubble({author, text, at, isOwnSide}: ThreadEntry) {
   const format = useFormat();
-  const scroll = useRef<ScrollView>(null);
-  const showNewest = () => scroll.current?.scrollToEnd({animated: false});
+  return (
+    <View
+      accessible
+      className={`max-w-[86%] gap-1 rounded-row px-4 py-3 ${isOwnSide ? 'self-end rounded-br-md bg-navy' : 'self-start rounded-bl-md bg-panel'}`}>
+      <Text selectable color={isOwnSide ? 'white' : 'ink'}>
+        {text}
+      </Text>
+      <Text variant="caption" color={isOwnSide ? 'sky' : 'muted'}>
+        {format.facts(author, format.recent(at))}
+      </Text>
+    </View>
+  );
+});
+
+/** Renders `entries` oldest first, and scrolls to the end when an entry is added. */
+export function ThreadEntries({entries, children}: {entries: ThreadEntry[]; children: ReactNode}) {
+  const {t} = useTranslation();
+  const scrollView = useRef<ScrollView>(null);
+  const scrolledEntryCount = useRef(0);
+  const [isExpanded, setExpanded] = useState(false);
+  const visibleEntries = isExpanded ? entries : entries.slice(-COLLAPSED_ENTRY_COUNT);
+
+  function scrollToEnd() {
+    scrollView.current?.scrollToEnd({animated: false});
+  }
+
+  function handleContentSizeChange() {
+    if (scrolledEntryCount.current !== entries.length) {
+      scrolledEntryCount.current = entries.length;
+      scrollToEnd();
+    }
+  }
+
   return (
     <ScrollView
-      ref={scroll}
+      ref={scrollView}
       contentContainerStyle={listColumn}
-      onLayout={showNewest}
-      onContentSizeChange={showNewest}>
-      {entries.map(({id, author, text, at, isOwnSide}) => (
-        <View
-          key={id}
-          accessible
-          className={`max-w-[86%] gap-1 rounded-row px-4 py-3 ${isOwnSide ? 'self-end rounded-br-md bg-navy' : 'self-start rounded-bl-md bg-panel'}`}>
-          <Text selectable color={isOwnSide ? 'white' : 'ink'}>
-            {text}
-          </Text>
-          <Text variant="caption" color={isOwnSide ? 'sky' : 'muted'}>
-            {format.facts(author, format.recent(at))}
-          </Text>
-        </View>
+      onLayout={scrollToEnd}
+      onContentSizeChange={handleContentSizeChange}>
+      {visibleEntries.length < entries.length && (
+        <TextButton
+          label={t('file.showEarlier')}
+          onPress={() => setExpanded(true)}
+          className="self-center"
+        />
+      )}
+      {visibleEntries.map(entry => (
+        <ThreadBubble key={entry.id} {...entry} />
       ))}
       {children}
     </ScrollView>

@@ -2,6 +2,7 @@ import {LIMITS, addDays, luxembourgDay, weekdayOf} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormat} from '../../hooks/useFormat';
 import {Card} from '../ui/Card';
 import {ChipChoice} from '../ui/ChipChoice';
@@ -20,6 +21,8 @@ export function VisitWeekPicker({day, onChange}: {day: string; onChange(day: str
   const days = WEEK.map(offset => addDays(monday, offset)).filter(
     each => each >= today && each <= lastDay,
   );
+  const weekLabel = `${format.day(monday, 'short')} – ${format.day(sunday, 'short')}`;
+  useAnnouncement(weekLabel);
 
   return (
     <Card>
@@ -30,10 +33,9 @@ export function VisitWeekPicker({day, onChange}: {day: string; onChange(day: str
           disabled={monday <= today}
           onPress={() => setMonday(addDays(monday, -WEEK.length))}
         />
-        <Text
-          aria-live="polite"
-          variant="strong"
-          className="flex-1 text-center">{`${format.day(monday, 'short')} – ${format.day(sunday, 'short')}`}</Text>
+        <Text variant="strong" className="flex-1 text-center">
+          {weekLabel}
+        </Text>
         <IconButton
           icon="chevron-right"
           label={t('expert.booking.laterWeek')}

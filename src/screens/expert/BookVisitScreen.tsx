@@ -11,11 +11,12 @@ import {Text} from '../../components/ui/Text';
 import {VisitsOfDay} from '../../components/visits/VisitsOfDay';
 import {VisitTimePicker} from '../../components/visits/VisitTimePicker';
 import {VisitWeekPicker} from '../../components/visits/VisitWeekPicker';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useExpertActions} from '../../hooks/useExpertActions';
 import {useExpertFile} from '../../hooks/useFile';
 import {useFormat} from '../../hooks/useFormat';
+import {useOtherVisits} from '../../hooks/useOtherVisits';
 import {useVisitChoice} from '../../hooks/useVisitChoice';
-import {useVisits} from '../../hooks/useVisits';
 import type {ScreenProps} from '../../navigation/types';
 
 const DURATIONS = [30, 60, 90, 120, 180];
@@ -24,14 +25,14 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
   const {t} = useTranslation();
   const format = useFormat();
   const actions = useExpertActions(file);
-  const visits = useVisits();
-  const otherVisits = visits.data?.filter(visit => visit.fileId !== file.id);
-  const choice = useVisitChoice(file, otherVisits ?? []);
+  const otherVisits = useOtherVisits(file.id);
+  const choice = useVisitChoice(file, otherVisits.data ?? []);
   const {period, slots, span} = choice;
   const canBook =
     span !== null && !actions.isBusy && isAllowed('confirmVisit', 'expert', file.status);
+  useAnnouncement(choice.isOutsideSlots ? t('expert.booking.outsideSlots') : undefined);
 
-  async function book(proposal: boolean) {
+  async function submitBooking({proposal}: {proposal: boolean}) {
     if (span && (await actions.bookVisit({...span, proposal}))) {
       onDone();
     }
@@ -45,7 +46,7 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
         onBack={onDone}
       />
       <ScreenScroll>
-        <StaleNotice query={visits} />
+        <StaleNotice query={otherVisits} />
         <ChipChoice
           label={t('expert.visit.availability')}
           hint={slots.length === 0 ? t('expert.visit.noSlots') : undefined}
@@ -62,7 +63,7 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
             onChange={date => choice.setPeriod({date, half: null})}
           />
         )}
-        {otherVisits && <VisitsOfDay day={period.date} visits={otherVisits} />}
+        {otherVisits.data && <VisitsOfDay day={period.date} visits={otherVisits.data} />}
         <ChipChoice
           label={t('expert.booking.length')}
           options={DURATIONS.map(value => ({value, label: format.duration(value)}))}
@@ -78,7 +79,7 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
       </ScreenScroll>
       <StickyFooter>
         <View className="flex-1 gap-2.5">
-          <View aria-live="polite">
+          <View>
             <Text variant={span ? 'strong' : 'body'} className="text-center">
               {span
                 ? format.facts(format.dateTime(span.startsAt), format.duration(span.durationMin))
@@ -95,13 +96,13 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
               variant="secondary"
               label={t('expert.booking.propose')}
               disabled={!canBook}
-              onPress={() => book(true)}
+              onPress={() => submitBooking({proposal: true})}
               className="grow"
             />
             <Button
               label={t('expert.booking.confirm')}
               disabled={!canBook}
-              onPress={() => book(false)}
+              onPress={() => submitBooking({proposal: false})}
               className="grow-[2]"
             />
           </View>

@@ -5,6 +5,7 @@ import {FlatList, View} from 'react-native';
 import {EmptyState} from '../../components/ui/EmptyState';
 import {ErrorState} from '../../components/ui/ErrorState';
 import {Header} from '../../components/ui/Header';
+import {PullToRefresh} from '../../components/ui/PullToRefresh';
 import {COLUMN, Screen, listColumn} from '../../components/ui/Screen';
 import {Skeleton} from '../../components/ui/Skeleton';
 import {StaleNotice} from '../../components/ui/StaleNotice';
@@ -24,7 +25,7 @@ export function CalendarScreen() {
   const days = visits.data?.map(visit => luxembourgDay(visit.startsAt)) ?? [];
   const today = luxembourgDay(Date.now());
 
-  function renderAbsence() {
+  function renderEmptyList() {
     if (visits.data) {
       return (
         <EmptyState
@@ -46,10 +47,10 @@ export function CalendarScreen() {
       <Header title={t('common.tab.calendar')} />
       <View className={COLUMN}>{visits.data && <StaleNotice query={visits} />}</View>
       <FlatList
-        {...refresh}
+        refreshControl={<PullToRefresh {...refresh} />}
         data={visits.data}
         contentContainerStyle={listColumn}
-        ListEmptyComponent={renderAbsence()}
+        ListEmptyComponent={renderEmptyList()}
         keyExtractor={visit => visit.fileId}
         renderItem={({item: visit, index}) => (
           <View className="gap-3">

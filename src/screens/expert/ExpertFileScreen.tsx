@@ -2,14 +2,15 @@ import {isAllowed, type ExpertFile, type Property, type Report} from '@heemfolio
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {PdfIntakeSheets} from '../../components/documents/PdfIntakeSheets';
 import {ExpertFileContact} from '../../components/expert-file/ExpertFileContact';
-import {ExpertFileDesk} from '../../components/expert-file/ExpertFileDesk';
 import {ExpertFileDocuments} from '../../components/expert-file/ExpertFileDocuments';
 import {ExpertFileHero, HERO_HEIGHT} from '../../components/expert-file/ExpertFileHero';
 import {ExpertFileHistory} from '../../components/expert-file/ExpertFileHistory';
 import {ExpertFileNextMove} from '../../components/expert-file/ExpertFileNextMove';
+import {ExpertFileNotes} from '../../components/expert-file/ExpertFileNotes';
+import {ExpertFileReport} from '../../components/expert-file/ExpertFileReport';
 import {ExpertFileSummary} from '../../components/expert-file/ExpertFileSummary';
 import {ExpertFileTopBar} from '../../components/expert-file/ExpertFileTopBar';
 import {ExpertFileVisit} from '../../components/expert-file/ExpertFileVisit';
@@ -22,6 +23,7 @@ import {OrientationSummary} from '../../components/orientation/OrientationSummar
 import {SendingCard} from '../../components/sending/SendingCard';
 import {Card} from '../../components/ui/Card';
 import {MenuSheet} from '../../components/ui/MenuSheet';
+import {PullToRefresh} from '../../components/ui/PullToRefresh';
 import {COLUMN, Screen} from '../../components/ui/Screen';
 import {StaleNotice} from '../../components/ui/StaleNotice';
 import {useDeskExport} from '../../hooks/useDeskExport';
@@ -53,11 +55,11 @@ function OpenFile({file, property, query}: OpenFileProps) {
   const exportToDesk = useDeskExport(fileId);
   const intake = usePdfIntake();
   const queue = useQueue();
-  const isReportOnItsWay = useSending(fileId) !== undefined;
+  const isReportQueued = useSending(fileId) !== undefined;
   const [isPastHero, setPastHero] = useState(false);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
-  const book = () => navigation.navigate('BookVisit', {fileId});
+  const openBooking = () => navigation.navigate('BookVisit', {fileId});
   const openReport = ({mediaRef}: Report) =>
     navigation.navigate('Pdf', {
       title: t('expert.report.title'),
@@ -78,7 +80,7 @@ function OpenFile({file, property, query}: OpenFileProps) {
         onMore={() => setMenuOpen(true)}
       />
       <ScrollView
-        refreshControl={<RefreshControl {...refresh} />}
+        refreshControl={<PullToRefresh {...refresh} />}
         scrollEventThrottle={50}
         onScroll={event => setPastHero(event.nativeEvent.contentOffset.y > HERO_HEIGHT / 2)}>
         <ExpertFileHero file={file} />
@@ -92,7 +94,16 @@ function OpenFile({file, property, query}: OpenFileProps) {
             onOpenFile={id => navigation.navigate('ExpertFile', {fileId: id}, {pop: true})}
           />
           <SendingCard fileId={fileId} />
-          <ExpertFileVisit file={file} actions={actions} onBook={book} />
+          {file.report ? (
+            <ExpertFileReport
+              report={file.report}
+              status={file.status}
+              onOpen={openReport}
+              onReplace={pickReport}
+            />
+          ) : (
+            <ExpertFileVisit file={file} actions={actions} onBook={openBooking} />
+          )}
           {file.contact && (
             <ExpertFileContact
               file={file}
@@ -106,11 +117,9 @@ function OpenFile({file, property, query}: OpenFileProps) {
             actions={actions}
             onOpen={documentId => navigation.navigate('DocumentReview', {fileId, documentId})}
           />
-          <ExpertFileDesk
-            file={file}
-            onOpenReport={openReport}
-            onPickReport={pickReport}
-            onOpenNotes={() => navigation.navigate('PrivateNotes', {fileId})}
+          <ExpertFileNotes
+            noteCount={file.privateNotes.length}
+            onOpen={() => navigation.navigate('PrivateNotes', {fileId})}
           />
           <FileFacts file={file} />
           <Card title={t('file.orientation')}>
@@ -120,8 +129,13 @@ function OpenFile({file, property, query}: OpenFileProps) {
           <ExpertFileHistory file={file} />
         </View>
       </ScrollView>
-      {!isReportOnItsWay && (
-        <ExpertFileNextMove file={file} actions={actions} onBook={book} onPickReport={pickReport} />
+      {!isReportQueued && (
+        <ExpertFileNextMove
+          file={file}
+          actions={actions}
+          onBook={openBooking}
+          onPickReport={pickReport}
+        />
       )}
       <PdfIntakeSheets intake={intake} />
       {isMenuOpen && (

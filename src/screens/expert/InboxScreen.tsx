@@ -10,6 +10,7 @@ import {EmptyState} from '../../components/ui/EmptyState';
 import {ErrorState} from '../../components/ui/ErrorState';
 import {Header} from '../../components/ui/Header';
 import {IconButton} from '../../components/ui/IconButton';
+import {PullToRefresh} from '../../components/ui/PullToRefresh';
 import {COLUMN, Screen, listColumn} from '../../components/ui/Screen';
 import {Skeleton} from '../../components/ui/Skeleton';
 import {StaleNotice} from '../../components/ui/StaleNotice';
@@ -18,30 +19,32 @@ import {TextField} from '../../components/ui/TextField';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useFileList} from '../../hooks/useFileList';
 import {useInboxCounts} from '../../hooks/useInboxCounts';
+import {usePasskeys} from '../../hooks/usePasskeys';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useSession} from '../../hooks/useSession';
 import type {RootNavigation} from '../../navigation/types';
 
-const TYPING_PAUSE_MS = 200;
-const EVERYTHING: InboxFilter = {scope: 'all'};
+const SEARCH_DEBOUNCE_MS = 200;
+const DEFAULT_FILTER: InboxFilter = {scope: 'all'};
 
 export function InboxScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const {user} = useSession();
-  const [filter, setFilter] = useState(EVERYTHING);
+  const {isOfferDue} = usePasskeys();
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim(), TYPING_PAUSE_MS) || undefined;
+  const q = useDebounced(search.trim(), SEARCH_DEBOUNCE_MS) || undefined;
   const files = useFileList({...filter, q});
   const counts = useInboxCounts(filter.scope);
   const refresh = usePullToRefresh(() => Promise.all([files.refetch(), counts.refetch()]));
-  const open = useCallback(
+  const openFile = useCallback(
     (fileId: string) => navigation.navigate('ExpertFile', {fileId}),
     [navigation],
   );
 
-  function showEverything() {
-    setFilter(EVERYTHING);
+  function resetFilters() {
+    setFilter(DEFAULT_FILTER);
     setSearch('');
   }
 
@@ -51,7 +54,7 @@ export function InboxScreen() {
     }
   }
 
-  function renderAbsence() {
+  function renderEmptyList() {
     if (!files.data) {
       return files.error ? (
         <ErrorState error={files.error} onRetry={refresh.onRefresh} />
@@ -65,7 +68,7 @@ export function InboxScreen() {
         tone="neutral"
         title={t('expert.inbox.noMatchTitle')}
         message={t('expert.inbox.noMatchMessage')}
-        action={{label: t('expert.inbox.showAll'), onPress: showEverything}}
+        action={{label: t('expert.inbox.showAll'), onPress: resetFilters}}
       />
     ) : (
       <EmptyState
@@ -76,13 +79,13 @@ export function InboxScreen() {
     );
   }
 
-  function renderEnd() {
+  function renderListFooter() {
     if (files.isFetchNextPageError && !files.isFetching) {
       return (
         <TextButton label={t('expert.inbox.loadMore')} onPress={loadMore} className="self-center" />
       );
     }
-    return files.hasNextPage ? <Skeleton rows={1} /> : <PasskeyOffer />;
+    return files.hasNextPage ? <Skeleton rows={1} /> : null;
   }
 
   return (
@@ -122,13 +125,14 @@ export function InboxScreen() {
       <InboxFilters filter={filter} counts={q ? undefined : counts.data} onChange={setFilter} />
       <View className={COLUMN}>{files.data && <StaleNotice query={files} />}</View>
       <FlatList
-        {...refresh}
+        refreshControl={<PullToRefresh {...refresh} />}
         data={files.data}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listColumn}
-        renderItem={({item}) => <InboxRow file={item} readerId={user?.id} onOpen={open} />}
-        ListEmptyComponent={renderAbsence()}
-        ListFooterComponent={renderEnd()}
+        renderItem={({item}) => <InboxRow file={item} readerId={user?.id} onOpen={openFile} />}
+        ListHeaderComponent={isOfferDue ? PasskeyOffer : null}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={renderListFooter()}
         onEndReached={() => !files.isFetchNextPageError && loadMore()}
       />
     </Screen>
