@@ -28,20 +28,20 @@ export function mediaEntries(
   file: KeyedFile & Pick<ValuationFile, 'documents' | 'rooms' | 'report'>,
   language: Language,
 ): ArchiveEntry[] {
-  const names = TEXTS[language].archive;
+  const {archive} = TEXTS[language];
   const {documentKind} = FORMATS[language];
 
   const documents = file.documents.map((document, index) => ({
-    path: `${names.documents}/${safeName(index, documentKind(document), document.title)}.pdf`,
+    path: `${archive.documents}/${safeName(index, documentKind(document), document.title)}.pdf`,
     mediaRef: document.mediaRef,
   }));
   const photos = file.rooms.flatMap((room, roomIndex) =>
     room.photos.map((photo, index) => ({
-      path: `${names.photos}/${safeName(roomIndex, room.name)}/${safeName(index, photo.caption)}.jpg`,
+      path: `${archive.photos}/${safeName(roomIndex, room.name)}/${safeName(index, photo.caption)}.jpg`,
       mediaRef: photo.mediaRef,
     })),
   );
-  const report = {path: `${names.report}.pdf`, mediaRef: file.report?.mediaRef};
+  const report = {path: `${archive.report}.pdf`, mediaRef: file.report?.mediaRef};
 
   return [...documents, ...photos, report].flatMap(({path, mediaRef}) =>
     mediaRef ? [{path, open: async () => (await openMedium(context, file, mediaRef)).content}] : [],

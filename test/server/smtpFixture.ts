@@ -1,0 +1,50 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {simpleParser, type ParsedMail} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
+import {TEST_ENVIRONMENT} from './support/environment';
+
+/** `unavailable` replies 421 to each connection; `unresponsive` never sends its greeting. */
+type SmtpMode = 'available' | 'unavailable' | 'unresponsive';
+
+/** A real SMTP listener on loopback that can simulate outages. */
+export async function startSmtpFixture() {
+  const messages: {recipient: string; mail: ParsedMail}[] = [];
+  let mode: SmtpMode = 'available';
+
+  const listener = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onConnect(_session, callback) {
+      if (mode === 'available') {
+        callback();
+      } else if (mode === 'unavailable') {
+        callback(Object.assign(new Error('Service not available'), {responseCode: 421}));
+      }
+    },
+    async onData(stream, {envelope}, callback) {
+      messages.push({recipient: envelope.rcptTo[0].address, mail: await simpleParser(stream)});
+      callback();
+    },
+  });
+  // A killed client resets its connection.
+  listener.on('error', () => {});
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const url = `smtp://127.0.0.1:${(listener.server.address() as AddressInfo).port}`;
+
+  return {
+    url,
+    setMode(nextMode: SmtpMode) {
+      mode = nextMode;
+    },
+    getMails: (email: string) =>
+      messages.filter(({recipient}) => recipient === email).map(({mail}) => mail),
+    createMailer: (smtpUrl = url) =>
+      createSmtpMailer({smtpUrl, mailFrom: TEST_ENVIRONMENT.MAIL_FROM}),
+    waitForConnection: () => once(listener.server, 'connection'),
+    close: () => new Promise<void>(resolve => listener.close(resolve)),
+  };
+}
+export type SmtpFixture = Awaited<ReturnType<typeof startSmtpFixture>>;
