@@ -68,10 +68,10 @@ export function findLocality(name: string): Locality | undefined {
   return byPlainName.get(plainName(name));
 }
 
-/** Those with a name that begins with the text. */
-export function localitiesStartingWith(text: string): Locality[] {
-  const start = plainName(text);
-  const matches = [...byPlainName].filter(([name]) => name.startsWith(start));
+/** Matches alternative names too. An empty `text` matches nothing. */
+export function findLocalitiesByPrefix(text: string): Locality[] {
+  const prefix = plainName(text);
+  const matches = [...byPlainName].filter(([name]) => prefix !== '' && name.startsWith(prefix));
   return [...new Set(matches.map(([, locality]) => locality))];
 }
 

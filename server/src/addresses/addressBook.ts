@@ -1,5 +1,5 @@
 import {LOCALITIES, type Coordinates, type TypedAddress} from '@heemfolio/contract';
-import {nearestAddresses} from './nearby';
+import {findNearestAddresses} from './nearby';
 import {placeAddress} from './place';
 import {searchAddresses} from './search';
 import {indexStreets} from './streetIndex';
@@ -21,7 +21,7 @@ export function createAddressBook(streets: Street[] | null) {
   const index = indexStreets(streets ?? localitiesAsStreets());
   return {
     search: (text: string) => searchAddresses(index, text),
-    nearby: (position: Coordinates) => nearestAddresses(streets ?? [], position),
+    nearby: (position: Coordinates) => findNearestAddresses(streets ?? [], position),
     place: (typed: TypedAddress) => placeAddress(index, typed),
   };
 }

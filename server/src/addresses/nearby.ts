@@ -1,24 +1,26 @@
 import {LIMITS, metresBetween, type Address, type Coordinates} from '@heemfolio/contract';
-import {addressOf, positionOf, type Street} from './streets';
+import {getAddress, getCoordinates, type Street} from './streets';
 
-const NEARBY_METRES = 500;
+const DEFAULT_RADIUS_METRES = 500;
 
-export function nearestAddresses(
+/** Returns the addresses within `radiusMetres` of `position`, nearest first. */
+export function findNearestAddresses(
   streets: Street[],
   position: Coordinates,
-  withinMetres = NEARBY_METRES,
+  radiusMetres = DEFAULT_RADIUS_METRES,
 ): Address[] {
-  const nearest: {street: Street; house: number; metres: number}[] = [];
-  let reach = withinMetres;
+  const nearest: {street: Street; houseIndex: number; distance: number}[] = [];
+  let maxDistance = radiusMetres;
   for (const street of streets) {
-    for (let house = 0; house < street.numbers.length; house++) {
-      const metres = metresBetween(position, positionOf(street, house));
-      if (metres < reach) {
-        nearest.push({street, house, metres});
-        nearest.sort((a, b) => a.metres - b.metres).splice(LIMITS.addressResults);
-        reach = nearest[LIMITS.addressResults - 1]?.metres ?? reach;
+    for (let houseIndex = 0; houseIndex < street.numbers.length; houseIndex++) {
+      const distance = metresBetween(position, getCoordinates(street, houseIndex));
+      if (distance < maxDistance) {
+        nearest.push({street, houseIndex, distance});
+        nearest.sort((first, second) => first.distance - second.distance);
+        nearest.splice(LIMITS.addressResults);
+        maxDistance = nearest[LIMITS.addressResults - 1]?.distance ?? maxDistance;
       }
     }
   }
-  return nearest.map(({street, house}) => addressOf(street, house));
+  return nearest.map(({street, houseIndex}) => getAddress(street, houseIndex));
 }

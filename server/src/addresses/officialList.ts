@@ -1,64 +1,32 @@
+import {createInterface} from 'node:readline';
 import {PassThrough, pipeline, type Readable} from 'node:stream';
 import {createGunzip} from 'node:zlib';
-import Papa from 'papaparse';
-import {collectRow} from './collectStreets';
-import {AddressListError, rowReader} from './officialRow';
-import type {Street} from './streets';
+import {createOfficialParser, type OfficialList} from './officialParser';
+import {AddressListError} from './officialRow';
 
-export interface OfficialList {
-  streets: Street[];
-  /** Rows that gave an address a second time. */
-  repeats: number;
-}
-
-function hasTwoDecimals(degrees: number): boolean {
-  return Number(degrees.toFixed(2)) === degrees;
-}
-
-function readRows(text: Readable, onRow: (row: Papa.ParseStepResult<string[]>) => void) {
-  return new Promise((complete, error) => {
-    Papa.parse<string[]>(text, {step: onRow, complete, error});
-  }).finally(() => text.destroy());
-}
-
-/** Reads BD-Adresses, gzipped if its name ends in `.gz`. Rejects with an `AddressListError`. */
+/** Streams BD-Adresses, gzipped if `sourceName` ends in `.gz`. Rejects with `AddressListError`. */
 export async function readOfficialList(
-  name: string,
+  sourceName: string,
   bytes: Readable,
-  onLine?: (line: number) => void,
+  onProgress?: (lineCount: number) => void,
 ): Promise<OfficialList> {
-  const byKey = new Map<string, Street>();
-  let readRow: ReturnType<typeof rowReader> | undefined;
-  let line = 0;
-  let repeats = 0;
-
-  // A failure of either stream reaches the parser as an error of the last one.
-  const text = pipeline(bytes, name.endsWith('.gz') ? createGunzip() : new PassThrough(), () => {});
-  await readRows(text.setEncoding('utf8'), ({data: cells, errors}) => {
-    line++;
-    onLine?.(line);
-    if (errors.some(error => error.type === 'Quotes')) {
-      throw new AddressListError('a quotation mark is misplaced or never closed');
+  const parser = createOfficialParser(sourceName);
+  const decompressor = /\.gz$/i.test(sourceName) ? createGunzip() : new PassThrough();
+  // `pipeline` also destroys `input` with the error of either stream, so the loop receives it.
+  const input = pipeline(bytes, decompressor, () => {});
+  try {
+    for await (const line of createInterface({input, crlfDelay: Infinity})) {
+      parser.addLine(line);
+      onProgress?.(parser.getLineCount());
     }
-    if (cells.every(cell => cell.trim() === '')) {
-      return;
+  } catch (error) {
+    if (error instanceof AddressListError) {
+      throw error;
     }
-    if (!readRow) {
-      readRow = rowReader(cells);
-    } else if (!collectRow(byKey, readRow(cells))) {
-      repeats++;
-    }
-  }).catch((cause: Error) => {
-    const where = cause instanceof AddressListError ? 'line' : 'unreadable after line';
-    throw new AddressListError(`${name}${line > 0 ? `, ${where} ${line}` : ''}: ${cause.message}`);
-  });
-
-  const streets = [...byKey.values()];
-  if (streets.length === 0) {
-    throw new AddressListError(`${name}: it holds no addresses`);
+    const location = `${sourceName}, line ${parser.getLineCount() + 1}`;
+    throw new AddressListError(`${location}: read failed: ${(error as Error).message}`);
+  } finally {
+    input.destroy();
   }
-  if (streets.every(({lats, lons}) => [...lats, ...lons].every(hasTwoDecimals))) {
-    throw new AddressListError(`${name}: every coordinate was rounded to two decimals`);
-  }
-  return {streets, repeats};
+  return parser.getList();
 }

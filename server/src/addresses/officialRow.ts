@@ -1,14 +1,22 @@
-import {LIMITS, isInLuxembourg, parsePostcode, type Coordinates} from '@heemfolio/contract';
+import {
+  LIMITS,
+  isInLuxembourg,
+  parsePostcode,
+  plainName,
+  type Coordinates,
+} from '@heemfolio/contract';
 
 const COLUMNS = ['rue', 'numero', 'localite', 'code_postal', 'lat_wgs84', 'lon_wgs84'] as const;
 type Column = (typeof COLUMNS)[number];
 
-const DEGREES = /^-?\d{1,2}([.,]\d+)?$/;
-/** What spreadsheets make of 1-3 or 1A: 01/03/2027, 2027-03-01, 1-Mar, Jan-03, 46447, 1:00 AM. */
+const DEGREES = /^-?\d{1,2}([.,]\d+)?(e[+-]?\d+)?$/i;
+/** A spreadsheet's number format writes 12 as 12.0 or 12,00. */
+const ZERO_FRACTION = /(?<=^\d+)[.,]00?$/;
+/** Spreadsheets convert 1-3 and 1A to 01/03/2027, 2027-03-01, 1-Mar, Jan-03, 46447 or 1:00 AM. */
 const DATE_OR_TIME = /\d[./]\d+[./]\d|\d{4}|:|\d[-. ]+(?!bis|ter)\p{L}{3}|^\p{L}{3,}\.?[- ]\d/iu;
-const LONGEST_QUOTE = 40;
+const MAX_QUOTED_LENGTH = 40;
 
-/** Its message is for the operator, and names the cause. */
+/** An invalid or unreadable address file. The message is for the operator. */
 export class AddressListError extends Error {}
 
 export interface OfficialRow extends Coordinates {
@@ -18,63 +26,68 @@ export interface OfficialRow extends Coordinates {
   locality: string;
 }
 
-function refuse(column: Column, value: string, cause: string): never {
-  const quoted = JSON.stringify(value.slice(0, LONGEST_QUOTE));
-  throw new AddressListError(value ? `${column} ${quoted} ${cause}` : `${column} is empty`);
+function throwInvalidValue(column: Column, value: string, reason: string): never {
+  const quoted = JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH));
+  throw new AddressListError(value ? `${column} ${quoted} ${reason}` : `${column} is empty`);
 }
 
-function checkEncoding(text: string): void {
-  if (text.includes('\ufffd') || text.includes('\0')) {
-    throw new AddressListError('the text is not UTF-8; save the file as "CSV UTF-8"');
-  }
-}
-
-function readName(column: Column, value: string): string {
-  checkEncoding(value);
+function parseName(column: Column, value: string): string {
   if (value === '' || value.length > LIMITS.nameLength) {
-    refuse(column, value, 'is too long');
+    throwInvalidValue(column, value, `is longer than ${LIMITS.nameLength} characters`);
   }
-  return value.replace(/\s+/g, ' ').normalize();
+  return value.normalize('NFKC').replace(/\s+/g, ' ').replaceAll('’', "'");
 }
 
-function readHouseNumber(value: string): string {
+function parseHouseNumber(value: string): string {
   if (DATE_OR_TIME.test(value)) {
-    refuse('numero', value, 'looks like a date or a time; a spreadsheet must read it as text');
+    const reason = 'looks like a date or a time; a spreadsheet must read this column as text';
+    throwInvalidValue('numero', value, reason);
   }
-  return value.toUpperCase();
+  return value.replace(ZERO_FRACTION, '').toUpperCase();
 }
 
-function readPostcode(value: string): string {
-  return parsePostcode(value) ?? refuse('code_postal', value, 'is not four digits');
+function parsePostcodeCell(value: string): string {
+  return (
+    parsePostcode(value.replace(ZERO_FRACTION, '')) ??
+    throwInvalidValue('code_postal', value, 'is not four digits')
+  );
 }
 
-function readDegrees(column: Column, value: string): number {
+function parseDegrees(column: Column, value: string): number {
   return DEGREES.test(value)
     ? Number(value.replace(',', '.'))
-    : refuse(column, value, 'is not a number of degrees');
+    : throwInvalidValue(column, value, 'is not a number of degrees');
 }
 
-/** Takes the header, and gives the reader of the rows under it. */
-export function rowReader(header: string[]): (cells: string[]) => OfficialRow {
-  checkEncoding(header.join(''));
-  const names = header.map(name => name.trim().toLowerCase());
-  const missing = COLUMNS.filter(column => !names.includes(column));
-  if (missing.length > 0) {
-    throw new AddressListError(`expected the header, but found no column ${missing.join(', ')}`);
+function findColumnIndex(header: string[], column: Column): number {
+  return header.map(plainName).indexOf(plainName(column));
+}
+
+/** True when `cells` name several required columns, which a title above the table does not. */
+export function isHeader(cells: string[]): boolean {
+  return COLUMNS.filter(column => findColumnIndex(cells, column) !== -1).length > 1;
+}
+
+/** Returns the parser of the rows under `header`. Both throw `AddressListError`. */
+export function createRowParser(header: string[]): (cells: string[]) => OfficialRow {
+  const indexes = new Map(COLUMNS.map(column => [column, findColumnIndex(header, column)]));
+  const missingColumns = COLUMNS.filter(column => indexes.get(column) === -1);
+  if (missingColumns.length > 0) {
+    throw new AddressListError(`the header has no column ${missingColumns.join(', ')}`);
   }
 
   return cells => {
-    if (cells.length < names.length || cells.slice(names.length).some(Boolean)) {
-      throw new AddressListError(`it has ${cells.length} fields, and the header ${names.length}`);
+    if (cells.length < header.length || cells.slice(header.length).some(Boolean)) {
+      throw new AddressListError(`expected ${header.length} fields, found ${cells.length}`);
     }
-    const cell = (column: Column) => cells[names.indexOf(column)]?.trim() ?? '';
+    const getCell = (column: Column) => cells[indexes.get(column) ?? -1]?.trim() ?? '';
     const row = {
-      street: readName('rue', cell('rue')),
-      number: readHouseNumber(cell('numero')),
-      postcode: readPostcode(cell('code_postal')),
-      locality: readName('localite', cell('localite')),
-      lat: readDegrees('lat_wgs84', cell('lat_wgs84')),
-      lon: readDegrees('lon_wgs84', cell('lon_wgs84')),
+      street: parseName('rue', getCell('rue')),
+      number: parseHouseNumber(getCell('numero')),
+      postcode: parsePostcodeCell(getCell('code_postal')),
+      locality: parseName('localite', getCell('localite')),
+      lat: parseDegrees('lat_wgs84', getCell('lat_wgs84')),
+      lon: parseDegrees('lon_wgs84', getCell('lon_wgs84')),
     };
     if (!isInLuxembourg(row)) {
       throw new AddressListError(`latitude ${row.lat}, longitude ${row.lon} is outside Luxembourg`);

@@ -10,68 +10,72 @@ import {
 } from '@heemfolio/contract';
 import {COST} from './costs';
 import {matchStreets, type StreetMatch} from './matchStreets';
-import {nearestAddresses} from './nearby';
-import {readQuery} from './query';
-import {typedWords} from './spelling';
+import {findNearestAddresses} from './nearby';
+import {parseQuery} from './query';
+import {tokenizeText} from './spelling';
 import type {StreetIndex} from './streetIndex';
-import {positionOf, type Street} from './streets';
+import {getCoordinates, type Street} from './streets';
 
-function mean(values: number[]): number {
+function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function placeAt(position: Coordinates | undefined, precision: Place['precision']) {
+function toPlace(position: Coordinates | undefined, precision: Place['precision']) {
   return position && {lat: position.lat, lon: position.lon, precision};
 }
 
-/** The most central house. The mean itself may lie abroad, where a street follows a border river. */
-function middleOf(streets: Street[]): Coordinates | undefined {
-  const lat = mean(streets.flatMap(street => street.lats));
-  const lon = mean(streets.flatMap(street => street.lons));
-  return nearestAddresses(streets, {lat, lon}, Infinity)[0];
+/** The centroid itself may be outside the border, where a street follows a border river. */
+function findCentralHouse(streets: Street[]): Coordinates | undefined {
+  const lat = getMean(streets.flatMap(street => street.lats));
+  const lon = getMean(streets.flatMap(street => street.lons));
+  return findNearestAddresses(streets, {lat, lon}, Infinity)[0];
 }
 
-/** Most of the street's name was typed, and the line holds no telling word besides. */
-function isNamedIn(addressLine: string, {indexed, omittedTerms, strayWords}: StreetMatch): boolean {
-  const lineWords = typedWords(addressLine);
-  const telling = indexed.name.filter(term => !term.isCommon);
-  return (
-    (omittedTerms.length === 0 || telling.some(term => !omittedTerms.includes(term))) &&
-    !strayWords.some(word => word.strayCost === COST.strayWord && lineWords.includes(word.text))
+/** True when `addressLine` has a distinctive term of the street name and no other distinctive word. */
+function namesStreet(addressLine: string, match: StreetMatch): boolean {
+  const {entry, omittedTerms, unmatchedTokens} = match;
+  const lineTokens = tokenizeText(addressLine);
+  const hasName =
+    omittedTerms.length === 0 ||
+    entry.nameTerms.some(term => !term.isCommon && !omittedTerms.includes(term));
+  const hasOtherWord = unmatchedTokens.some(
+    token => token.unmatchedCost === COST.unmatchedToken && lineTokens.includes(token.text),
   );
+  return hasName && !hasOtherWord;
 }
 
-function placeInStreet({indexed: {street, labels}, house}: StreetMatch) {
-  return house
-    ? placeAt(positionOf(street, labels.indexOf(house.label)), 'house')
-    : placeAt(middleOf([street]), 'street');
+function locateInStreet({entry: {street, houseKeys}, houseSpan}: StreetMatch) {
+  return houseSpan
+    ? toPlace(getCoordinates(street, houseKeys.indexOf(houseSpan.houseKey)), 'house')
+    : toPlace(findCentralHouse([street]), 'street');
 }
 
-export function placeAddress(index: StreetIndex, typed: TypedAddress): Place | null {
-  // A Belgian postcode has four digits too, and may equal one of ours.
-  if (findForeignTown(typed.locality)) {
+/** Geocodes `address` by its house, else its street, else its postcode, else its locality. */
+export function placeAddress(streetIndex: StreetIndex, address: TypedAddress): Place | null {
+  // Belgian postcodes also have four digits, and may equal a Luxembourg one.
+  if (findForeignTown(address.locality)) {
     refuseFaults([{path: 'locality', code: 'outside_luxembourg'}]);
   }
-  const postcode = parsePostcode(typed.postcode);
-  const bundled = findLocality(typed.locality);
-  const localityName = plainName(bundled?.name ?? typed.locality);
+  const postcode = parsePostcode(address.postcode);
+  const bundledLocality = findLocality(address.locality);
+  const localityKey = plainName(bundledLocality?.name ?? address.locality);
 
-  const streets = index.ranked.map(({street}) => street).filter(street => street.name !== '');
-  const listedName = [...new Set(streets.map(street => street.locality))].find(
-    name => plainName(name) === localityName,
+  const streets = streetIndex.entries.map(({street}) => street).filter(({name}) => name !== '');
+  const listedLocality = [...new Set(streets.map(street => street.locality))].find(
+    name => plainName(name) === localityKey,
   );
-  const inPostcode = streets.filter(street => street.postcode === postcode);
-  const inLocality = streets.filter(street => street.locality === listedName);
+  const postcodeStreets = streets.filter(street => street.postcode === postcode);
+  const localityStreets = streets.filter(street => street.locality === listedLocality);
 
-  const candidates = new Set([...inPostcode, ...inLocality]);
-  const query = readQuery(index, `${typed.addressLine} ${postcode ?? ''} ${typed.locality}`);
-  const match = matchStreets(index, query).find(
-    found => candidates.has(found.indexed.street) && isNamedIn(typed.addressLine, found),
+  const candidates = new Set([...postcodeStreets, ...localityStreets]);
+  const input = `${address.addressLine} ${postcode ?? ''} ${address.locality}`;
+  const streetMatch = matchStreets(streetIndex, parseQuery(streetIndex, input)).find(
+    match => candidates.has(match.entry.street) && namesStreet(address.addressLine, match),
   );
   return (
-    (match && placeInStreet(match)) ??
-    placeAt(middleOf(inPostcode), 'postcode') ??
-    placeAt(middleOf(inLocality) ?? bundled, 'locality') ??
+    (streetMatch && locateInStreet(streetMatch)) ??
+    toPlace(findCentralHouse(postcodeStreets), 'postcode') ??
+    toPlace(findCentralHouse(localityStreets) ?? bundledLocality, 'locality') ??
     null
   );
 }

@@ -1,132 +1,148 @@
 import {COST} from './costs';
-import {isNumber, spelledOut, typedWords} from './spelling';
-import type {StreetIndex, Term} from './streetIndex';
+import {POSTCODE_LENGTH, isNumeric, normalizeToken, tokenizeText} from './spelling';
+import type {Dictionary, StreetIndex, Term} from './streetIndex';
 
-const MOST_WORDS = 20;
-/** As in 3-3A. */
-const MOST_LABEL_WORDS = 3;
-const SHORT_WORD = 2;
-const ONE_TYPO_FROM = 3;
-const TWO_TYPOS_FROM = 7;
-const POSTCODE_DIGITS = 4;
+const MAX_TOKEN_COUNT = 20;
+/** `3-3A` has three tokens. */
+const MAX_HOUSE_TOKEN_COUNT = 3;
+const MAX_SHORT_TOKEN_LENGTH = 2;
+const MIN_LENGTH_FOR_ONE_EDIT = 3;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
-export interface QueryWord {
+export interface Token {
   text: string;
-  /** The terms that it may stand for, each with its cost. */
-  meanings: Map<Term, number>;
-  strayCost: number;
+  /** The terms that the token may match, each with the cost of that match. */
+  expansions: Map<Term, number>;
+  unmatchedCost: number;
 }
 
-/** The words from `start` up to `end`, read as a house number. */
-export interface HouseReading {
-  label: string;
+/** The tokens from `start` to `end` (exclusive), which form a house number of some street. */
+export interface HouseSpan {
+  houseKey: string;
   start: number;
   end: number;
 }
 
 export interface Query {
-  words: QueryWord[];
-  houses: HouseReading[];
+  tokens: Token[];
+  houseSpans: HouseSpan[];
 }
 
-type Terms = StreetIndex['terms'];
-
-function isKnown(terms: Terms, text: string): boolean {
-  return terms.has(spelledOut(text));
+export function sumUnmatchedCosts(tokens: Token[]): number {
+  return tokens.reduce((sum, token) => sum + token.unmatchedCost, 0);
 }
 
-function* withLettersSwapped(text: string): Generator<string> {
-  for (let at = 1; at < text.length; at++) {
-    yield text.slice(0, at - 1) + text.charAt(at) + text.charAt(at - 1) + text.slice(at + 1);
+function hasTerm(dictionary: Dictionary, text: string): boolean {
+  return dictionary.has(normalizeToken(text));
+}
+
+/** Levenshtein distance counts two swapped characters as two edits, so swaps are looked up apart. */
+function* generateTranspositions(text: string): Generator<string> {
+  for (let index = 1; index < text.length; index++) {
+    const swappedPair = text.charAt(index) + text.charAt(index - 1);
+    yield text.slice(0, index - 1) + swappedPair + text.slice(index + 1);
   }
 }
 
-function meaningsOf(terms: Terms, text: string, isLast: boolean): Map<Term, number> {
-  const meanings = new Map<Term, number>();
-  const add = (term: Term | undefined, cost: number) => {
-    if (term && !meanings.has(term)) {
-      meanings.set(term, cost);
-    }
-  };
-
-  add(terms.get(spelledOut(text)), 0);
-  if (isLast || (text.length > SHORT_WORD && !isNumber(text))) {
-    const unfinished = isNumber(text) ? COST.unfinishedNumber : COST.unfinishedWord;
-    for (const term of terms.atPrefix(text).values()) {
-      add(term, isLast ? unfinished : COST.shortenedWord);
+/** Finds exact, prefix and fuzzy matches, in that order; a term keeps its first and lowest cost. */
+function expandToken(dictionary: Dictionary, text: string, isLast: boolean): Map<Term, number> {
+  const normalized = normalizeToken(text);
+  const expansions = new Map<Term, number>();
+  function addExpansion(term: Term | undefined, cost: number) {
+    if (term && !expansions.has(term)) {
+      expansions.set(term, cost);
     }
   }
-  if (text.length >= (isNumber(text) ? POSTCODE_DIGITS : ONE_TYPO_FROM)) {
-    for (const swapped of withLettersSwapped(text)) {
-      add(terms.get(swapped), COST.typo);
+
+  addExpansion(dictionary.get(normalized), 0);
+  if (isLast || (text.length > MAX_SHORT_TOKEN_LENGTH && !isNumeric(text))) {
+    const lastPrefixCost = isNumeric(text) ? COST.lastNumberPrefix : COST.lastWordPrefix;
+    for (const term of dictionary.atPrefix(text).values()) {
+      addExpansion(term, isLast ? lastPrefixCost : COST.innerPrefix);
     }
-    terms.fuzzyGet(spelledOut(text), 1).forEach(([term]) => add(term, COST.typo));
   }
-  if (meanings.size === 0 && text.length >= TWO_TYPOS_FROM) {
-    terms.fuzzyGet(spelledOut(text), 2).forEach(([term]) => add(term, COST.twoTypos));
+  if (text.length >= (isNumeric(text) ? POSTCODE_LENGTH : MIN_LENGTH_FOR_ONE_EDIT)) {
+    for (const transposition of generateTranspositions(text)) {
+      addExpansion(dictionary.get(normalizeToken(transposition)), COST.oneEdit);
+    }
+    dictionary.fuzzyGet(normalized, 1).forEach(([term]) => addExpansion(term, COST.oneEdit));
   }
-  return meanings;
+  if (expansions.size === 0 && text.length >= MIN_LENGTH_FOR_TWO_EDITS) {
+    dictionary.fuzzyGet(normalized, 2).forEach(([term]) => addExpansion(term, COST.twoEdits));
+  }
+  return expansions;
 }
 
-/** Haupt Strooss is Hauptstrooss. */
-function joinSplitWords(terms: Terms, texts: string[]): string[] {
+/** Turns `haupt strooss` into `hauptstrooss`. */
+function joinCompounds(dictionary: Dictionary, texts: string[]): string[] {
   const joined: string[] = [];
   for (const text of texts) {
-    const previous = joined.at(-1);
-    const isSecondHalf =
-      previous !== undefined &&
-      !isNumber(text) &&
-      isKnown(terms, previous + text) &&
-      !(isKnown(terms, previous) && isKnown(terms, text));
-    joined.push(isSecondHalf ? joined.pop() + text : text);
+    const previous = joined.at(-1) ?? '';
+    const completesPrevious =
+      previous.length > MAX_SHORT_TOKEN_LENGTH &&
+      !isNumeric(text) &&
+      hasTerm(dictionary, previous + text) &&
+      !(hasTerm(dictionary, previous) && hasTerm(dictionary, text));
+    if (completesPrevious) {
+      joined[joined.length - 1] = previous + text;
+    } else {
+      joined.push(text);
+    }
   }
   return joined;
 }
 
-/** Ombongert is Om Bongert. */
-function halvesOf(terms: Terms, text: string): string[] | undefined {
-  return Array.from(text.slice(1), (_, at) => [text.slice(0, at + 1), text.slice(at + 1)]).find(
-    halves => halves.every(half => isKnown(terms, half)),
-  );
-}
-
-function strayCostOf(terms: Terms, text: string): number {
-  if (isNumber(text)) {
-    return text.length < POSTCODE_DIGITS ? COST.otherHouse : COST.strayWord;
+/** Turns `ombongert` into `om bongert`. Returns undefined when no two terms make up `text`. */
+function splitCompound(dictionary: Dictionary, text: string): string[] | undefined {
+  for (let index = 1; index < text.length; index++) {
+    const parts = [text.slice(0, index), text.slice(index)];
+    if (parts.every(part => hasTerm(dictionary, part))) {
+      return parts;
+    }
   }
-  if (text.length <= SHORT_WORD) {
-    return COST.strayShortWord;
+  return undefined;
+}
+
+function getUnmatchedCost(dictionary: Dictionary, text: string): number {
+  if (isNumeric(text)) {
+    return text.length < POSTCODE_LENGTH ? COST.otherHouse : COST.unmatchedToken;
   }
-  return terms.get(spelledOut(text))?.isCommon ? COST.strayCommonWord : COST.strayWord;
+  if (text.length <= MAX_SHORT_TOKEN_LENGTH) {
+    return COST.unmatchedShortToken;
+  }
+  const isCommon = dictionary.get(normalizeToken(text))?.isCommon;
+  return isCommon ? COST.unmatchedCommonToken : COST.unmatchedToken;
 }
 
-function readWord(terms: Terms, text: string, isLast: boolean): QueryWord[] {
-  const meanings = meaningsOf(terms, text, isLast);
-  const halves = meanings.size === 0 && !isNumber(text) && halvesOf(terms, text);
-  return halves
-    ? halves.flatMap(half => readWord(terms, half, false))
-    : [{text, meanings, strayCost: strayCostOf(terms, text)}];
+function createTokens(dictionary: Dictionary, text: string, isLast: boolean): Token[] {
+  const expansions = expandToken(dictionary, text, isLast);
+  const isUnknownWord = expansions.size === 0 && !isNumeric(text);
+  const parts = isUnknownWord ? splitCompound(dictionary, text) : undefined;
+  return parts
+    ? parts.flatMap(part => createTokens(dictionary, part, false))
+    : [{text, expansions, unmatchedCost: getUnmatchedCost(dictionary, text)}];
 }
 
-function houseReadings(index: StreetIndex, texts: string[]): HouseReading[] {
-  return texts.flatMap((_, start) =>
-    texts
-      .slice(start, start + MOST_LABEL_WORDS)
-      .map((_text, extra, span) => ({
-        label: span.slice(0, extra + 1).join(' '),
-        start,
-        end: start + extra + 1,
-      }))
-      .filter(({label}) => index.ranksByLabel.has(label)),
+function findHouseSpans({housePostings}: StreetIndex, tokens: Token[]): HouseSpan[] {
+  const texts = tokens.map(token => token.text);
+  const spans: HouseSpan[] = [];
+  for (let start = 0; start < texts.length; start++) {
+    const maxEnd = Math.min(texts.length, start + MAX_HOUSE_TOKEN_COUNT);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      const houseKey = texts.slice(start, end).join(' ');
+      if (housePostings.has(houseKey)) {
+        spans.push({houseKey, start, end});
+      }
+    }
+  }
+  return spans;
+}
+
+export function parseQuery(streetIndex: StreetIndex, input: string): Query {
+  const {dictionary} = streetIndex;
+  const texts = joinCompounds(dictionary, tokenizeText(input).slice(0, MAX_TOKEN_COUNT));
+  const tokens = texts.flatMap((text, index) =>
+    createTokens(dictionary, text, index === texts.length - 1),
   );
-}
-
-export function readQuery(index: StreetIndex, text: string): Query {
-  const texts = joinSplitWords(index.terms, typedWords(text).slice(0, MOST_WORDS));
-  const words = texts.flatMap((word, at) => readWord(index.terms, word, at === texts.length - 1));
-  const houses = houseReadings(
-    index,
-    words.map(word => word.text),
-  );
-  return {words, houses};
+  return {tokens, houseSpans: findHouseSpans(streetIndex, tokens)};
 }

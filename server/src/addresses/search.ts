@@ -1,57 +1,71 @@
 import {LIMITS, type Address} from '@heemfolio/contract';
-import {COST} from './costs';
-import {byCost, matchStreets, type StreetMatch} from './matchStreets';
-import {readQuery, type Query} from './query';
-import {isNumber} from './spelling';
+import {COST, MAX_COST_GAP, compareByCost} from './costs';
+import {matchStreets, type StreetMatch} from './matchStreets';
+import {parseQuery, sumUnmatchedCosts, type HouseSpan, type Query} from './query';
+import {POSTCODE_LENGTH, isNumeric} from './spelling';
 import type {StreetIndex} from './streetIndex';
-import {addressOf, leadingNumber} from './streets';
+import {getAddress, parseLeadingNumber} from './streets';
 
-/** A house number and `rue` fit thousands of streets: one of the telling words must fit too. */
-function isPlausible({strayWords}: StreetMatch, {words}: Query): boolean {
-  const weightiest = Math.max(...words.map(word => word.strayCost));
-  return words.some(word => word.strayCost === weightiest && !strayWords.includes(word));
+/**
+ * `12 rue` matches thousands of streets, so a match must cover more than half of the query's weight
+ * and one of its highest-weighted tokens.
+ */
+function isRelevant({unmatchedTokens}: StreetMatch, {tokens}: Query): boolean {
+  const maxWeight = Math.max(...tokens.map(token => token.unmatchedCost));
+  return (
+    sumUnmatchedCosts(unmatchedTokens) < sumUnmatchedCosts(tokens) / 2 &&
+    tokens.some(token => token.unmatchedCost === maxWeight && !unmatchedTokens.includes(token))
+  );
 }
 
-/** The street's houses: the typed one, those that it may be the start of, then its neighbours. */
-function rankHouses({indexed, house: typed, strayWords, cost}: StreetMatch, query: Query) {
-  const typedNumber = typed?.label ?? strayWords.find(word => isNumber(word.text))?.text;
-  const wanted = leadingNumber(typedNumber ?? '');
+/** Returns the house number of the query, even if the street lacks it, or 0 when there is none. */
+function getQueryHouseNumber({houseSpan, unmatchedTokens}: StreetMatch): number {
+  const unmatchedNumber = unmatchedTokens.find(
+    ({text}) => isNumeric(text) && text.length < POSTCODE_LENGTH,
+  );
+  return parseLeadingNumber(houseSpan?.houseKey ?? unmatchedNumber?.text ?? '');
+}
 
-  function extraCost(label: string): number {
-    if (!typed || label === typed.label) {
-      return 0;
-    }
-    if (leadingNumber(label) === wanted) {
-      return COST.houseWithSuffix;
-    }
-    const isUnfinished = typed.end === query.words.length && label.startsWith(typed.label);
-    return isUnfinished ? COST.unfinishedNumber : COST.otherHouse;
+function getHouseCost(houseKey: string, houseSpan: HouseSpan | undefined, query: Query): number {
+  if (!houseSpan || houseKey === houseSpan.houseKey) {
+    return 0;
   }
+  if (parseLeadingNumber(houseKey) === parseLeadingNumber(houseSpan.houseKey)) {
+    return COST.houseSuffix;
+  }
+  const isLastToken = houseSpan.end === query.tokens.length;
+  return isLastToken && houseKey.startsWith(houseSpan.houseKey)
+    ? COST.lastNumberPrefix
+    : COST.otherHouse;
+}
 
-  return indexed.labels
-    .map((label, house) => ({
-      house,
-      cost: cost + extraCost(label),
-      doorsAway: Math.abs(leadingNumber(label) - wanted),
+/** Orders a street's houses: the exact number, its suffixes and completions, then the nearest. */
+function rankHouses(match: StreetMatch, query: Query) {
+  const queryNumber = getQueryHouseNumber(match);
+  return match.entry.houseKeys
+    .map((houseKey, houseIndex) => ({
+      houseIndex,
+      cost: getHouseCost(houseKey, match.houseSpan, query),
+      distance: Math.abs(parseLeadingNumber(houseKey) - queryNumber),
     }))
-    .sort((a, b) => byCost(a, b) || a.doorsAway - b.doorsAway)
+    .sort((first, second) => compareByCost(first, second) || first.distance - second.distance)
     .slice(0, LIMITS.addressResults)
-    .map((entry, listed) => ({
-      street: indexed.street,
-      house: entry.house,
-      cost: entry.cost + listed * COST.furtherHouse,
+    .map(({houseIndex, cost}, rank) => ({
+      street: match.entry.street,
+      houseIndex,
+      cost: match.cost + cost + rank * COST.repeatedStreet,
     }));
 }
 
-export function searchAddresses(index: StreetIndex, text: string): Address[] {
-  const query = readQuery(index, text);
-  const matches = matchStreets(index, query).filter(match => isPlausible(match, query));
-  const dearest = (matches[0]?.cost ?? 0) + COST.widestGap;
+export function searchAddresses(streetIndex: StreetIndex, input: string): Address[] {
+  const query = parseQuery(streetIndex, input);
+  const matches = matchStreets(streetIndex, query).filter(match => isRelevant(match, query));
+  const maxCost = (matches[0]?.cost ?? 0) + MAX_COST_GAP;
   return matches
     .slice(0, LIMITS.addressResults)
-    .filter(match => match.cost < dearest)
+    .filter(match => match.cost < maxCost)
     .flatMap(match => rankHouses(match, query))
-    .sort(byCost)
+    .sort(compareByCost)
     .slice(0, LIMITS.addressResults)
-    .map(({street, house}) => addressOf(street, house));
+    .map(({street, houseIndex}) => getAddress(street, houseIndex));
 }

@@ -26,17 +26,20 @@ const ABBREVIATIONS = new Map(
 );
 
 const POSTCODE_PREFIX = /(^|[\s,])lu?[\s-]{0,3}(?=\d{4}\b)/i;
-const STREET_ENDING = /(strasse|stroos|str)$/;
+const STREET_SUFFIX = /(strasse|stroos|str)$/;
 
-export function typedWords(text: string): string[] {
+export const POSTCODE_LENGTH = 4;
+
+/** Splits typed text into lower-case, unaccented tokens, dropping the L of `L-2143`. */
+export function tokenizeText(text: string): string[] {
   return plainWords(text.replace(POSTCODE_PREFIX, ' '));
 }
 
-/** One form for a word's usual spellings, in the list and in what people type. */
-export function spelledOut(word: string): string {
-  return ABBREVIATIONS.get(word) ?? word.replace(STREET_ENDING, 'strooss');
+/** Maps abbreviations and spelling variants to one form. Applied to both the index and queries. */
+export function normalizeToken(token: string): string {
+  return ABBREVIATIONS.get(token) ?? token.replace(STREET_SUFFIX, 'strooss');
 }
 
-export function isNumber(word: string): boolean {
-  return /^\d/.test(word);
+export function isNumeric(token: string): boolean {
+  return /^\d/.test(token);
 }

@@ -1,84 +1,109 @@
 import {findLocality, plainName, plainWords} from '@heemfolio/contract';
 import SearchableMap from 'minisearch/SearchableMap';
-import {spelledOut} from './spelling';
+import {normalizeToken} from './spelling';
 import type {Street} from './streets';
 
-/** A word in more than this share of the streets, such as rue or Luxembourg, says little. */
-const COMMON_SHARE = 0.015;
-const COMMON_AT_LEAST = 4;
+/** A term in more than this fraction of the streets, such as `rue`, has a lower weight. */
+const COMMON_TERM_FRACTION = 0.015;
+const MIN_COMMON_TERM_COUNT = 4;
 
-/** A word of the list, with the ranks of the streets that have it. */
+/** A dictionary entry with one posting list for each field. Postings index `StreetIndex.entries`. */
 export interface Term {
-  word: string;
-  inName: number[];
-  inPlace: number[];
+  text: string;
+  namePostings: number[];
+  localityPostings: number[];
+  aliasPostings: number[];
   isCommon: boolean;
 }
 
-export interface IndexedStreet {
+export type Dictionary = SearchableMap<Term>;
+
+export interface StreetEntry {
   street: Street;
-  name: Term[];
-  /** Its postcode, then every name of its locality. */
-  place: Term[];
-  /** Its house numbers as plain words: `12 a`. */
-  labels: string[];
+  nameTerms: Term[];
+  /** The postcode, then the locality. */
+  localityTerms: Term[];
+  /** The terms of the locality's alternative names. */
+  aliasTerms: Term[];
+  /** `street.numbers` in tokenized form: `12 a`. */
+  houseKeys: string[];
 }
 
+/** An inverted index over streets. House numbers are resolved after a street has matched. */
 export interface StreetIndex {
-  /** Short names first, then long streets: the order that settles a tie. */
-  ranked: IndexedStreet[];
-  terms: SearchableMap<Term>;
-  ranksByLabel: Map<string, number[]>;
+  /** In tie-break order: fewest name terms first, then most houses. */
+  entries: StreetEntry[];
+  dictionary: Dictionary;
+  housePostings: Map<string, number[]>;
 }
 
-/** Most names and numbers recur, so each is worked out and held once. */
-function remembering<Value>(compute: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return text => {
-    const value = known.get(text) ?? compute(text);
-    known.set(text, value);
+function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
+  const cache = new Map<string, Value>();
+  return key => {
+    const value = cache.get(key) ?? compute(key);
+    cache.set(key, value);
     return value;
   };
 }
 
-function addOnce(ranks: number[], rank: number): number[] {
-  if (ranks.at(-1) !== rank) {
-    ranks.push(rank);
+function createTerm(text: string): Term {
+  return {text, namePostings: [], localityPostings: [], aliasPostings: [], isCommon: false};
+}
+
+/** Adds the terms of `streets` to `dictionary`. Most strings repeat, so entries share arrays. */
+function createEntries(streets: Street[], dictionary: Dictionary): StreetEntry[] {
+  const getTerm = memoize(token => {
+    const text = normalizeToken(token);
+    return dictionary.fetch(text, () => createTerm(text));
+  });
+  const getTerms = memoize(text => plainWords(text).map(getTerm));
+  const getAliasTerms = memoize(locality => {
+    const aliasTerms = new Set(findLocality(locality)?.otherNames.flatMap(getTerms));
+    return [...aliasTerms].filter(term => !getTerms(locality).includes(term));
+  });
+  const getHouseKey = memoize(plainName);
+
+  return streets.map(street => ({
+    street,
+    nameTerms: getTerms(street.name),
+    localityTerms: getTerms(street.postcode).concat(getTerms(street.locality)),
+    aliasTerms: getAliasTerms(street.locality),
+    houseKeys: street.numbers.map(getHouseKey),
+  }));
+}
+
+function compareEntries(first: StreetEntry, second: StreetEntry): number {
+  return (
+    first.nameTerms.length - second.nameTerms.length ||
+    second.houseKeys.length - first.houseKeys.length
+  );
+}
+
+function addPosting(postings: number[], entryIndex: number): void {
+  if (postings.at(-1) !== entryIndex) {
+    postings.push(entryIndex);
   }
-  return ranks;
 }
 
 export function indexStreets(streets: Street[]): StreetIndex {
-  const terms = new SearchableMap<Term>();
-  const termOf = remembering(spelling => {
-    const word = spelledOut(spelling);
-    return terms.fetch(word, () => ({word, inName: [], inPlace: [], isCommon: false}));
-  });
-  const termsOf = remembering(text => plainWords(text).map(termOf));
-  const localityTerms = remembering(locality => [
-    ...new Set([locality, ...(findLocality(locality)?.otherNames ?? [])].flatMap(termsOf)),
-  ]);
-  const labelOf = remembering(plainName);
+  const dictionary = new SearchableMap<Term>();
+  const entries = createEntries(streets, dictionary).sort(compareEntries);
 
-  const ranked = streets
-    .map(street => ({
-      street,
-      name: termsOf(street.name),
-      place: termsOf(street.postcode).concat(localityTerms(street.locality)),
-      labels: street.numbers.map(labelOf),
-    }))
-    .sort((a, b) => a.name.length - b.name.length || b.labels.length - a.labels.length);
-
-  const ranksByLabel = new Map<string, number[]>();
-  ranked.forEach(({name, place, labels}, rank) => {
-    name.forEach(term => addOnce(term.inName, rank));
-    place.forEach(term => addOnce(term.inPlace, rank));
-    labels.forEach(label => ranksByLabel.set(label, addOnce(ranksByLabel.get(label) ?? [], rank)));
+  const housePostings = new Map<string, number[]>();
+  entries.forEach((entry, entryIndex) => {
+    entry.nameTerms.forEach(term => addPosting(term.namePostings, entryIndex));
+    entry.localityTerms.forEach(term => addPosting(term.localityPostings, entryIndex));
+    entry.aliasTerms.forEach(term => addPosting(term.aliasPostings, entryIndex));
+    for (const houseKey of entry.houseKeys) {
+      const postings = housePostings.get(houseKey) ?? [];
+      addPosting(postings, entryIndex);
+      housePostings.set(houseKey, postings);
+    }
   });
 
-  const common = Math.max(COMMON_AT_LEAST, streets.length * COMMON_SHARE);
-  for (const term of terms.values()) {
-    term.isCommon = term.inName.length + term.inPlace.length > common;
+  const commonThreshold = Math.max(MIN_COMMON_TERM_COUNT, streets.length * COMMON_TERM_FRACTION);
+  for (const term of dictionary.values()) {
+    term.isCommon = term.namePostings.length + term.localityPostings.length > commonThreshold;
   }
-  return {ranked, terms, ranksByLabel};
+  return {entries, dictionary, housePostings};
 }

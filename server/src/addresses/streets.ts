@@ -1,6 +1,6 @@
 import type {Address, Coordinates} from '@heemfolio/contract';
 
-/** The part of a street that has one postcode. Its houses are three parallel lists, in number order. */
+/** The part of a street that has one postcode. Its houses are parallel arrays, sorted by number. */
 export interface Street {
   name: string;
   postcode: string;
@@ -14,21 +14,21 @@ export function countAddresses(streets: Street[]): number {
   return streets.reduce((count, street) => count + street.numbers.length, 0);
 }
 
-export function positionOf(street: Street, house: number): Coordinates {
-  return {lat: street.lats[house] ?? NaN, lon: street.lons[house] ?? NaN};
+export function getCoordinates(street: Street, houseIndex: number): Coordinates {
+  return {lat: street.lats[houseIndex] ?? NaN, lon: street.lons[houseIndex] ?? NaN};
 }
 
-export function addressOf(street: Street, house: number): Address {
-  const number = street.numbers[house];
+export function getAddress(street: Street, houseIndex: number): Address {
+  const number = street.numbers[houseIndex];
   return {
     addressLine: number ? `${number}, ${street.name}` : street.name,
     postcode: street.postcode,
     locality: street.locality,
-    ...positionOf(street, house),
+    ...getCoordinates(street, houseIndex),
   };
 }
 
-/** 12 for 12A and for 12-14; 0 for a house without a number. */
-export function leadingNumber(houseNumber: string): number {
+/** Returns 12 for `12A` and `12-14`, and 0 for an empty `houseNumber`. */
+export function parseLeadingNumber(houseNumber: string): number {
   return Number.parseInt(houseNumber, 10) || 0;
 }

@@ -1,4 +1,4 @@
-import {LIMITS, localitiesStartingWith, type Coordinates} from '@heemfolio/contract';
+import {LIMITS, findLocalitiesByPrefix, type Coordinates} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMyLocation} from '../../hooks/useAddressLookup';
@@ -14,7 +14,7 @@ export function NearestTown({onPlace}: {onPlace(position: Coordinates): void}) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const location = useMyLocation(onPlace);
-  const towns = localitiesStartingWith(text);
+  const towns = findLocalitiesByPrefix(text);
 
   return (
     <Card title={t('property.nearest.title')}>

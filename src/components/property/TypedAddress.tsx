@@ -1,7 +1,7 @@
 import {
   LIMITS,
   findLocality,
-  localitiesStartingWith,
+  findLocalitiesByPrefix,
   metresBetween,
   nearestLocality,
   type Coordinates,
@@ -36,7 +36,7 @@ export function TypedAddress({form: {values, change, textField}}: PropertyFormPr
   }, [place, position]);
 
   const isUnplaced = position === null && locality.trim() !== '' && !isAbroad(values);
-  const completions = findLocality(locality) ? [] : localitiesStartingWith(locality);
+  const completions = findLocality(locality) ? [] : findLocalitiesByPrefix(locality);
   const mayStillMatch = isPlacing || (isTypingLocality && completions.length > 0);
   const isPlacedByOwner = position && !place && !isPlacing && !findLocality(locality);
   const localityField = textField('locality');
