@@ -1,6 +1,8 @@
 import {
   LIMITS,
   SUBMITTED_STATUSES,
+  encodeFileCursor,
+  decodeFileCursor,
   searchTermsOf,
   searchWords,
   type InboxCounts,
@@ -32,19 +34,20 @@ export function listHandlers(memory: Memory) {
     },
 
     listFiles(call) {
-      const {status, q = '', cursor} = call.query;
-      const placeOf = ({view, createdAt}: StoredFile) =>
-        call.viewer.role === 'expert' ? `${view.fileNumber}` : `${createdAt}_${view.id}`;
+      const {status, q = ''} = call.query;
+      const cursor = decodeFileCursor(call.query.cursor);
+      const getSortKey = ({view, createdAt}: StoredFile) =>
+        encodeFileCursor((call.viewer.role === 'expert' && view.submittedAt) || createdAt, view.id);
       const found = inScope(call)
         .filter(file => !status || file.view.status === status)
-        .filter(file => !cursor || placeOf(file) < cursor)
+        .filter(file => !cursor || getSortKey(file) < encodeFileCursor(...cursor))
         .filter(file => searchWords(q).every(word => termsOf(file).includes(word)))
-        .sort((a, b) => (placeOf(a) < placeOf(b) ? 1 : -1));
+        .sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1));
       const page = found.slice(0, LIMITS.pageSize);
       const last = found.length > page.length && page.at(-1);
       return {
         items: page.map(file => summaryFor(memory, call.viewer, file)),
-        nextCursor: last ? placeOf(last) : null,
+        nextCursor: last ? getSortKey(last) : null,
       };
     },
 

@@ -63,7 +63,7 @@ function withItem<Item extends {id: string}>(items: Item[], item: Item): Item[] 
 function photoTarget(id: string, roomId: string): Target {
   return {
     kind: 'photo',
-    targetId: roomId,
+    targetId: id,
     fill({rooms}, {mediaRef}) {
       const room = rooms.find(candidate => candidate.id === roomId);
       const listedRoomId =
@@ -82,6 +82,9 @@ function documentTarget(fields: MediaFields, docType: DocType): Target {
     kind: 'document',
     targetId: id,
     fill(view, {mediaRef, sizeBytes}) {
+      if (!view.documents.some(document => document.id === id)) {
+        checkRoomForOneMore(view.documents.length, LIMITS.documents);
+      }
       const listed = view.documents.find(document => document.id === id) ?? {
         ...UNSENT_DOCUMENT,
         id,

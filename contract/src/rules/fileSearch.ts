@@ -2,14 +2,18 @@ import {plainWords} from '../geo';
 import type {Address} from '../schemas/address';
 
 const LONGEST_TERM = 16;
+const POSTCODE_PREFIX = /\bL[- ]?(?=\d{4})/gi;
 const OTHER_SCRIPTS = /[\u0370-\u1dff\u3040-\ud7af]+/g;
 
 type PostalAddress = Pick<Address, 'addressLine' | 'postcode' | 'locality'>;
 
 /** A file matches a search when each of these words is one of its terms. */
 export function searchWords(text: string): string[] {
-  const words = [...plainWords(text), ...(text.toLowerCase().match(OTHER_SCRIPTS) ?? [])];
-  return words.map(word => word.slice(0, LONGEST_TERM));
+  const latinWords = plainWords(text.replace(POSTCODE_PREFIX, ''));
+  const words = [...latinWords, ...(text.toLowerCase().match(OTHER_SCRIPTS) ?? [])];
+  // An empty word list would match every file.
+  const hasOnlyPunctuation = words.length === 0 && text !== '';
+  return hasOnlyPunctuation ? [text] : words.map(word => word.slice(0, LONGEST_TERM));
 }
 
 /** Every beginning of every word, and the running number without its zeros. */

@@ -12,7 +12,7 @@ export type MediaKind = keyof typeof MEDIA_KINDS;
 
 interface Sent {
   kind: MediaKind;
-  /** The room, document or (for a report) file that it is sent for. */
+  /** The id of the photo, the document or (for a report) the file that receives the content. */
   targetId: string;
   sha256?: string;
 }

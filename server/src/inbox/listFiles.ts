@@ -1,7 +1,7 @@
 import {
   LIMITS,
-  idSchema,
-  parseOrRefuse,
+  encodeFileCursor,
+  decodeFileCursor,
   redactedSummary,
   searchWords,
   type CallAnswer,
@@ -9,7 +9,6 @@ import {
   type Role,
 } from '@heemfolio/contract';
 import {and, arrayContains, desc, eq, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import type {Context} from '../context';
 import {visibleTo} from '../files/readFile';
 import {statement} from '../files/statement';
@@ -17,18 +16,10 @@ import {files} from '../files/tables';
 import type {Call} from '../http/handlers';
 import {summaryJson} from './summaryJson';
 
-const placeSchema = z.object({
-  cursor: z
-    .string()
-    .transform(cursor => cursor.split('_'))
-    .refine(parts => z.tuple([z.iso.datetime().startsWith('2'), idSchema]).safeParse(parts).success)
-    .optional(),
-});
-
 /** Planned afresh each time: the best index depends on how common the searched words are. */
 function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
   const listedAt = viewer.role === 'expert' ? files.submittedAt : files.createdAt;
-  const {cursor} = parseOrRefuse(placeSchema, query);
+  const cursor = decodeFileCursor(query.cursor);
   const words = searchWords(query.q ?? '');
   return db
     .select({id: files.id, listedAt})
@@ -77,6 +68,6 @@ export async function listFiles(
         ? redactedSummary(summary)
         : summary,
     ),
-    nextCursor: last ? `${last.listedAt?.toISOString()}_${last.id}` : null,
+    nextCursor: last?.listedAt ? encodeFileCursor(last.listedAt.toISOString(), last.id) : null,
   };
 }

@@ -23,9 +23,10 @@ async function createWithFolder(path: string): Promise<FileHandle> {
   }
 }
 
-async function syncFolder(path: string): Promise<void> {
-  const handle = await open(path, 'r');
-  await handle.sync().finally(() => handle.close());
+/** A directory that was removed concurrently has no entries left to sync. */
+async function syncDirectory(path: string): Promise<void> {
+  const handle = await open(path, 'r').catch(ignoring('ENOENT'));
+  await handle?.sync().finally(() => handle.close());
 }
 
 async function namesIn(path: string): Promise<string[]> {
@@ -45,7 +46,7 @@ export function createDiskStorage(root: string): Storage {
       const handle = await createWithFolder(path);
       try {
         await pipeline(content, handle.createWriteStream({highWaterMark: MB, flush: true}));
-        await Promise.all([syncFolder(dirname(path)), syncFolder(root)]);
+        await Promise.all([syncDirectory(dirname(path)), syncDirectory(root)]);
       } catch (error) {
         await remove(key);
         throw error;

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const THUMBNAIL = {edges: [400, 320, 256, 192], quality: 50, share: 0.018, leastBytes: 3_600};
+const DOWNSCALE_ONLY = {fit: 'inside', withoutEnlargement: true} as const;
 const MOST_PIXELS = 64_000_000;
 
 /** sharp shares Node's four worker threads with the disk, so two stay free for uploads. */
@@ -39,10 +40,15 @@ export function measurePhoto(head: Buffer, open: () => Readable): Promise<Dimens
 export function makeThumbnail(open: () => Readable): Promise<Buffer> {
   return withWholePhoto(open, async photo => {
     const budget = Math.max(photo.length * THUMBNAIL.share, THUMBNAIL.leastBytes);
+    const maxEdge = Math.max(...THUMBNAIL.edges);
+    const {data: pixels, info} = await sharp(photo, {autoOrient: true, failOn: 'none'})
+      .resize(maxEdge, maxEdge, DOWNSCALE_ONLY)
+      .raw()
+      .toBuffer({resolveWithObject: true});
     let thumbnail = photo;
     for (const edge of THUMBNAIL.edges) {
-      thumbnail = await sharp(photo, {autoOrient: true, failOn: 'none'})
-        .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
+      thumbnail = await sharp(pixels, {raw: info})
+        .resize(edge, edge, DOWNSCALE_ONLY)
         .jpeg({quality: THUMBNAIL.quality, mozjpeg: true})
         .toBuffer();
       if (thumbnail.length <= budget) {

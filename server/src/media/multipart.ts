@@ -76,6 +76,8 @@ export async function withMultipart<Schema extends z.ZodType, Result>(
     if (name !== 'file') {
       throw new Refusal('validation_failed', {fields: [{path: 'file', code: 'required'}]});
     }
+    // A field after this point would be ignored silently, even `sha256` or `documentId`.
+    parser.on('field', () => parser.destroy(new Refusal('malformed_multipart')));
     return await use({
       fields: parseOrRefuse(schema, Object.fromEntries(fields)),
       leastBytes: Number(req.headers['content-length'] ?? 0) - ENVELOPE_BYTES,

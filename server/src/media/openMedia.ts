@@ -71,6 +71,8 @@ export async function openThumbnail(
     throw new Refusal('not_found');
   }
   const bytes = await makeThumbnail(() => content);
-  await keepThumbnail(context, file, mediaRef, bytes);
+  await keepThumbnail(context, file, mediaRef, bytes).catch(err =>
+    context.logger.warn({err}, 'Could not store a thumbnail'),
+  );
   return {type, sizeBytes: bytes.length, content: Readable.from(bytes)};
 }

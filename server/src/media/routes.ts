@@ -15,6 +15,10 @@ import {documentTarget, photoTarget, reportTarget} from './targets';
 async function send(res: Response, {type, sizeBytes, content}: OpenedMedium): Promise<void> {
   // Until the first byte, a failing storage can still be answered with a problem document.
   await once(content, 'readable');
+  if (res.destroyed) {
+    content.destroy();
+    return;
+  }
   res.setHeader('Content-Type', type).setHeader('Content-Length', sizeBytes);
   await pipeline(content, res);
 }

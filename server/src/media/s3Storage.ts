@@ -7,6 +7,9 @@ import {S3, paginateListObjectsV2} from '@aws-sdk/client-s3';
 import type {S3Settings} from '../settings';
 import type {Storage} from './storage';
 
+/** A download occupies a socket for as long as the phone reads it, and the SDK's default is 50. */
+const AGENT_OPTIONS = {maxSockets: 4_096};
+
 export function createS3Storage(settings: S3Settings): Storage {
   const {endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey} = settings;
   const client = new S3({
@@ -16,7 +19,12 @@ export function createS3Storage(settings: S3Settings): Storage {
     forcePathStyle: true,
     // Many S3-compatible stores cannot read the trailing checksums that the SDK adds by default.
     requestChecksumCalculation: 'WHEN_REQUIRED',
-    requestHandler: {connectionTimeout: 10_000, socketTimeout: 60_000},
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 60_000,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
   });
 
   async function* pagesOfKeys(folder?: string) {

@@ -49,7 +49,7 @@ export const media = pgTable(
     /** The phone's name for this content. */
     id: uuid().notNull(),
     kind: mediaKindEnum().notNull(),
-    /** The room, document or (for a report) file that it was sent for. */
+    /** The id of the photo, the document or (for a report) the file that received the content. */
     targetId: uuid().notNull(),
     sha256: text().notNull(),
     /** The bytes are gone; the row stays so that a late repeat cannot undo the replacement. */

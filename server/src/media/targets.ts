@@ -58,7 +58,7 @@ const findDocuments = statement<{fileId: string}, {id: string; mediaRef: string 
 export function photoTarget(id: string, roomId: string): Target {
   return {
     kind: 'photo',
-    targetId: roomId,
+    targetId: id,
     async findPlace(db, {id: fileId}) {
       const [room] = await findRoom(db, {fileId, roomId, id});
       checkPhotoFits(roomId, room);
