@@ -1,13 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {useStore} from 'zustand';
 import {App} from '../../App';
 import type {Backend} from '../../src/api/backend';
 import {signIn, type Connection} from '../samples/client';
 import {browserDevice} from './device';
 import {Panel} from './panel/Panel';
-import {simulator} from './simulator';
 import {StatusBar} from './StatusBar';
 
 const SIDE_BY_SIDE_WIDTH = 860;
@@ -23,7 +21,6 @@ export function Preview({connection, backend, onAdvance}: PreviewProps) {
   const {i18n} = useTranslation();
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const [isPanelOpen, setPanelOpen] = useState(false);
-  const textScale = useStore(simulator, state => state.textScale);
   const isCovered = isPanelOpen && !isWide;
 
   async function signInAs(email: string) {
@@ -36,10 +33,7 @@ export function Preview({connection, backend, onAdvance}: PreviewProps) {
     <div className={isWide ? 'preview side-by-side' : 'preview'}>
       <div className="phone">
         <StatusBar panel={isWide ? undefined : {isOpen: isPanelOpen, setOpen: setPanelOpen}} />
-        <main
-          lang={i18n.language}
-          inert={isCovered}
-          style={{['--text-growth' as string]: textScale - 1}}>
+        <main lang={i18n.language} inert={isCovered}>
           <App backend={backend} device={browserDevice} />
         </main>
       </div>

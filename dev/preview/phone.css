@@ -62,6 +62,13 @@
   contain: paint;
 }
 
+/* Lays <Text> out as Yoga does: it shrinks only when asked to, and then even below its longest word. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 .status-bar {
   display: flex;
   flex: 0 0 32px;

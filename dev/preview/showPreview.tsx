@@ -10,6 +10,7 @@ import {files, listStoredFiles, secrets, storage} from './device/disk';
 import {tapNotification, wakeApp} from './device/system';
 import {Preview, type PreviewProps} from './Preview';
 import {simulator} from './simulator';
+import {simulateTextScale} from './textScale';
 
 const deviceControls = {
   simulator,
@@ -37,6 +38,7 @@ export async function showPreview(props: Omit<PreviewProps, 'backend'>): Promise
   }
   const backend = withFaults(props.connection.backend, simulator);
   window.phone = {...deviceControls, ...createAppControls(backend)};
+  simulateTextScale();
   createRoot(document.getElementById('root') as HTMLElement).render(
     <Preview {...props} backend={backend} />,
   );

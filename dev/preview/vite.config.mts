@@ -25,14 +25,14 @@ const worklets: Plugin = {
   },
 };
 
-/** As on a phone, the text size setting moves text alone, and headings grow less than body text. */
+/** Scales text by `--text-scale`. `maxSize` approximates the headings' `maxFontSizeMultiplier`. */
 const scalableText: PostcssPlugin = {
   postcssPlugin: 'scalable-text',
   OnceExit(sheet) {
     sheet.walkDecls(/^(font-size|line-height)$/, rule => {
       if (/^[\d.]+px$/.test(rule.value)) {
-        const most = rule.prop === 'font-size' ? '16px' : '22px';
-        rule.value = `calc(${rule.value} + min(${rule.value}, ${most}) * var(--text-growth, 0))`;
+        const maxSize = rule.prop === 'font-size' ? '38px' : '48px';
+        rule.value = `clamp(${rule.value}, ${rule.value} * var(--text-scale, 1), ${maxSize})`;
       }
     });
   },

@@ -56,7 +56,7 @@ export function NetworkControls() {
       />
       {affected.length > 0 && (
         <Entry title="Delayed or failing" detail={affected.join(', ')}>
-          <button onClick={() => setFaults({})}>Mend all</button>
+          <button onClick={() => setFaults({})}>Clear all</button>
         </Entry>
       )}
     </Section>

@@ -1,4 +1,5 @@
 .panel {
+  --text-scale: 1;
   position: absolute;
   inset: 32px 0 0;
   overflow-y: auto;
@@ -12,6 +13,7 @@
   position: static;
   flex: 0 1 800px;
   padding: 24px 28px 24px 4px;
+  background: none;
 }
 
 .panel h1 {
