@@ -1,8 +1,8 @@
 export const MAILBOX_PATH = '/preview/mailbox';
 
-const PATIENCE_MS = 30_000;
-const POLL_MS = 50;
-const MOST_LISTED = 50;
+const MAIL_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 50;
+const MAX_LISTED_MAILS = 50;
 
 export interface Mail {
   id: string;
@@ -20,7 +20,7 @@ export type ReadMail = (to?: string) => Promise<Mail[]>;
 export function createMailbox() {
   const mails: Mail[] = [];
   const readMail: ReadMail = async to =>
-    mails.filter(mail => !to || mail.to === to).slice(0, MOST_LISTED);
+    mails.filter(mail => !to || mail.to === to).slice(0, MAX_LISTED_MAILS);
   function deliver(mail: Omit<Mail, 'id' | 'at'>): void {
     mails.unshift({...mail, id: crypto.randomUUID(), at: new Date().toISOString()});
   }
@@ -41,23 +41,27 @@ export function codeIn(mail: Mail): string | undefined {
 export async function waitForMail(
   readMail: ReadMail,
   to: string,
-  isWanted: (mail: Mail) => unknown,
+  predicate: (mail: Mail) => unknown,
 ): Promise<Mail> {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + MAIL_TIMEOUT_MS;
   while (Date.now() < deadline) {
-    const mail = (await readMail(to)).find(isWanted);
+    const mail = (await readMail(to)).find(predicate);
     if (mail) {
       return mail;
     }
-    await new Promise(resolve => setTimeout(resolve, POLL_MS));
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   }
-  throw new Error(`The awaited mail to ${to} did not arrive.`);
+  throw new Error(`No matching mail to ${to} arrived within ${MAIL_TIMEOUT_MS} ms.`);
 }
 
-/** The code that `ask` causes to be mailed, never an earlier one. */
-export async function mailedCode(readMail: ReadMail, to: string, ask: () => Promise<unknown>) {
+/** The code that `requestCode` causes to be mailed, never an earlier one. */
+export async function mailedCode(
+  readMail: ReadMail,
+  to: string,
+  requestCode: () => Promise<unknown>,
+) {
   const earlier = new Set((await readMail(to)).map(mail => mail.id));
-  await ask();
+  await requestCode();
   const mail = await waitForMail(readMail, to, next => !earlier.has(next.id) && codeIn(next));
   return codeIn(mail) as string;
 }

@@ -7,7 +7,7 @@ const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/heemfolio_dev';
 const SETTINGS_FILE = 'server/.env';
 const CONNECT_TIMEOUT_MS = 5_000;
 const LOGIN_REFUSED = ['28000', '28P01'];
-const NOT_ALLOWED = '42501';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 const ADVICE = `Heemfolio needs a running PostgreSQL server and a role that may create databases. To make one:
 
@@ -36,11 +36,11 @@ export function devDatabaseUrl(): string {
   return url;
 }
 
-function explain(error: NodeJS.ErrnoException, {host, port, user}: pg.Client): string {
+function describeError(error: NodeJS.ErrnoException, {host, port, user}: pg.Client): string {
   if (LOGIN_REFUSED.includes(error.code ?? '')) {
     return `PostgreSQL at ${host}:${port} refused the login of "${user}".`;
   }
-  if (error.code === NOT_ALLOWED) {
+  if (error.code === INSUFFICIENT_PRIVILEGE) {
     return `The PostgreSQL role "${user}" may not create or drop this database.`;
   }
   return error instanceof pg.DatabaseError
@@ -48,16 +48,16 @@ function explain(error: NodeJS.ErrnoException, {host, port, user}: pg.Client): s
     : `Cannot connect to PostgreSQL at ${host}:${port} (${error.code ?? error.message}).`;
 }
 
-async function onServer(url: string, work: (client: pg.Client) => Promise<unknown>) {
+async function withAdminClient(url: string, action: (client: pg.Client) => Promise<unknown>) {
   const client = new pg.Client({
     connectionString: withDatabaseName(url, 'postgres'),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   try {
     await client.connect();
-    await work(client);
+    await action(client);
   } catch (error) {
-    throw new SetupProblem(`${explain(error as Error, client)}\n\n${ADVICE}`);
+    throw new SetupProblem(`${describeError(error as Error, client)}\n\n${ADVICE}`);
   } finally {
     await client.end();
   }
@@ -66,7 +66,7 @@ async function onServer(url: string, work: (client: pg.Client) => Promise<unknow
 /** Does nothing when the database exists. */
 export function createDatabase(url: string): Promise<void> {
   const name = databaseName(url);
-  return onServer(url, async client => {
+  return withAdminClient(url, async client => {
     const {rowCount} = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
     if (rowCount === 0) {
       await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
@@ -76,5 +76,19 @@ export function createDatabase(url: string): Promise<void> {
 
 export function dropDatabase(url: string): Promise<void> {
   const name = pg.escapeIdentifier(databaseName(url));
-  return onServer(url, client => client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`));
+  return withAdminClient(url, client =>
+    client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+  );
+}
+
+/** Throws a `SetupProblem` unless the role in `url` can log in and create databases. */
+export function checkDatabaseAccess(url: string): Promise<void> {
+  return withAdminClient(url, async client => {
+    const {rowCount} = await client.query(
+      'SELECT FROM pg_roles WHERE rolname = current_user AND (rolcreatedb OR rolsuper)',
+    );
+    if (rowCount === 0) {
+      throw Object.assign(new Error('The role lacks CREATEDB.'), {code: INSUFFICIENT_PRIVILEGE});
+    }
+  });
 }
