@@ -1,6 +1,7 @@
 import {
   MB,
   daysBetween,
+  formatPhone,
   luxembourgDay,
   luxembourgTime,
   weekdayOf,
@@ -8,7 +9,6 @@ import {
   type Slot,
 } from '@heemfolio/contract';
 import type {TFunction} from 'i18next';
-import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 
 const KB = 1_024;
 const NO_BREAK = '\u00a0';
@@ -81,7 +81,7 @@ export function createFormat(t: TFunction) {
         : `${number(size / MB, 1)}${NO_BREAK}${t('dates.megabytes')}`,
     town: ({postcode, locality}: {postcode: string; locality: string}) =>
       `L-${postcode} ${locality}`,
-    phone: (e164: string) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164,
+    phone: formatPhone,
     facts: (...facts: (string | null | undefined | false)[]) => facts.filter(Boolean).join(' · '),
   };
 }

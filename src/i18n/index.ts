@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next would silently apply English plurals.
 import 'intl-pluralrules';
-import {DEFAULT_LANGUAGE, type Language} from '@heemfolio/contract';
+import {DEFAULT_LANGUAGE, LANGUAGES, type Language} from '@heemfolio/contract';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {de} from './locales/de';
@@ -25,6 +25,13 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
+export const TRANSLATIONS: Record<Language, typeof en> = {de, en, fr, it, lb, pt};
+
+/** i18next takes the plural rule from the resource's tag, and for bare `pt` zero is singular. */
+export function getLanguageTag(language: Language): string {
+  return language === 'pt' ? 'pt-PT' : language;
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -32,17 +39,11 @@ void i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   initAsync: false,
   interpolation: {escapeValue: false},
-  resources: {
-    de: {translation: de},
-    en: {translation: en},
-    fr: {translation: fr},
-    it: {translation: it},
-    lb: {translation: lb},
-    pt: {translation: pt},
-  },
+  resources: Object.fromEntries(
+    LANGUAGES.map(language => [getLanguageTag(language), {translation: TRANSLATIONS[language]}]),
+  ),
 });
 
 export function showLanguage(language: Language): void {
-  // Bare `pt` has Brazil's plural rule, where zero is singular.
-  void i18n.changeLanguage(language === 'pt' ? 'pt-PT' : language);
+  void i18n.changeLanguage(getLanguageTag(language));
 }

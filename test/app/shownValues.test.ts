@@ -10,13 +10,13 @@ import {
 } from '@heemfolio/contract';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {i18n} from '../../src/i18n';
+import {getLanguageTag, i18n} from '../../src/i18n';
 import {createFormat} from '../../src/i18n/format';
 
 const SEEDED = {seed: 367, numRuns: 300};
 
 describe.each(LANGUAGES)('what is shown in %s can be typed back', language => {
-  const format = createFormat(i18n.getFixedT(language));
+  const format = createFormat(i18n.getFixedT(getLanguageTag(language)));
 
   test('areas and numbers', () => {
     fc.assert(
