@@ -1,4 +1,2 @@
--- Both are trusted extensions: the database's owner may create them.
+-- A trusted extension: the database's owner may create it.
 CREATE EXTENSION IF NOT EXISTS btree_gist;
---> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
