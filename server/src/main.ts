@@ -1,3 +1,4 @@
+import type {AddressInfo} from 'node:net';
 import {createServer} from './createServer';
 import {formatError} from './formatError';
 import {loadSettings, openParts} from './openParts';
@@ -6,7 +7,8 @@ try {
   const parts = await openParts(loadSettings());
   const {logger, settings} = parts;
   const server = await createServer(parts);
-  await server.listen();
+  const listener = await server.listen();
+  const {port} = listener.address() as AddressInfo;
 
   // Node would print the error's message, which can quote personal data.
   process.on('uncaughtException', err => {
@@ -20,7 +22,7 @@ try {
       process.exit(0);
     });
   }
-  logger.info({host: settings.host, port: settings.port, url: settings.publicUrl}, 'Listening');
+  logger.info({host: settings.host, port, url: settings.publicUrl}, 'Listening');
 } catch (error) {
   console.error(`Heemfolio cannot start. ${formatError(error)}`);
   process.exit(1);

@@ -20,7 +20,23 @@ const AUDIENCES: Record<CallDefinition['access'], string> = {
   expert: 'Experts',
 };
 
-function requestOf({path, query, body, transfer}: CallDefinition): RouteConfig['request'] {
+/**
+ * The generator would describe only the first stage of a pipe. The contract's lists check their
+ * length in that stage and their items in the second, so both stages are merged here.
+ */
+function toInputJsonSchema(schema: z.core.$ZodType): object {
+  const {$schema, ...jsonSchema} = z.toJSONSchema(schema, {
+    io: 'input',
+    override({zodSchema, jsonSchema: firstStage}) {
+      if (zodSchema instanceof z.ZodPipe && !(zodSchema.out instanceof z.ZodTransform)) {
+        Object.assign(firstStage, toInputJsonSchema(zodSchema.out));
+      }
+    },
+  });
+  return jsonSchema;
+}
+
+function describeRequest({path, query, body, transfer}: CallDefinition): RouteConfig['request'] {
   const [type, schema] =
     transfer === 'upload' && body instanceof z.ZodObject
       ? ['multipart/form-data', z.object({...body.shape, file: BYTES})]
@@ -28,11 +44,11 @@ function requestOf({path, query, body, transfer}: CallDefinition): RouteConfig['
   return {
     params: pathParamsSchema(path),
     query,
-    body: schema && {required: true, content: {[type]: {schema}}},
+    body: schema && {required: true, content: {[type]: {schema: toInputJsonSchema(schema)}}},
   };
 }
 
-function successOf({answer, transfer}: CallDefinition): RouteConfig['responses'] {
+function describeSuccess({answer, transfer}: CallDefinition): RouteConfig['responses'] {
   if (transfer === 'download') {
     return {200: {description: 'The bytes', content: {'*/*': {schema: BYTES}}}};
   }
@@ -51,8 +67,8 @@ function describeApi(publicUrl: string) {
       summary: call.summary,
       tags: [AUDIENCES[call.access]],
       security: call.access === 'public' ? [] : [{accessToken: []}],
-      request: requestOf(call),
-      responses: {...successOf(call), default: PROBLEM},
+      request: describeRequest(call),
+      responses: {...describeSuccess(call), default: PROBLEM},
     },
   }));
   return new OpenApiGeneratorV31([

@@ -1,3 +1,5 @@
+import type {S3ServiceException} from '@aws-sdk/client-s3';
+
 const TRANSIENT_SYSTEM_CODES =
   /^(ECONN(REFUSED|RESET)|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|ENOSPC|EDQUOT)$/;
 
@@ -11,6 +13,10 @@ const TRANSIENT_SQL_STATES = /^((08|40|53|57)[0-9A-Z]{3}|25006|55000)$/;
 const CONNECTION_ERROR_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
+function isS3Outage({name, $metadata}: Partial<S3ServiceException>): boolean {
+  return name === 'TimeoutError' || ($metadata?.httpStatusCode ?? 0) >= 500;
+}
+
 /** True when the database or the storage is unavailable, so the same request can succeed later. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) {
@@ -23,6 +29,7 @@ export function isOutage(error: unknown): boolean {
     TRANSIENT_SYSTEM_CODES.test(code) ||
     TRANSIENT_SQL_STATES.test(code) ||
     CONNECTION_ERROR_MESSAGES.test(error.message) ||
+    isS3Outage(error) ||
     isOutage(error.cause)
   );
 }

@@ -1,12 +1,11 @@
 import {STATUS_CODES} from 'node:http';
 import {setTimeout} from 'node:timers';
-import {LIMITS, MB, Refusal, type Problem} from '@heemfolio/contract';
+import {LIMITS, MB, Refusal, type ErrorCode, type Problem} from '@heemfolio/contract';
 import type {ErrorRequestHandler, Request} from 'express';
 import type {Logger} from 'pino';
 import {isOutage} from './outage';
 
 const OUTAGE_RETRY_SECONDS = 2;
-const MAX_DISCARDED_BYTES = LIMITS.mediaBytes + MB;
 const LINGER_MS = 1_000;
 
 function toRefusal(error: unknown): Refusal {
@@ -19,16 +18,22 @@ function toRefusal(error: unknown): Refusal {
   return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
 }
 
+/** A chunked upload is refused as `media_too_large` only after `LIMITS.mediaBytes` were read. */
+function getDiscardLimit(req: Request, code: ErrorCode): number {
+  const isChunked = req.headers['content-length'] === undefined;
+  return isChunked && code === 'media_too_large' ? MB : LIMITS.mediaBytes + MB;
+}
+
 /**
  * Mobile HTTP clients read the response only after writing the whole request body, so a body of up
- * to MAX_DISCARDED_BYTES is drained. A larger one is not read, and its socket is closed.
+ * to `maxBytes` is drained. A larger one is not read, and its socket is closed.
  */
-function discardBody(req: Request): void {
+function discardBody(req: Request, maxBytes: number): void {
   const declaredBytes = Number(req.headers['content-length'] ?? 0);
   let discardedBytes = 0;
   req.on('data', (chunk: Buffer) => {
     discardedBytes += chunk.length;
-    if (Math.max(declaredBytes, discardedBytes) > MAX_DISCARDED_BYTES) {
+    if (Math.max(declaredBytes, discardedBytes) > maxBytes) {
       req.pause();
       setTimeout(() => req.destroy(), LINGER_MS).unref();
     }
@@ -58,7 +63,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (status === 401) {
       res.setHeader('WWW-Authenticate', 'Bearer');
     }
-    discardBody(req);
+    discardBody(req, getDiscardLimit(req, code));
     res.removeHeader('Content-Disposition');
     res.status(status).type('application/problem+json').send(JSON.stringify(problem));
   };
