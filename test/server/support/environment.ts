@@ -9,4 +9,8 @@ export const TEST_ENVIRONMENT = {
   MAIL_FROM: 'Heemfolio <files@example.com>',
   TOKEN_SECRET: randomBytes(32).toString('base64'),
   MEDIA_KEY: randomBytes(32).toString('base64'),
+  // Empty values take precedence over a developer's server/.env.
+  TLS_CERT_FILE: '',
+  TLS_KEY_FILE: '',
+  S3_BUCKET: '',
 };
