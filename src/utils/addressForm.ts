@@ -50,11 +50,20 @@ export function typingByHand(form: PropertyForm): AddressChanges {
   return {isAddressTyped: true, ...typed, ...typingLocality(typed.locality)};
 }
 
-/** A server without a street list suggests bare localities, and the rest is typed. */
-export function choosing(form: PropertyForm, address: Address): AddressChanges {
+/** A server without a street list suggests only localities; the owner then types the other fields. */
+export function selectAddress(form: PropertyForm, address: Address): AddressChanges {
   const {addressLine, postcode, locality} = address;
   const position = coordinatesOf(address);
-  return addressLine === ''
-    ? {...typingByHand(form), locality, position}
-    : {addressSearch: `${addressLine}, ${locality}`, addressLine, postcode, locality, position};
+  if (addressLine !== '') {
+    return {
+      addressSearch: `${addressLine}, ${locality}`,
+      addressLine,
+      postcode,
+      locality,
+      position,
+    };
+  }
+  // Search text without a digit is taken to be the locality's name, and not a street.
+  const fields = splitAddress(/\d/.test(form.addressSearch) ? form.addressSearch : '');
+  return {...fields, isAddressTyped: true, locality, position};
 }

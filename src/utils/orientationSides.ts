@@ -23,3 +23,10 @@ export function answeredSides(type: PropertyType | null, answers: DraftSections[
     return answer ? [{element, headingDeg: null, accuracy: null, manual: false, ...answer}] : [];
   });
 }
+
+export function getUnansweredElements(
+  type: PropertyType | null,
+  answers: DraftSections['orientations'],
+): OrientationElement[] {
+  return elementsOf(type).filter(element => !answers[element]);
+}

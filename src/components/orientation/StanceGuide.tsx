@@ -5,10 +5,13 @@ import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {colors} from '../../theme/tokens';
 import {Text} from '../ui/Text';
 
-const HOUSE = 'M0 14L8 8L29 25H24V56H0Z';
-const STREET_SIGN = 'M15 56V28H7V16H26V28H18V56Z';
+const HOUSE_PATH = 'M0 14L8 8L28 25H23V56H0Z';
+const STREET_SIGN_PATH = 'M14 56V28H6V16H25V28H17V56Z';
+const LIMBS_PATH = 'M32 40L31 55M36 40L37 55M35 29L41 37L50 35';
+const NEEDLE_PATH = 'M54 20L57.5 31L54 28.5L50.5 31Z';
+const ARROW_PATH = 'M67 31H76V25L87 35L76 45V39H67Z';
 
-/** Someone with their back to the house, or to the street, points the phone away from it. */
+/** A person with their back to the house, or to the street, holds the phone in front of them. */
 export function StanceGuide({place}: {place: OrientationElement | 'land'}) {
   const {t} = useTranslation();
   return (
@@ -16,25 +19,21 @@ export function StanceGuide({place}: {place: OrientationElement | 'land'}) {
       <View aria-hidden className="overflow-hidden rounded-row bg-teal-wash">
         <Svg width={92} height={64} viewBox="0 0 92 64">
           <Rect y={56} width={92} height={8} fill={colors.teal} fillOpacity={0.25} />
-          <Path d={place === 'land' ? STREET_SIGN : HOUSE} fill={colors.navy} />
+          <Path d={place === 'land' ? STREET_SIGN_PATH : HOUSE_PATH} fill={colors.navy} />
           {place !== 'land' && (
-            <Rect x={8} y={30} width={9} height={11} rx={1.5} fill={colors['gold-light']} />
+            <Rect x={7} y={30} width={9} height={11} rx={1.5} fill={colors['gold-light']} />
           )}
-          <Circle cx={37} cy={18} r={5} fill={colors['teal-dark']} />
-          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-            <Path d="M36 29V39" stroke={colors['teal-dark']} strokeWidth={8} />
-            <Path
-              d="M34 40L33 55M38 40L39 55M37 29L43 35L51 33"
-              stroke={colors['teal-dark']}
-              strokeWidth={3.6}
-            />
-            <Path d="M49 30H58" stroke={colors['navy-deep']} strokeWidth={3} />
-            <Path
-              d="M64 30H67M72 30H84M79 25L84 30L79 35"
-              stroke={colors['gold-dark']}
-              strokeWidth={2.2}
-            />
+          <Circle cx={35} cy={18} r={5} fill={colors['teal-dark']} />
+          <G fill="none" stroke={colors['teal-dark']} strokeLinecap="round" strokeLinejoin="round">
+            <Path d="M34 29V39" strokeWidth={8} />
+            <Path d={LIMBS_PATH} strokeWidth={3.6} />
           </G>
+          <G transform="rotate(20 54 26)">
+            <Rect x={47} y={14} width={14} height={24} rx={3} fill={colors.navy} />
+            <Rect x={48.5} y={16.5} width={11} height={18} rx={1} fill={colors.white} />
+            <Path d={NEEDLE_PATH} fill={colors.gold} />
+          </G>
+          <Path d={ARROW_PATH} fill={colors['gold-dark']} />
         </Svg>
       </View>
       <View className="flex-1">

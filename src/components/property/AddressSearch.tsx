@@ -6,7 +6,7 @@ import {useMyLocation} from '../../hooks/useAddressLookup';
 import {useFaultText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import type {PropertyFormProps} from '../../hooks/usePropertyForm';
-import {choosing, searching, typingByHand, type AddressChanges} from '../../utils/addressForm';
+import {selectAddress, searching, typingByHand, type AddressChanges} from '../../utils/addressForm';
 import {isAbroad} from '../../utils/propertyForm';
 import {Button} from '../ui/Button';
 import {IconButton} from '../ui/IconButton';
@@ -67,13 +67,13 @@ export function AddressSearch({form, onTyping}: PropertyFormProps & {onTyping():
       {here && (
         <NearbySuggestions
           position={here}
-          onChoose={address => choose(choosing(values, address))}
+          onChoose={address => choose(selectAddress(values, address))}
         />
       )}
       {!here && !isChosen && !isRefused && text !== '' && (
         <SearchSuggestions
           text={text}
-          onChoose={address => choose(choosing(values, address))}
+          onChoose={address => choose(selectAddress(values, address))}
           onChooseAbroad={locality => choose({locality})}
         />
       )}

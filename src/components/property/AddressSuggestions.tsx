@@ -15,20 +15,27 @@ const SHOWN = {alone: 5, beforeForeignTown: 3};
 interface SuggestionListProps {
   addresses: Address[] | undefined;
   hasFailed: boolean;
+  /** Shown above a non-empty list. */
+  prompt: string;
   onChoose(address: Address): void;
   /** Comes last. */
   children?: ReactNode;
 }
 
-function SuggestionList({addresses, hasFailed, onChoose, children}: SuggestionListProps) {
+function SuggestionList({addresses, hasFailed, prompt, onChoose, children}: SuggestionListProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const state = addresses ? 'none' : hasFailed ? 'failed' : 'searching';
   const notice = addresses?.length ? undefined : t(`property.suggestions.${state}`);
-  useAnnouncement(notice ?? t('property.suggestions.found'));
+  useAnnouncement(notice ?? prompt);
 
   return (
     <Card rows>
+      {!notice && (
+        <Text variant="label" color="teal" className="pt-2">
+          {prompt}
+        </Text>
+      )}
       <Divided>
         {addresses?.map(address => (
           <SuggestionRow
@@ -53,8 +60,16 @@ function SuggestionList({addresses, hasFailed, onChoose, children}: SuggestionLi
 type Choosing = Pick<SuggestionListProps, 'onChoose'>;
 
 export function NearbySuggestions({position, onChoose}: Choosing & {position: Coordinates}) {
+  const {t} = useTranslation();
   const {data, isError} = useNearbyAddresses(position);
-  return <SuggestionList addresses={data} hasFailed={isError} onChoose={onChoose} />;
+  return (
+    <SuggestionList
+      addresses={data}
+      hasFailed={isError}
+      prompt={t('property.suggestions.nearby')}
+      onChoose={onChoose}
+    />
+  );
 }
 
 interface SearchSuggestionsProps extends Choosing {
@@ -68,7 +83,11 @@ export function SearchSuggestions({text, onChoose, onChooseAbroad}: SearchSugges
   const foreign = foreignTownIn(text);
   const addresses = data?.slice(0, foreign ? SHOWN.beforeForeignTown : SHOWN.alone);
   return (
-    <SuggestionList addresses={addresses} hasFailed={isError} onChoose={onChoose}>
+    <SuggestionList
+      addresses={addresses}
+      hasFailed={isError}
+      prompt={t('property.suggestions.found')}
+      onChoose={onChoose}>
       {foreign && (
         <SuggestionRow
           icon="earth"

@@ -1,11 +1,11 @@
 import {Children, isValidElement, type ReactNode} from 'react';
-import {PixelRatio, View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
-const NARROWEST_FIELD = 156;
+const MIN_FIELD_WIDTH = 156;
 
 /** Fields side by side; one under the other on a small screen or with large text. */
 export function FieldRow({children}: {children: ReactNode}) {
-  const flexBasis = NARROWEST_FIELD * PixelRatio.getFontScale();
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <View className="flex-row flex-wrap gap-3">
       {Children.toArray(children)

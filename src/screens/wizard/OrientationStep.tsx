@@ -1,17 +1,16 @@
-import {headingOf, type Coordinates, type OrientationElement} from '@heemfolio/contract';
-import {useState} from 'react';
+import {headingOf, type Coordinates} from '@heemfolio/contract';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions, type ScrollView} from 'react-native';
 import {CalibrationPrompt} from '../../components/orientation/CalibrationPrompt';
 import {DirectionPad} from '../../components/orientation/DirectionPad';
 import {ElementTabs} from '../../components/orientation/ElementTabs';
 import {LiveRose} from '../../components/orientation/LiveRose';
-import {SideList} from '../../components/orientation/SideList';
+import {OrientationResult} from '../../components/orientation/OrientationResult';
 import {StanceGuide} from '../../components/orientation/StanceGuide';
 import {StillRose} from '../../components/orientation/StillRose';
 import {SunLegend} from '../../components/orientation/SunLegend';
 import {Button} from '../../components/ui/Button';
-import {Card} from '../../components/ui/Card';
 import {NavyPanel} from '../../components/ui/NavyPanel';
 import {Text} from '../../components/ui/Text';
 import {TextButton} from '../../components/ui/TextButton';
@@ -19,68 +18,77 @@ import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCompass, type CompassReading} from '../../hooks/useCompass';
 import {useDraftSection} from '../../hooks/useDraftSection';
-import type {DraftOrientation} from '../../types/draft.types';
-import {answeredSides, elementsOf} from '../../utils/orientationSides';
+import {useOrientationAnswers} from '../../hooks/useOrientationAnswers';
 
-/** For a draft whose address was taken out again. The sky differs by under 1° across the country. */
-const MIDDLE_OF_LUXEMBOURG: Coordinates = {lat: 49.78, lon: 6.09};
+/** For a draft whose address was cleared. Solar angles differ by under 1° across the country. */
+const DEFAULT_POSITION: Coordinates = {lat: 49.78, lon: 6.09};
+/** In a shorter window the rose would push Capture off screen, so the controls go above it. */
+const MIN_REGULAR_HEIGHT = 780;
 
 export function OrientationStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
   const [property] = useDraftSection(draftId, 'property');
-  const [answers, setAnswers] = useDraftSection(draftId, 'orientations');
-  const position = property.position ?? MIDDLE_OF_LUXEMBOURG;
+  const position = property.position ?? DEFAULT_POSITION;
   const compass = useCompass(position);
+  const orientation = useOrientationAnswers(draftId, property.type);
+  const {element, elements, sides, needsAnswer, selectElement, saveAnswer} = orientation;
+  useAnnouncement(needsAnswer ? t(`orientation.question.${element}`) : t('orientation.recorded'));
 
-  const elements = elementsOf(property.type);
-  const unanswered = elements.filter(element => !answers[element]);
-  const [current, setCurrent] = useState(unanswered[0] ?? elements[0]);
-  const [isRedoing, setRedoing] = useState(false);
   const [prefersManual, setPrefersManual] = useState(false);
-
   const isManual = compass.isMissing || prefersManual;
-  const isAsking = isRedoing || !answers[current];
-  const next = unanswered.find(element => element !== current);
-  const sides = answeredSides(property.type, answers);
-  useAnnouncement(isAsking ? t(`orientation.question.${current}`) : t('orientation.recorded'));
+  const isLive = needsAnswer && !isManual;
+  const needsCalibration = isLive && compass.needsCalibration;
 
-  function open(element: OrientationElement) {
-    setCurrent(element);
-    setRedoing(false);
-  }
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const areControlsFirst = isCompact || (needsAnswer && isManual);
 
-  function answer(value: DraftOrientation) {
-    setAnswers(previous => ({...previous, [current]: value}));
-    open(value.present ? current : (next ?? current));
-  }
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [element, needsAnswer, isManual]);
 
-  function record(reading: CompassReading | null) {
+  function saveReading(reading: CompassReading | null) {
     if (reading) {
-      answer({present: true, ...reading, manual: isManual, capturedAt: new Date().toISOString()});
+      const capturedAt = new Date().toISOString();
+      saveAnswer({present: true, ...reading, manual: isManual, capturedAt});
     }
   }
 
-  const question = (
+  const directionInput = isManual ? (
     <>
-      {isManual ? (
-        <DirectionPad
-          element={current}
-          onChoose={cardinal => record({headingDeg: headingOf(cardinal), accuracy: 'low'})}
-        />
-      ) : (
-        <>
-          <StanceGuide place={property.type === 'land' ? 'land' : current} />
-          <Button
-            variant="accent"
-            icon="compass-outline"
-            label={t('orientation.capture')}
-            busy={!compass.isReady}
-            onPress={() => record(compass.feed.getState())}
-          />
-        </>
+      {compass.isMissing && <Text>{t('orientation.noSensor')}</Text>}
+      <DirectionPad
+        element={element}
+        onChoose={cardinal => saveReading({headingDeg: headingOf(cardinal), accuracy: 'low'})}
+      />
+    </>
+  ) : (
+    <>
+      <StanceGuide place={property.type === 'land' ? 'land' : element} />
+      <Button
+        variant="accent"
+        icon="compass-outline"
+        label={t('orientation.capture')}
+        busy={!compass.isReady}
+        onPress={() => saveReading(compass.feed.getState())}
+      />
+      {needsCalibration && isCompact && (
+        <NavyPanel className="p-3">
+          <CalibrationPrompt />
+        </NavyPanel>
       )}
+    </>
+  );
+
+  const controls = needsAnswer ? (
+    <>
+      {directionInput}
       <View className="-mt-2 flex-row flex-wrap justify-around gap-x-4">
-        <TextButton label={t('orientation.notPresent')} onPress={() => answer({present: false})} />
+        <TextButton
+          label={t('orientation.notPresent')}
+          onPress={() => saveAnswer({present: false})}
+        />
         {!compass.isMissing && (
           <TextButton
             label={t(isManual ? 'orientation.useCompass' : 'orientation.choose')}
@@ -89,53 +97,37 @@ export function OrientationStep({draftId, frame}: StepProps) {
         )}
       </View>
     </>
+  ) : (
+    <OrientationResult
+      element={element}
+      nextElement={orientation.nextElement}
+      sides={sides}
+      position={position}
+      onSelect={selectElement}
+      onEdit={orientation.editAnswer}
+    />
   );
 
-  const result = (
-    <>
-      <Card rows>
-        <SideList
-          sides={next ? sides.filter(side => side.element === current) : sides}
-          position={position}
-        />
-      </Card>
-      {next && (
-        <Button variant="accent" label={t(`orientation.goOn.${next}`)} onPress={() => open(next)} />
-      )}
-      <TextButton
-        label={t('orientation.change', {side: t(`terms.element.${current}`)})}
-        className="-my-2 self-center"
-        onPress={() => setRedoing(true)}
-      />
-      <Text variant="caption" className="text-center">
-        {t('orientation.sunCaveat')}
-      </Text>
-    </>
-  );
-
-  const isLive = isAsking && !isManual;
-  const isPadFirst = isAsking && isManual;
   return (
-    <WizardFrame frame={frame} title={t('orientation.title')}>
+    <WizardFrame frame={frame} title={t('orientation.title')} scrollRef={scrollRef}>
       {elements.length > 1 && (
-        <ElementTabs elements={elements} answers={answers} current={current} onSelect={open} />
+        <ElementTabs
+          elements={elements}
+          answers={orientation.answers}
+          current={element}
+          onSelect={selectElement}
+        />
       )}
-      {isAsking && compass.isMissing && <Text>{t('orientation.noSensor')}</Text>}
-      {isPadFirst && question}
+      {areControlsFirst && controls}
       <NavyPanel className="gap-1 p-3">
         {isLive ? (
           <LiveRose position={position} feed={compass.feed} />
         ) : (
           <StillRose position={position} sides={sides} />
         )}
-        {isLive && compass.needsCalibration ? (
-          <CalibrationPrompt />
-        ) : (
-          <SunLegend position={position} />
-        )}
+        {needsCalibration && !isCompact ? <CalibrationPrompt /> : <SunLegend position={position} />}
       </NavyPanel>
-      {isLive && question}
-      {!isAsking && result}
+      {!areControlsFirst && controls}
     </WizardFrame>
   );
 }

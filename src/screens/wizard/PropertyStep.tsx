@@ -1,4 +1,4 @@
-import {LIMITS, PROPERTY_TYPES, type Fault} from '@heemfolio/contract';
+import {LIMITS, type Fault} from '@heemfolio/contract';
 import type {TFunction} from 'i18next';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,8 +7,8 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {AddressSearch} from '../../components/property/AddressSearch';
 import {AreaFields} from '../../components/property/AreaFields';
 import {BuildingFields} from '../../components/property/BuildingFields';
+import {PropertyTypeChoice} from '../../components/property/PropertyTypeChoice';
 import {TypedAddress} from '../../components/property/TypedAddress';
-import {ChipChoice} from '../../components/ui/ChipChoice';
 import {TextField} from '../../components/ui/TextField';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {usePropertyForm} from '../../hooks/usePropertyForm';
@@ -43,13 +43,7 @@ export function PropertyStep({draftId, frame}: StepProps) {
       title={t('property.title')}
       blocker={blockerOf(faults, t)}
       scrollRef={scroll}>
-      <ChipChoice
-        hideLabel
-        label={t('terms.field.propertyType')}
-        options={PROPERTY_TYPES.map(value => ({value, label: t(`terms.propertyType.${value}`)}))}
-        value={values.type}
-        onChange={type => change({type})}
-      />
+      <PropertyTypeChoice value={values.type} onChange={type => change({type})} />
       <View className="gap-3" onLayout={event => (addressTop.current = event.nativeEvent.layout.y)}>
         {values.isAddressTyped ? (
           <TypedAddress form={form} />
