@@ -9,7 +9,7 @@ import {gallery} from './gallery';
 import {imageResizer} from './imageResizer';
 import {keyValueStorage} from './keyValueStorage';
 import {locale} from './locale';
-import {excludeFromBackups, localFiles} from './localFiles';
+import {excludeFromBackups, localFiles, removeOrphanedScans} from './localFiles';
 import {location} from './location';
 import {createNetwork} from './network';
 import {createNotifier} from './notifier';
@@ -23,6 +23,7 @@ import {systemLinks} from './systemLinks';
 export function createNativeDevice(): Device {
   const crashReports = createCrashReports();
   excludeFromBackups().catch(crashReports.record);
+  removeOrphanedScans().catch(crashReports.record);
 
   return {
     backgroundWake,
