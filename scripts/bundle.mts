@@ -1,76 +1,103 @@
-// Does as much of a release build as needs no Android or Apple SDK.
+// Runs the steps of a release build that need no Android or Apple SDK.
 import {execFile} from 'node:child_process';
-import {mkdir, readFile, stat} from 'node:fs/promises';
+import {mkdir, readFile, rm, stat} from 'node:fs/promises';
 import {availableParallelism} from 'node:os';
 import {relative, sep} from 'node:path';
 import {parseArgs, promisify} from 'node:util';
-import {strayModules, unlinkedLibraries, type Autolinking, type Platform} from './bundleChecks';
+import {
+  PLATFORMS,
+  findForbiddenModules,
+  findUnlinkedLibraries,
+  type Autolinking,
+  type Platform,
+} from './bundleChecks';
 
-const MB = 1_048_576;
-const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
+const BYTES_PER_MB = 1_048_576;
+const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_BY_SYSTEM[process.platform]}`;
+const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_BY_HOST[process.platform]}`;
 
+// Metro's own default is a single worker on two cores.
 const {values: options} = parseArgs({
   options: {'max-workers': {type: 'string', default: String(availableParallelism())}},
 });
 
-async function run(program: string, words: string): Promise<string> {
-  try {
-    return (await promisify(execFile)(program, words.split(' '), {maxBuffer: 64 * MB})).stdout;
-  } catch (error) {
-    const {message, stdout} = error as Error & {stdout?: string};
-    return fail([stdout ?? '', message]);
-  }
-}
-
-function fail(lines: string[]): never {
-  console.error(lines.join('\n'));
+function exitWithErrors(messages: string[]): never {
+  console.error(messages.join('\n'));
   process.exit(1);
 }
 
-const reactNative = (words: string) =>
-  run(process.execPath, `node_modules/react-native/cli.js ${words}`);
-
-async function bundle(platform: Platform, autolinking: Autolinking): Promise<void> {
-  console.log(`Bundling for ${platform}…`);
-  const output = `build/${platform}.js`;
-  await reactNative(
-    `bundle --entry-file index.js --platform ${platform} --dev false --minify false --bundle-output ${output} --sourcemap-output ${output}.map --max-workers ${options['max-workers']}`,
-  );
-
-  const {sources} = JSON.parse(await readFile(`${output}.map`, 'utf8')) as {sources: string[]};
-  const modules = sources.map(source => relative('.', source).replaceAll(sep, '/'));
-  const faults = [
-    ...strayModules(modules).map(path => `${path} must not be in the ${platform} bundle.`),
-    ...unlinkedLibraries(modules, autolinking, platform).map(
-      name => `${name} is not autolinked for ${platform}.`,
-    ),
-  ];
-  if (faults.length > 0) {
-    fail(faults);
+/** Returns the command's stdout, or exits with its output when it fails. */
+async function runCommand(executable: string, args: string[]): Promise<string> {
+  try {
+    const {stdout} = await promisify(execFile)(executable, args, {maxBuffer: 64 * BYTES_PER_MB});
+    return stdout;
+  } catch (error) {
+    const {message, stdout = ''} = error as Error & {stdout?: string};
+    return exitWithErrors([stdout, message]);
   }
 }
 
-/** With the flags that Gradle and Xcode pass. */
-async function compile(platform: Platform): Promise<void> {
-  const output = `build/${platform}.hbc`;
-  await run(HERMESC, `-w -O -emit-binary -output-source-map -out ${output} build/${platform}.js`);
-  console.log(`${output}: ${((await stat(output)).size / MB).toFixed(2)} MB of Hermes bytecode`);
+function runReactNative(args: string[]): Promise<string> {
+  return runCommand(process.execPath, ['node_modules/react-native/cli.js', ...args]);
 }
 
-await mkdir('build', {recursive: true});
-console.log('Checking autolinking and codegen…');
-const [config] = await Promise.all([
-  reactNative('config'),
-  reactNative('codegen --platform all --outputPath build/codegen'),
-]);
-const {dependencies} = JSON.parse(config) as {dependencies: Autolinking};
+async function createBundle(platform: Platform): Promise<void> {
+  await runReactNative([
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=build/${platform}.js`,
+    `--sourcemap-output=build/${platform}.js.map`,
+    `--max-workers=${options['max-workers']}`,
+  ]);
+}
 
-// One Metro at a time: NativeWind empties its shared style cache whenever one starts.
-await bundle('android', dependencies);
-await bundle('ios', dependencies);
-await Promise.all([compile('android'), compile('ios')]);
+async function checkBundle(platform: Platform, autolinking: Autolinking): Promise<void> {
+  const sourceMap = await readFile(`build/${platform}.js.map`, 'utf8');
+  const {sources} = JSON.parse(sourceMap) as {sources: string[]};
+  const modulePaths = sources.map(source => relative('.', source).replaceAll(sep, '/'));
+  const errors = [
+    ...findForbiddenModules(modulePaths).map(
+      path => `${path} must not be in the ${platform} bundle.`,
+    ),
+    ...findUnlinkedLibraries(modulePaths, autolinking, platform).map(
+      name => `${name} is not autolinked for ${platform}.`,
+    ),
+  ];
+  if (errors.length > 0) {
+    exitWithErrors(errors);
+  }
+}
+
+/** Uses the hermesc flags of the Gradle and Xcode release builds. */
+async function compileBytecode(platform: Platform): Promise<void> {
+  const outputPath = `build/${platform}.hbc`;
+  const flags = ['-w', '-O', '-emit-binary', '-output-source-map'];
+  await runCommand(HERMESC, [...flags, '-out', outputPath, `build/${platform}.js`]);
+  const {size} = await stat(outputPath);
+  console.log(`${outputPath}: ${(size / BYTES_PER_MB).toFixed(2)} MB of Hermes bytecode`);
+}
+
+await rm('build', {recursive: true, force: true});
+await mkdir('build');
+
+console.log('Running autolinking and codegen…');
+const [cliConfig] = await Promise.all([
+  runReactNative(['config']),
+  runReactNative(['codegen', '--platform=all', '--outputPath=build/codegen']),
+]);
+const {dependencies: autolinking} = JSON.parse(cliConfig) as {dependencies: Autolinking};
+
+// Sequential, because NativeWind truncates its shared style cache whenever Metro starts.
+for (const platform of PLATFORMS) {
+  console.log(`Bundling for ${platform}…`);
+  await createBundle(platform);
+  await checkBundle(platform, autolinking);
+}
+await Promise.all(PLATFORMS.map(compileBytecode));

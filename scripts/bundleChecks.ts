@@ -1,33 +1,35 @@
 import {existsSync, readdirSync} from 'node:fs';
 
-export type Platform = 'android' | 'ios';
+export const PLATFORMS = ['android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
 
-/** The part of `react-native config` that says what Gradle and CocoaPods will link. */
+/** The `dependencies` of `react-native config`: what Gradle and CocoaPods will link. */
 export type Autolinking = Record<string, {platforms: Record<Platform, object | null>}>;
 
-const NEVER_SHIPPED =
+const FORBIDDEN_MODULE_PATTERN =
   /^(dev|test|bench|server|node_modules\/react-(native-web|dom))\/|\.test\.tsx?$/;
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 
-/** `modules` are paths from the project's root, here and below. */
-export function strayModules(modules: string[]): string[] {
-  return modules.filter(path => NEVER_SHIPPED.test(path));
+/** Returns the `modulePaths` (relative to the project root) that must not be in a release. */
+export function findForbiddenModules(modulePaths: string[]): string[] {
+  return modulePaths.filter(path => FORBIDDEN_MODULE_PATTERN.test(path));
 }
 
-function hasNativeCode(folder: string, platform: Platform): boolean {
+function hasNativeCode(packageDirectory: string, platform: Platform): boolean {
   return platform === 'ios'
-    ? readdirSync(folder).some(file => file.endsWith('.podspec'))
-    : existsSync(`${folder}/android/src`);
+    ? readdirSync(packageDirectory).some(fileName => fileName.endsWith('.podspec'))
+    : existsSync(`${packageDirectory}/android/src`);
 }
 
-/** Libraries whose JavaScript is in the bundle while their native half would be missing. */
-export function unlinkedLibraries(
-  modules: string[],
+/** Returns the packages in `modulePaths` that have native code for `platform` but are not linked. */
+export function findUnlinkedLibraries(
+  modulePaths: string[],
   autolinking: Autolinking,
   platform: Platform,
 ): string[] {
-  const folders = modules.flatMap(path => path.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? []);
-  return [...new Set(folders)]
-    .filter(folder => folder !== 'node_modules/react-native' && hasNativeCode(folder, platform))
-    .map(folder => folder.replace(/^node_modules\//, ''))
-    .filter(name => !autolinking[name]?.platforms[platform]);
+  const directories = modulePaths.flatMap(path => path.match(PACKAGE_DIRECTORY_PATTERN) ?? []);
+  return [...new Set(directories)]
+    .filter(directory => hasNativeCode(directory, platform))
+    .map(directory => directory.replace(/^node_modules\//, ''))
+    .filter(name => name !== 'react-native' && !autolinking[name]?.platforms[platform]);
 }

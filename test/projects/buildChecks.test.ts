@@ -1,6 +1,6 @@
 import {spawnSync} from 'node:child_process';
 import {describe, expect, it} from 'vitest';
-import {strayModules, unlinkedLibraries} from '../../scripts/bundleChecks';
+import {findForbiddenModules, findUnlinkedLibraries} from '../../scripts/bundleChecks';
 import {settingsFaults} from '../../scripts/settingsFaults';
 
 describe('the settings check', () => {
@@ -52,13 +52,17 @@ describe('the settings check', () => {
 
 describe('the bundle checks', () => {
   it('find what must not ship', () => {
-    const strays = [
+    const forbiddenPaths = [
       'dev/phone.js',
       'test/app/fakeDevice.ts',
       'node_modules/react-native-web/index.js',
     ];
-    const shipped = ['index.js', 'src/device/index.ts', 'node_modules/some-library/dev/index.js'];
-    expect(strayModules([...shipped, ...strays])).toEqual(strays);
+    const allowedPaths = [
+      'index.js',
+      'src/device/index.ts',
+      'node_modules/some-library/dev/index.js',
+    ];
+    expect(findForbiddenModules([...allowedPaths, ...forbiddenPaths])).toEqual(forbiddenPaths);
   });
 
   it('find a native library that a platform would not link', () => {
@@ -67,8 +71,10 @@ describe('the bundle checks', () => {
     );
     const autolinking = {'react-native-svg': {platforms: {android: {}, ios: null}}};
 
-    expect(unlinkedLibraries(modules, autolinking, 'android')).toEqual(['@notifee/react-native']);
-    expect(unlinkedLibraries(modules, autolinking, 'ios')).toEqual([
+    expect(findUnlinkedLibraries(modules, autolinking, 'android')).toEqual([
+      '@notifee/react-native',
+    ]);
+    expect(findUnlinkedLibraries(modules, autolinking, 'ios')).toEqual([
       'react-native-svg',
       '@notifee/react-native',
     ]);
