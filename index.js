@@ -1,4 +1,4 @@
-import {pinnedServer} from './src/device/native/pinnedServer';
+import {pinServer} from './src/device/native/pinServer';
 import {registerApp} from './src/device/native/registerApp';
 
-registerApp(pinnedServer());
+registerApp(pinServer());

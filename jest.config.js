@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@gorhom/',
   '@bam.tech/',
   'react-native',
+  'jose/',
   'nanoid/',
   'standard-navigation/',
   'uuid/',

@@ -1,5 +1,10 @@
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
-import {isIos, native, nativeError, settle} from '../../../test/native/support/nativeModules';
+import {
+  isIos,
+  native,
+  nativeError,
+  flushPromises,
+} from '../../../test/native/support/nativeModules';
 import {backgroundWake, onWakeWhileClosed} from './backgroundWake';
 
 const {configure, finish} = native.RNBackgroundFetch;
@@ -12,11 +17,11 @@ it('tells the system once the work is done, and not before', async () => {
   let done = () => {};
   await backgroundWake.onWake(() => new Promise(resolve => (done = resolve)));
   wake();
-  await settle();
+  await flushPromises();
   expect(finish).not.toHaveBeenCalled();
 
   done();
-  await settle();
+  await flushPromises();
   expect(finish.mock.calls).toEqual([['task']]);
 });
 
@@ -49,7 +54,7 @@ it('works for a closed app, without rescheduling the job that woke Android', asy
   } else {
     await register.mock.calls[0][1]()({taskId: 'task', timeout: false});
   }
-  await settle();
+  await flushPromises();
 
   expect(work).toHaveBeenCalledTimes(1);
   expect(finish.mock.calls).toEqual([['task']]);

@@ -1,5 +1,10 @@
 import {DeviceEventEmitter} from 'react-native';
-import {isIos, native, nativeError, settle} from '../../../test/native/support/nativeModules';
+import {
+  isIos,
+  native,
+  nativeError,
+  flushPromises,
+} from '../../../test/native/support/nativeModules';
 import type {Quaternion} from '../compass';
 import {compass} from './compass';
 
@@ -27,7 +32,7 @@ function headingOfTopEdge({x, y, z, w}: Quaternion): number {
 async function samplesFrom(...readings: object[]) {
   const onSample = jest.fn();
   const stop = compass.watch(onSample, jest.fn());
-  await settle();
+  await flushPromises();
   readings.forEach(one => DeviceEventEmitter.emit('RNSensorsOrientation', one));
   stop();
   return onSample.mock.calls.map(([sample]) => sample);
@@ -54,7 +59,7 @@ it('drops failed readings, and stops the sensor when nobody watches', async () =
 
 it('never starts the sensor for a screen that was left at once', async () => {
   compass.watch(jest.fn(), jest.fn())();
-  await settle();
+  await flushPromises();
   expect(sensor.startUpdates).not.toHaveBeenCalled();
 });
 
@@ -63,6 +68,6 @@ it('says when the phone has no such sensor', async () => {
   sensor.isAvailable.mockRejectedValueOnce(nativeError('-1'));
   // The library asks only once for as long as it is loaded.
   jest.isolateModules(() => require('./compass').compass.watch(jest.fn(), onUnavailable));
-  await settle();
+  await flushPromises();
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });

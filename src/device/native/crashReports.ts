@@ -16,6 +16,7 @@ export function createCrashReports(): CrashReports {
   }
 
   // `getCrashlytics` has just installed a handler that uploads uncaught errors, message and all.
+  // Its rejection tracker patches the `promise` package, not Hermes's Promise, so it uploads nothing.
   const upload = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => upload(withoutMessage(error), isFatal));
 

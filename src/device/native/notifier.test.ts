@@ -1,5 +1,10 @@
 import {DeviceEventEmitter} from 'react-native';
-import {answerAndroid, isIos, native, settle} from '../../../test/native/support/nativeModules';
+import {
+  answerAndroid,
+  isIos,
+  native,
+  flushPromises,
+} from '../../../test/native/support/nativeModules';
 import {createNotifier} from './notifier';
 
 const notifee = native.NotifeeApiModule;
@@ -61,7 +66,7 @@ it('keeps the tap that launched the app until a screen listens, and reports it o
   happen(PRESS, 'launch');
 
   const stop = notifier.onOpen(onOpen);
-  await settle();
+  await flushPromises();
   happen(DISMISSED, 'swiped');
   happen(PRESS, 'later');
   stop();
@@ -74,6 +79,6 @@ it('reports a launching tap that came with no event', async () => {
   const onOpen = jest.fn();
   notifee.getInitialNotification.mockResolvedValueOnce({notification: shown('launch')});
   createNotifier().onOpen(onOpen);
-  await settle();
+  await flushPromises();
   expect(onOpen.mock.calls).toEqual([['file of launch']]);
 });

@@ -1,5 +1,5 @@
 import {DeviceEventEmitter, Linking} from 'react-native';
-import {native, nativeError, settle} from '../../../test/native/support/nativeModules';
+import {native, nativeError, flushPromises} from '../../../test/native/support/nativeModules';
 import {locale} from './locale';
 import {createNetwork} from './network';
 import {systemLinks} from './systemLinks';
@@ -8,7 +8,7 @@ it('follows the connection without calling anybody', async () => {
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('offline'));
   const states: boolean[] = [];
   const stop = createNetwork().watch(isOnline => states.push(isOnline));
-  await settle();
+  await flushPromises();
   expect(states.at(-1)).toBe(true);
 
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {type: 'none', isConnected: false});
@@ -31,6 +31,11 @@ it.each([
     }),
   );
   expect(locale.preferredLanguage()).toBe(expected);
+});
+
+it("opens the app's page in the system settings", async () => {
+  await systemLinks.openSettings();
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('says whether an app took the link', async () => {

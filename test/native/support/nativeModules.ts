@@ -57,7 +57,9 @@ export const native = {
     saveDocument: answering({uri: 'content://downloads/7'}),
     writeDocuments: answering([{uri: 'content://downloads/7', name: null, error: null}]),
   },
-  RNGetRandomValues: {getRandomBase64: (size: number) => randomBytes(size).toString('base64')},
+  RNGetRandomValues: {
+    getRandomBase64: jest.fn((size: number) => randomBytes(size).toString('base64')),
+  },
   RNKeychainManager: {
     setGenericPasswordForOptions: jest.fn(async ({service}: any, _user: string, secret: string) => {
       keychain.set(service, secret);
@@ -100,5 +102,5 @@ export const isIos = Platform.OS === 'ios';
 /** A promise rejection as it arrives from native code. */
 export const nativeError = (code: string) => Object.assign(new Error(code), {code});
 
-/** Lets every answer already on its way from native code arrive. */
-export const settle = () => new Promise(resolve => setImmediate(resolve));
+/** Resolves after all pending promise callbacks have run. */
+export const flushPromises = () => new Promise(resolve => setImmediate(resolve));
