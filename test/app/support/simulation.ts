@@ -102,6 +102,13 @@ const WEIGHTED_ACTIONS = [
   ...[ACTIONS.kill, ACTIONS.kill, ACTIONS.submitOrAddDocument, ACTIONS.submitOrAddDocument],
 ];
 
+/** Stops early once the queue is empty, when the only events left are notification polls. */
+async function advanceQueue({app, current}: Simulation, eventCount: number): Promise<void> {
+  for (let index = 0; index < eventCount && app.account?.jobs.read(current.draft.id); index++) {
+    await app.clock.fireNextTimer();
+  }
+}
+
 async function assertInvariants({phone}: TestApp, owner: OwnerModel): Promise<void> {
   const isReceived = (await listServerFiles(owner)).some(file => file.fileNumber);
   if (isReceived) {
@@ -163,9 +170,7 @@ export async function runSchedule(seed: number): Promise<void> {
   await submitEditedDraft(app, simulation.current);
 
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
-    for (let eventCount = drawIndex(MAX_EVENTS_BETWEEN_ACTIONS); eventCount > 0; eventCount--) {
-      await app.clock.fireNextTimer();
-    }
+    await advanceQueue(simulation, drawIndex(MAX_EVENTS_BETWEEN_ACTIONS));
     await assertInvariants(app, simulation.current);
     if (app.account) {
       await WEIGHTED_ACTIONS[drawIndex(WEIGHTED_ACTIONS.length)]!(simulation);

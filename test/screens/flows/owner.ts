@@ -1,7 +1,7 @@
 import {luxembourgInstant} from '@heemfolio/contract';
 import {PROPERTIES} from '../../../dev/samples/properties';
 import {openFile} from '../../e2e/fileSteps';
-import {sampleRooms, weekdayAhead} from '../../e2e/support';
+import {drawnPdf, sampleRooms, weekdayAhead} from '../../e2e/support';
 import {
   closeDialog,
   createDialogVisitor,
@@ -60,6 +60,18 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
   await phone.button('Back').click();
 
   await expert.call('changeStatus', {params, body: {status: 'in_progress'}});
+  await visitState('file-in-progress', phone.heading('An expert is reading your file'));
+
+  await phone.set({airplaneMode: true, faults: {uploadMedia: {failure: 'file_too_large'}}});
+  await phone.button(/^Add now/).click();
+  await phone.pick(phone.button(/^Choose a file/), await drawnPdf('energy_certificate'));
+  await visitState('file-document-queued', phone.heading('Queued'));
+  await phone.set({airplaneMode: false});
+  await visitState('file-document-refused', phone.heading('Not sent'));
+  await phone.set({faults: {}});
+  await phone.button(/^Retry/).click();
+  await visitState('file-document-uploaded', phone.text('Uploaded and added to your file'));
+
   await expert.call('requestDocument', {
     params,
     body: {id: crypto.randomUUID(), docType: 'plans', note: 'The ground floor is enough.'},
