@@ -1,9 +1,12 @@
-import {LIMITS, MB} from '@heemfolio/contract';
+import {MB} from '@heemfolio/contract';
 import type {Job, QueueItem, RetryState} from '../../types/queue.types';
 
 const MAX_CONCURRENT_UPLOADS = 3;
-/** iOS holds each request's body in memory. The largest document still leaves room for a photo. */
-const MAX_BYTES_IN_FLIGHT = LIMITS.mediaBytes + 4 * MB;
+/**
+ * Only one item above this size uploads at a time: iOS holds each request body in memory, and a
+ * dropped connection discards the progress of everything in flight.
+ */
+const LARGE_ITEM_BYTES = 2 * MB;
 /**
  * The next upload starts when the running ones have this little left to send. That keeps the wire
  * busy across round trips, while a cut connection loses hardly more than one item's progress.
@@ -34,17 +37,22 @@ export function listTasks(job: Job): Task[] {
   return [...step, ...uploads].filter(task => !task.retry.failure);
 }
 
+function isLargeItem({media}: QueueItem): boolean {
+  return media.sizeBytes > LARGE_ITEM_BYTES;
+}
+
 export function hasCapacityFor(
   item: QueueItem,
   running: QueueItem[],
   bytesSent: Record<string, number>,
 ): boolean {
-  const inFlight = running.reduce((sum, {media}) => sum + media.sizeBytes, 0);
-  const sent = running.reduce((sum, {media}) => sum + (bytesSent[media.id] ?? 0), 0);
+  const remainingBytes = running.reduce(
+    (sum, {media}) => sum + media.sizeBytes - (bytesSent[media.id] ?? 0),
+    0,
+  );
   return (
-    running.length === 0 ||
-    (running.length < MAX_CONCURRENT_UPLOADS &&
-      inFlight - sent <= OVERLAP_BYTES &&
-      inFlight + item.media.sizeBytes <= MAX_BYTES_IN_FLIGHT)
+    running.length < MAX_CONCURRENT_UPLOADS &&
+    remainingBytes <= OVERLAP_BYTES &&
+    !(isLargeItem(item) && running.some(isLargeItem))
   );
 }
