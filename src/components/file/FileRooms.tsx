@@ -21,18 +21,20 @@ function RoomThumbnails({photos, onOpen}: {photos: FilePhoto[]; onOpen(photo: Fi
   return (
     <View className="-mx-1 flex-row pb-3">
       {photos.slice(0, THUMBNAILS_PER_ROOM).map((photo, index) => (
-        <Touchable
-          key={photo.id}
-          aria-label={t('file.openPhoto', {room: photo.title, position: index + 1})}
-          onPress={() => onOpen(photo)}
-          className="w-1/3 px-1">
-          <MediaImage source={photo.thumbnail} className="aspect-square w-full rounded-thumb" />
+        <View key={photo.id} className="w-1/3 px-1">
+          <Touchable
+            aria-label={t('file.openPhoto', {room: photo.title, position: index + 1})}
+            onPress={() => onOpen(photo)}>
+            <MediaImage source={photo.thumbnail} className="aspect-square w-full rounded-thumb" />
+          </Touchable>
           {index === THUMBNAILS_PER_ROOM - 1 && hiddenCount > 0 && (
-            <View className="absolute inset-x-1 inset-y-0 items-center justify-center rounded-thumb bg-navy-deep/70">
+            <View
+              aria-hidden
+              className="pointer-events-none absolute inset-x-1 inset-y-0 items-center justify-center rounded-thumb bg-navy-deep/70">
               <Text variant="title" color="white">{`+${hiddenCount}`}</Text>
             </View>
           )}
-        </Touchable>
+        </View>
       ))}
     </View>
   );

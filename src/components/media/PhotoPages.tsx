@@ -41,6 +41,7 @@ export function PhotoPages<Photo extends {id: string}>({
           ref={list}
           horizontal
           pagingEnabled
+          tabIndex={0}
           scrollEnabled={canSwipe}
           showsHorizontalScrollIndicator={false}
           data={photos}

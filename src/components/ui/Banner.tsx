@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {IconName} from '../../theme/icons';
 import {colors} from '../../theme/tokens';
 import {tones} from '../../theme/tones';
@@ -23,13 +24,14 @@ interface BannerProps {
 
 export function Banner({message, tone = 'warning', icon, action}: BannerProps) {
   const {fill, ink} = tones[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       className={`flex-row gap-3 rounded-row px-4 pt-3.5 ${action ? 'pb-1' : 'pb-3.5'}`}
       style={{backgroundColor: colors[fill]}}>
-      <Icon name={icon ?? ICONS[tone]} color={ink} />
+      {!isLargeText && <Icon name={icon ?? ICONS[tone]} color={ink} />}
       <View className="flex-1 items-start">
         <Text color={ink} className="max-w-full">
           {message}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {IconName} from '../../theme/icons';
 import type {Tone} from '../../theme/tones';
 import {Icon} from './Icon';
@@ -32,9 +33,10 @@ export function ListRow({
   endIcon = 'chevron-right',
   actions,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <IconDisc icon={icon} tone={tone} />
+      {!isLargeText && <IconDisc icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

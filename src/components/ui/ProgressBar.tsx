@@ -1,7 +1,13 @@
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
-export function ProgressBar({fraction, label}: {fraction: number; label: string}) {
+interface ProgressBarProps {
+  fraction: number;
+  label: string;
+  isOnNavy?: boolean;
+}
+
+export function ProgressBar({fraction, label, isOnNavy = false}: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
   const filled = useAnimatedStyle(() => ({width: withTiming(`${percent}%` as const)}), [percent]);
   return (
@@ -12,7 +18,7 @@ export function ProgressBar({fraction, label}: {fraction: number; label: string}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-1.5 overflow-hidden rounded-full bg-line">
+      className={`h-1.5 overflow-hidden rounded-full ${isOnNavy ? 'bg-white/20' : 'bg-line'}`}>
       <Animated.View style={filled}>
         <View className="h-1.5 rounded-full bg-gold" />
       </Animated.View>
