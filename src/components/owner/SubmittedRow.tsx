@@ -1,4 +1,4 @@
-import {isAllowed, type OwnerSummary} from '@heemfolio/contract';
+import {awaitsReport, type OwnerSummary} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useSending} from '../../hooks/useSending';
@@ -12,8 +12,7 @@ export function SubmittedRow({file, onPress}: {file: OwnerSummary; onPress(): vo
   const format = useFormat();
   const {id, status, property, coverMediaRef, documentsToSend} = file;
   const sending = useSending(id);
-  const lacksDocuments =
-    !sending && documentsToSend > 0 && isAllowed('addDocument', 'owner', status);
+  const lacksDocuments = !sending && documentsToSend > 0 && awaitsReport(status);
 
   return (
     <FileCard

@@ -57,7 +57,7 @@ export function MyFilesScreen() {
             action={{label: t('owner.empty.start'), onPress: () => edit(drafts.create())}}
           />
         )}
-        <PasskeyOffer />
+        {files && !error && <PasskeyOffer />}
       </ScreenScroll>
     </Screen>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LeadPanel} from '../../components/owner/LeadPanel';
 import {SendingItems} from '../../components/sending/SendingItems';
+import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Button';
 import {Card} from '../../components/ui/Card';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
@@ -65,6 +66,9 @@ export function QueuedFile({route, navigation}: ScreenProps<'FileDetail'>) {
       {sending && (
         <ScreenScroll>
           <ProgressPanel sending={sending} />
+          {sending.status !== 'failed' && (
+            <Banner tone="info" message={t('owner.next.fileNumber')} />
+          )}
           <Card rows title={t('sending.items')}>
             <SendingItems sending={sending} />
           </Card>
