@@ -28,14 +28,26 @@ export function useSignIn() {
     onSuccess: session => session && signIn(session),
   });
 
+  function describeError(error: Error): string {
+    const waitSeconds =
+      error instanceof Refusal && error.code === 'rate_limited' && error.details.retryAfterSeconds;
+    return waitSeconds
+      ? t('auth.tryAgainIn', {count: Math.ceil(waitSeconds / 60)})
+      : errorText(error);
+  }
+
   const {error} = [sendCode, verifyCode, tryPasskey].reduce((latest, attempt) =>
     attempt.submittedAt > latest.submittedAt ? attempt : latest,
   );
-  const waitSeconds =
-    error instanceof Refusal && error.code === 'rate_limited' && error.details.retryAfterSeconds;
-  const problem = waitSeconds
-    ? t('auth.tryAgainIn', {count: Math.ceil(waitSeconds / 60)})
-    : error && errorText(error);
+  const errorMessage = error ? describeError(error) : undefined;
+  const isCodeInvalid = error instanceof Refusal && error.code === 'code_invalid';
 
-  return {sendCode, verifyCode, tryPasskey, problem, hasPasskeys: passkeys.isSupported()};
+  return {
+    sendCode,
+    verifyCode,
+    tryPasskey,
+    errorMessage,
+    isCodeInvalid,
+    supportsPasskeys: passkeys.isSupported(),
+  };
 }

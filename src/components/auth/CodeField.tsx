@@ -17,28 +17,28 @@ interface CodeFieldProps {
 export function CodeField({ref, value, error, onChange, onSubmit}: CodeFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setFocused] = useState(false);
-  const restingLook = error ? 'border-error bg-error-wash' : 'border-transparent bg-field';
+  const restingClasses = error ? 'border-error bg-error-wash' : 'border-transparent bg-field';
   return (
     <Field label={t('auth.code.label')} error={error}>
       <View>
         <View aria-hidden className="flex-row gap-2">
-          {Array.from({length: LIMITS.codeDigits}, (_, place) => (
+          {Array.from({length: LIMITS.codeDigits}, (_, index) => (
             <View
-              key={place}
-              className={`min-h-[62px] flex-1 items-center justify-center rounded-thumb border-2 ${isFocused && place === value.length ? 'border-navy bg-white' : restingLook}`}>
-              <Text variant="display">{value[place]}</Text>
+              key={index}
+              className={`min-h-[62px] flex-1 items-center justify-center rounded-thumb border-2 ${isFocused && index === value.length ? 'border-navy bg-white' : restingClasses}`}>
+              <Text variant="display">{value[index]}</Text>
             </View>
           ))}
         </View>
         <TextInput
           ref={ref}
           aria-label={t('auth.code.label')}
-          className="absolute inset-0 text-transparent opacity-[0.02]"
+          className="absolute inset-0 text-transparent opacity-[0.02] web:outline-none"
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}
-          onChangeText={text => onChange(digitsAfterTyping(value, text))}
+          onChangeText={text => onChange(parseCodeInput(value, text))}
           onSubmitEditing={onSubmit}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -48,9 +48,10 @@ export function CodeField({ref, value, error, onChange, onSubmit}: CodeFieldProp
   );
 }
 
-/** Typing or pasting after a full code starts a new one. */
-function digitsAfterTyping(before: string, text: string): string {
-  const isAppended = before.length === LIMITS.codeDigits && text.startsWith(before);
-  const typed = isAppended ? text.slice(before.length) : text;
-  return typed.replace(/\D/g, '').slice(0, LIMITS.codeDigits);
+/** A whole pasted code, or any input after a full one, replaces `previousCode`. */
+function parseCodeInput(previousCode: string, text: string): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  const startsNewCode = appendedDigits !== '' && digits.length > LIMITS.codeDigits;
+  return (startsNewCode ? appendedDigits : digits).slice(0, LIMITS.codeDigits);
 }

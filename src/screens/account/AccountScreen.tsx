@@ -39,7 +39,7 @@ export function AccountScreen() {
     return null;
   }
   const isOwner = user.role === 'owner';
-  const details = format.facts(user.name, user.phone && format.phone(user.phone));
+  const details = [user.name, user.phone && format.phone(user.phone)].filter(Boolean).join('\n');
   const OpenSheet = sheet && SHEETS[sheet];
 
   return (

@@ -10,6 +10,7 @@ import {IconDisc} from '../../components/ui/IconDisc';
 import {Screen, ScreenScroll} from '../../components/ui/Screen';
 import {Text} from '../../components/ui/Text';
 import {TextButton} from '../../components/ui/TextButton';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useSignIn} from '../../hooks/useSignIn';
 import type {ScreenProps} from '../../navigation/types';
 import {showToast} from '../../utils/showToast';
@@ -17,11 +18,12 @@ import {showToast} from '../../utils/showToast';
 export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>) {
   const {email, isFallback} = route.params;
   const {t} = useTranslation();
-  const {sendCode, verifyCode, problem} = useSignIn();
+  const {sendCode, verifyCode, errorMessage, isCodeInvalid} = useSignIn();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [code, setCode] = useState('');
   const input = useRef<TextInput>(null);
 
-  function enter(digits: string) {
+  function enterCode(digits: string) {
     if (verifyCode.isPending) {
       return;
     }
@@ -34,7 +36,7 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
     }
   }
 
-  function resend() {
+  function resendCode() {
     sendCode.mutate(email, {
       onSuccess() {
         setCode('');
@@ -50,7 +52,7 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
       <ScreenScroll>
         {isFallback && <Banner tone="info" message={t('auth.noPasskeyCodeSent')} />}
         <View className="items-center gap-1 py-3">
-          <IconDisc icon="email-open-outline" tone="waiting" size={72} />
+          {!isKeyboardVisible && <IconDisc icon="email-open-outline" tone="waiting" size={72} />}
           <Text className="mt-2 text-center">{t('auth.code.sentTo')}</Text>
           <Text variant="heading" className="max-w-full text-center">
             {email}
@@ -59,15 +61,16 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
         <CodeField
           ref={input}
           value={code}
-          error={problem ?? undefined}
-          onChange={enter}
-          onSubmit={() => enter(code)}
+          error={isCodeInvalid ? errorMessage : undefined}
+          onChange={digits => digits !== code && enterCode(digits)}
+          onSubmit={() => enterCode(code)}
         />
+        {errorMessage && !isCodeInvalid ? <Banner tone="error" message={errorMessage} /> : null}
         <Button
           label={t('auth.code.submit')}
           busy={verifyCode.isPending}
           disabled={code.length < LIMITS.codeDigits}
-          onPress={() => enter(code)}
+          onPress={() => enterCode(code)}
         />
         <View className="mt-2 items-center">
           <Text variant="caption" className="text-center">
@@ -76,7 +79,7 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
           <TextButton
             label={t('auth.code.resend')}
             disabled={sendCode.isPending}
-            onPress={resend}
+            onPress={resendCode}
           />
         </View>
       </ScreenScroll>

@@ -2,8 +2,7 @@ import {codeRequestSchema, type FaultCode} from '@heemfolio/contract';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useWindowDimensions, View} from 'react-native';
 import {BrandBar} from '../../components/auth/BrandBar';
 import {Welcome} from '../../components/auth/Welcome';
 import {Banner} from '../../components/ui/Banner';
@@ -13,20 +12,24 @@ import {Text} from '../../components/ui/Text';
 import {TextButton} from '../../components/ui/TextButton';
 import {TextField} from '../../components/ui/TextField';
 import {useFaultText} from '../../hooks/useErrorText';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useSession} from '../../hooks/useSession';
 import {useSignIn} from '../../hooks/useSignIn';
 import type {ScreenProps} from '../../navigation/types';
 
-const HEIGHT_FOR_DRAWING = 680;
+const MIN_HEIGHT_FOR_DRAWING = 680;
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const faultText = useFaultText();
-  const {height} = useSafeAreaFrame();
+  const {height, fontScale} = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {hasExpired} = useSession();
-  const {sendCode, tryPasskey, problem, hasPasskeys} = useSignIn();
+  const {sendCode, tryPasskey, errorMessage, supportsPasskeys} = useSignIn();
   const form = useForm({resolver: zodResolver(codeRequestSchema), defaultValues: {email: ''}});
   const {field, fieldState} = useController({control: form.control, name: 'email'});
+  const wasPasskeyUnavailable = tryPasskey.data === null;
+  const isPasskeyPrimary = supportsPasskeys && !wasPasskeyUnavailable;
 
   function continueByCode(isFallback = false) {
     void form.handleSubmit(({email}) =>
@@ -36,9 +39,17 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     )();
   }
 
+  function fallBackToCode() {
+    if (form.getValues('email').trim()) {
+      continueByCode(true);
+    } else {
+      form.setFocus('email');
+    }
+  }
+
   function continueByPasskey() {
     tryPasskey.mutate(undefined, {
-      onSuccess: session => !session && navigation.isFocused() && continueByCode(true),
+      onSuccess: session => !session && navigation.isFocused() && fallBackToCode(),
     });
   }
 
@@ -46,9 +57,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     <Screen>
       <ScreenScroll>
         <BrandBar />
-        <Welcome withDrawing={height >= HEIGHT_FOR_DRAWING} />
+        {!isKeyboardVisible && (
+          <Welcome withDrawing={height / fontScale >= MIN_HEIGHT_FOR_DRAWING} />
+        )}
         {hasExpired && <Banner tone="info" message={t('auth.expired')} />}
-        {tryPasskey.data === null && sendCode.isIdle && (
+        {wasPasskeyUnavailable && sendCode.isIdle && (
           <Banner tone="info" message={t('auth.noPasskeyEnterEmail')} />
         )}
         <TextField
@@ -67,9 +80,10 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           onChangeText={field.onChange}
           onSubmitEditing={() => !sendCode.isPending && continueByCode()}
         />
-        {problem ? <Banner tone="error" message={problem} /> : null}
-        {hasPasskeys && (
+        {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+        {supportsPasskeys && (
           <Button
+            variant={isPasskeyPrimary ? 'primary' : 'outline'}
             icon="fingerprint"
             label={t('auth.usePasskey')}
             busy={tryPasskey.isPending}
@@ -77,7 +91,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           />
         )}
         <Button
-          variant={hasPasskeys ? 'outline' : 'primary'}
+          variant={isPasskeyPrimary ? 'outline' : 'primary'}
           label={t('auth.sendCode')}
           busy={sendCode.isPending}
           onPress={continueByCode}
