@@ -57,6 +57,17 @@ export function PlanningPanels({file, now, onChooseSlots}: PlanningPanelsProps) 
     );
   }
 
+  const wasDeclined = [file.proposal, appointment].some(time => time?.ownerAnswer === 'other_time');
+  if (wasDeclined && next === 'appointment') {
+    return (
+      <LeadPanel
+        overline={t('owner.visit.overline')}
+        title={t('terms.newTimeNeeded')}
+        message={t('owner.visit.otherTimeAsked')}
+      />
+    );
+  }
+
   const stageBeforeVisit = status === 'received' ? 'thanks' : 'reviewing';
   const stage = next === 'report' ? 'writing' : stageBeforeVisit;
   return (

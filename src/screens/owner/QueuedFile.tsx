@@ -27,7 +27,7 @@ function ProgressPanel({sending}: {sending: Sending}) {
   return (
     <LeadPanel overline={status} title={progress} message={t(`sending.hint.${sending.status}`)}>
       <View className="mt-1.5">
-        <ProgressBar fraction={sending.fraction} label={progress} />
+        <ProgressBar isOnNavy fraction={sending.fraction} label={progress} />
       </View>
     </LeadPanel>
   );

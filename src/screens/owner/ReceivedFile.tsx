@@ -1,4 +1,4 @@
-import type {Report} from '@heemfolio/contract';
+import {isAllowed, type Report} from '@heemfolio/contract';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FileAbsent} from '../../components/file/FileAbsent';
@@ -29,6 +29,7 @@ export function ReceivedFile({route, navigation}: ScreenProps<'FileDetail'>) {
     return <FileAbsent query={{error, refetch}} onBack={navigation.goBack} />;
   }
 
+  const hasThread = file.messages.length > 0 || isAllowed('writeMessage', 'owner', file.status);
   const openThread = () => navigation.navigate('Thread', {fileId});
   const openReport = ({mediaRef}: Report) =>
     navigation.navigate('Pdf', {
@@ -44,11 +45,13 @@ export function ReceivedFile({route, navigation}: ScreenProps<'FileDetail'>) {
         title={file.property?.addressLine ?? t('owner.yourFile')}
         onBack={navigation.goBack}
         actions={
-          <IconButton
-            icon="message-text-outline"
-            label={t('owner.thread.title')}
-            onPress={openThread}
-          />
+          hasThread && (
+            <IconButton
+              icon="message-text-outline"
+              label={t('owner.thread.title')}
+              onPress={openThread}
+            />
+          )
         }
       />
       <ScreenScroll refresh={refresh}>

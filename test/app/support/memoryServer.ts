@@ -1,4 +1,4 @@
-import type {Session} from '@heemfolio/contract';
+import {MINUTE_MS, type Session} from '@heemfolio/contract';
 import {createMemoryBackend} from '../../../dev/memory/createMemoryBackend';
 import {intercept, type Backend} from '../../../src/api/backend';
 import type {LocalFiles} from '../../../src/device/localFiles';
@@ -6,6 +6,8 @@ import type {LocalFiles} from '../../../src/device/localFiles';
 export const OWNER_EMAIL = 'owner@example.com';
 export const OTHER_OWNER_EMAIL = 'other-owner@example.com';
 export const EXPERT_EMAIL = 'expert@example.com';
+
+const TOKEN_REUSE_MS = 10 * MINUTE_MS;
 
 /** The in-memory backend, with direct access for arranging and asserting server state. */
 export function createMemoryServer(files: Pick<LocalFiles, 'read'>) {
@@ -22,11 +24,17 @@ export function createMemoryServer(files: Pick<LocalFiles, 'read'>) {
     return backend.call('verifyCode', {body: {email, code}});
   }
 
-  /** Signs in for each call, so that no token expires as virtual time passes. */
+  /** Signs in again before its access token expires in virtual time. */
   function createClient(email: string): Backend {
-    return intercept(backend, async send =>
-      send({accessToken: (await createSession(email)).accessToken}),
-    );
+    let accessToken: string;
+    let signedInAt = -Infinity;
+    return intercept(backend, async send => {
+      if (Date.now() - signedInAt > TOKEN_REUSE_MS) {
+        ({accessToken} = await createSession(email));
+        signedInAt = Date.now();
+      }
+      return send({accessToken});
+    });
   }
 
   return {
