@@ -1,5 +1,6 @@
 import {DOCUMENT_TYPE, mediaTypeOf} from '@heemfolio/contract';
 import {MediaRejected} from './mediaProblem';
+import {stripPdfStreams} from './stripPdfStreams';
 
 const A4_LONG_EDGE_POINTS = 842;
 const TAIL_BYTES = 1_024;
@@ -21,7 +22,7 @@ export async function countPdfPages(bytes: Uint8Array): Promise<number> {
   }
   const {PDFDocument, ParseSpeeds} = await loadLibrary();
   try {
-    const pdf = await PDFDocument.load(bytes, {
+    const pdf = await PDFDocument.load(stripPdfStreams(bytes), {
       password: '',
       updateMetadata: false,
       parseSpeed: ParseSpeeds.Medium,
