@@ -14,7 +14,7 @@ export function useDraftDocuments(draftId: string) {
 
   return {
     checklist,
-    placesLeft: LIMITS.documents - countListed(checklist),
+    remainingCount: LIMITS.documents - countListed(checklist),
     /** Without a PDF it is a promise to send one later, which the first PDF then replaces. */
     add(kind: DocumentKind, pdf: LocalPdf | null) {
       setDocuments(list => [

@@ -1,8 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {
-  intakeMoves,
+  intakeActions,
   type Intake,
-  type IntakeMove,
+  type IntakeAction,
+  type PageProgress,
   type PdfRequest,
 } from '../services/pdfIntake.service';
 import {removePhotos} from '../services/photos.service';
@@ -12,87 +13,104 @@ import {moveItem} from '../utils/moveItem';
 import {useDevice} from './useDevice';
 
 /** `any` and `import` first ask where the document is; the others go straight there. */
-type Source = 'any' | 'import' | 'scan' | 'pdf';
+export type IntakeSource = 'any' | 'import' | 'scan' | 'pdf';
 
-const FIRST_MOVE: Partial<Record<Source, IntakeMove>> = {scan: 'scan', pdf: 'files'};
+const INITIAL_ACTIONS: Partial<Record<IntakeSource, IntakeAction>> = {scan: 'scan', pdf: 'files'};
 
-interface Shown {
+interface IntakeState {
   intake: Intake;
-  source: Source;
+  source: IntakeSource;
   isBusy: boolean;
+  progress?: PageProgress;
 }
 
 function needsAttention({pages, problems, cameraTrouble}: Intake): boolean {
   return pages.length > 0 || problems.length > 0 || cameraTrouble !== null;
 }
 
-/** Gets PDFs into a folder, by scan or import. `PdfIntakeSheets` draws it. */
+/** Gets PDFs into a directory, by scan or import. `PdfIntakeSheets` renders it. */
 export function usePdfIntake() {
   const device = useDevice();
-  const [shown, setShown] = useState<Shown | null>(null);
-  const wanted = useRef<Intake | null>(null);
+  const [state, setState] = useState<IntakeState | null>(null);
+  const activeIntake = useRef<Intake | null>(null);
 
-  function show(next: Shown | null) {
-    wanted.current = next?.intake ?? null;
-    setShown(next);
+  function updateState(next: IntakeState | null) {
+    (next?.intake ?? activeIntake.current)?.request.onPagesChange?.(next?.intake.pages ?? []);
+    activeIntake.current = next?.intake ?? null;
+    setState(next);
   }
 
   useEffect(
     () => () => {
-      void removePhotos(device.files, wanted.current?.pages ?? []);
-      wanted.current = null;
+      // Android may destroy the activity while the scanner is open; persisted pages must survive.
+      if (!activeIntake.current?.request.onPagesChange) {
+        void removePhotos(device.files, activeIntake.current?.pages ?? []);
+        activeIntake.current = null;
+      }
     },
     [device],
   );
 
-  async function make(move: IntakeMove, {intake, source}: Omit<Shown, 'isBusy'>) {
+  async function runAction(action: IntakeAction, intake: Intake, source: IntakeSource) {
     const before: Intake = {...intake, problems: [], cameraTrouble: null};
-    show({intake: before, source, isBusy: true});
-    const after = await intakeMoves[move](device, before).catch((error: unknown): Intake => ({
-      ...before,
-      problems: [mediaProblemOf(error)],
-    }));
-    const added = after.pdfs.slice(before.pdfs.length);
-    if (wanted.current !== before) {
-      await Promise.allSettled(added.map(pdf => device.files.remove(pdf.path)));
+    const isCancelled = () => activeIntake.current?.request !== before.request;
+
+    function reportProgress(pages: LocalPhoto[], progress: PageProgress) {
+      if (!isCancelled()) {
+        updateState({intake: {...before, pages}, source, isBusy: true, progress});
+      }
+    }
+
+    updateState({intake: before, source, isBusy: true});
+    const after = await intakeActions[action](device, before, reportProgress).catch(
+      (error: unknown): Intake => ({...before, problems: [mediaProblemOf(error)]}),
+    );
+    const addedPdfs = after.pdfs.slice(before.pdfs.length);
+    if (isCancelled()) {
+      await Promise.allSettled(addedPdfs.map(pdf => device.files.remove(pdf.path)));
       return removePhotos(device.files, after.pages);
     }
-    const isOver = !needsAttention(after) && (added.length > 0 || move === FIRST_MOVE[source]);
-    show(isOver ? null : {intake: after, source, isBusy: false});
-    added.forEach(pdf => after.request.onPdf(pdf));
+    addedPdfs.forEach(pdf => after.request.onPdf(pdf));
+    const isFinished =
+      !needsAttention(after) && (addedPdfs.length > 0 || action === INITIAL_ACTIONS[source]);
+    updateState(isFinished ? null : {intake: after, source, isBusy: false});
   }
 
-  function showPages(change: (pages: LocalPhoto[]) => LocalPhoto[]) {
-    show(shown && {...shown, intake: {...shown.intake, pages: change(shown.intake.pages)}});
+  function updatePages(update: (pages: LocalPhoto[]) => LocalPhoto[]) {
+    updateState(state && {...state, intake: {...state.intake, pages: update(state.intake.pages)}});
   }
 
   return {
-    shown,
-    start(source: Source, request: PdfRequest) {
+    state,
+    /** `pages` resumes a scan that `request.onPagesChange` persisted. */
+    start(source: IntakeSource, request: PdfRequest, pages: LocalPhoto[] = []) {
       const intake = {
         request,
         takesPictures: source !== 'pdf',
-        pages: [],
+        pages,
         pdfs: [],
         problems: [],
         cameraTrouble: null,
       };
-      const move = FIRST_MOVE[source];
-      if (move) {
-        void make(move, {intake, source});
+      const action = INITIAL_ACTIONS[source];
+      if (action) {
+        void runAction(action, intake, source);
       } else {
-        show({intake, source, isBusy: false});
+        updateState({intake, source, isBusy: false});
       }
     },
-    make: (move: IntakeMove) => void (shown && make(move, shown)),
-    movePage: (page: LocalPhoto, by: -1 | 1) => showPages(pages => moveItem(pages, page.id, by)),
+    runAction: (action: IntakeAction) =>
+      void (state && runAction(action, state.intake, state.source)),
+    movePage: (page: LocalPhoto, offset: -1 | 1) =>
+      updatePages(pages => moveItem(pages, page.id, offset)),
     removePage(page: LocalPhoto) {
-      showPages(pages => pages.filter(each => each !== page));
+      updatePages(pages => pages.filter(({id}) => id !== page.id));
       void removePhotos(device.files, [page]);
     },
     close() {
-      void removePhotos(device.files, shown?.intake.pages ?? []);
-      show(null);
+      const pages = activeIntake.current?.pages ?? [];
+      updateState(null);
+      void removePhotos(device.files, pages);
     },
   };
 }

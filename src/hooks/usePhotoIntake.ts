@@ -1,5 +1,6 @@
 import {LIMITS, checkRoomForOneMore, checkUploadSize} from '@heemfolio/contract';
-import {useState} from 'react';
+import {create} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 import {removePhotos, storePhoto} from '../services/photos.service';
 import {spareBytesOf} from '../utils/draftMedia';
 import {mediaProblemOf, type MediaProblem} from '../utils/mediaProblem';
@@ -8,18 +9,42 @@ import {useDevice} from './useDevice';
 import {useDraftActions} from './useDraftActions';
 import {useDraftRooms} from './useDraftRooms';
 
-/** Adds temporary pictures to a draft's rooms, one at a time to spare memory and keep their order. */
+interface PendingPhoto {
+  draftId: string;
+  roomId: string;
+}
+
+// Shared by all screens, because processing continues after the camera or the step unmounts.
+const usePendingPhotos = create<{photos: PendingPhoto[]}>(() => ({photos: []}));
+const runSerially = takeTurns();
+
+/** The room id of each picture of draft `draftId` that is still being processed. */
+export function usePendingRoomIds(draftId: string): string[] {
+  return usePendingPhotos(
+    useShallow(({photos}) =>
+      photos.filter(photo => photo.draftId === draftId).map(photo => photo.roomId),
+    ),
+  );
+}
+
+/** Adds temporary pictures to a draft's rooms, one at a time to limit memory and keep their order. */
 export function usePhotoIntake(draftId: string) {
   const device = useDevice();
   const drafts = useDraftActions();
-  const {edit} = useDraftRooms(draftId);
-  const [waiting, setWaiting] = useState<string[]>([]);
-  const [inTurn] = useState(takeTurns);
+  const {rooms, edit} = useDraftRooms(draftId);
+  const pendingRoomIds = usePendingRoomIds(draftId);
 
-  async function addOne(roomId: string, temporaryUri: string) {
+  const countPendingPhotos = (roomId: string) => pendingRoomIds.filter(id => id === roomId).length;
+
+  /** Includes the pending photos. */
+  function countPhotos(roomId: string): number {
+    return (rooms.find(({id}) => id === roomId)?.photos.length ?? 0) + countPendingPhotos(roomId);
+  }
+
+  async function addPicture(roomId: string, temporaryUri: string) {
     const photo = await storePhoto(device, temporaryUri, drafts.folderOf(draftId));
     const draft = drafts.read(draftId);
-    const room = draft?.rooms.find(each => each.id === roomId);
+    const room = draft?.rooms.find(({id}) => id === roomId);
     if (!room) {
       return removePhotos(device.files, [photo]);
     }
@@ -33,21 +58,39 @@ export function usePhotoIntake(draftId: string) {
     }
   }
 
+  /** Resolves to a problem for each rejected picture; the others are still added. */
+  async function addPictures(
+    roomId: string,
+    pictures: {uri: string; name?: string}[],
+  ): Promise<MediaProblem[]> {
+    usePendingPhotos.setState(({photos}) => ({
+      photos: [...photos, ...pictures.map(() => ({draftId, roomId}))],
+    }));
+    const problems: MediaProblem[] = [];
+    await Promise.all(
+      pictures.map(({uri, name}) =>
+        runSerially(() => addPicture(roomId, uri))
+          .catch((error: unknown) => problems.push(mediaProblemOf(error, name)))
+          .finally(() => usePendingPhotos.setState(({photos}) => ({photos: photos.slice(1)}))),
+      ),
+    );
+    return problems;
+  }
+
+  async function addFromGallery(roomId: string): Promise<MediaProblem[]> {
+    try {
+      const selectionLimit = LIMITS.photosPerRoom - countPhotos(roomId);
+      return await addPictures(roomId, await device.gallery.pick(selectionLimit));
+    } catch (error) {
+      return [mediaProblemOf(error)];
+    }
+  }
+
   return {
-    isBusy: waiting.length > 0,
-    waitingIn: (roomId: string) => waiting.filter(each => each === roomId).length,
-    /** Resolves to what could not be added; the other pictures go in all the same. */
-    async add(roomId: string, pictures: {uri: string; name?: string}[]): Promise<MediaProblem[]> {
-      setWaiting(roomIds => [...roomIds, ...pictures.map(() => roomId)]);
-      const problems: MediaProblem[] = [];
-      await Promise.all(
-        pictures.map(({uri, name}) =>
-          inTurn(() => addOne(roomId, uri))
-            .catch((error: unknown) => problems.push(mediaProblemOf(error, name)))
-            .finally(() => setWaiting(roomIds => roomIds.slice(1))),
-        ),
-      );
-      return problems;
-    },
+    isBusy: pendingRoomIds.length > 0,
+    countPendingPhotos,
+    countPhotos,
+    addPictures,
+    addFromGallery,
   };
 }

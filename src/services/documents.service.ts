@@ -1,10 +1,13 @@
-import {Refusal, checkUploadSize} from '@heemfolio/contract';
+import {LIMITS, Refusal, checkUploadSize} from '@heemfolio/contract';
 import type {PickedFile} from '../device/filePicker';
 import type {LocalFiles} from '../device/localFiles';
 import type {LocalPdf, LocalPhoto} from '../types/media.types';
 import {newId} from '../utils/newId';
 import {countPdfPages, pdfOfJpegs} from '../utils/pdf';
 import {totalBytes} from '../utils/draftMedia';
+
+/** An upper bound on the PDF structure around one JPEG. */
+const PAGE_OVERHEAD_BYTES = 2_048;
 
 /** Leaves nothing at the new path when `fill` fails. */
 async function storePdf(
@@ -40,17 +43,33 @@ export async function importPdf(
   });
 }
 
-export async function bindPages(
+/** Groups consecutive `pages` so that each group makes a PDF within `LIMITS.mediaBytes`. */
+export function splitPagesBySize(pages: readonly LocalPhoto[]): LocalPhoto[][] {
+  const groups: LocalPhoto[][] = [];
+  let remainingBytes = 0;
+  for (const page of pages) {
+    const pageBytes = page.sizeBytes + PAGE_OVERHEAD_BYTES;
+    if (pageBytes > remainingBytes) {
+      groups.push([]);
+      remainingBytes = LIMITS.mediaBytes;
+    }
+    groups.at(-1)?.push(page);
+    remainingBytes -= pageBytes;
+  }
+  return groups;
+}
+
+export async function createPdf(
   files: LocalFiles,
   pages: readonly LocalPhoto[],
-  folder: string,
-  spareBytes: number,
+  directory: string,
+  availableBytes: number,
 ): Promise<LocalPdf> {
-  // Checked twice: the first spares reading pages that cannot fit, the second is exact.
-  checkUploadSize(totalBytes(pages), spareBytes);
+  // Checked twice: the first avoids reading pages that cannot fit, the second is exact.
+  checkUploadSize(totalBytes(pages), availableBytes);
   const bytes = await pdfOfJpegs(await Promise.all(pages.map(page => files.read(page.path))));
-  checkUploadSize(bytes.length, spareBytes);
-  return storePdf(files, folder, async path => {
+  checkUploadSize(bytes.length, availableBytes);
+  return storePdf(files, directory, async path => {
     await files.write(path, bytes);
     return {pages: pages.length, sizeBytes: bytes.length};
   });

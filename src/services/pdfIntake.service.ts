@@ -1,14 +1,14 @@
-import {LIMITS, checkRoomForOneMore} from '@heemfolio/contract';
+import {LIMITS, Refusal, checkRoomForOneMore} from '@heemfolio/contract';
 import type {Device} from '../device';
 import type {PickedFile} from '../device/filePicker';
 import type {PermissionRefusal} from '../device/permission';
 import type {LocalPdf, LocalPhoto} from '../types/media.types';
 import {totalBytes} from '../utils/draftMedia';
 import {mediaProblemOf, type MediaProblem} from '../utils/mediaProblem';
-import {bindPages, importPdf} from './documents.service';
+import {createPdf, importPdf, splitPagesBySize} from './documents.service';
 import {removePhotos, storePhoto} from './photos.service';
 
-const MOST_PAGES_AT_ONCE = 50;
+const GALLERY_SELECTION_LIMIT = 50;
 
 export type CameraTrouble = PermissionRefusal | 'unavailable';
 
@@ -16,23 +16,33 @@ export interface PdfRequest {
   title: string;
   folder: string;
   onPdf(pdf: LocalPdf): void;
-  /** How many PDFs are welcome; one unless said. */
+  /** Persists the pages that are not in a PDF yet. Without it they are deleted on unmount. */
+  onPagesChange?(pages: LocalPhoto[]): void;
+  /** The maximum number of PDFs; 1 by default. */
   most?: number;
   /** What the file's quota leaves for them all. */
   spareBytes?: number;
 }
 
-/** One go at adding documents. Each move below takes it and answers what it has become. */
+/** The state of one document import. Each of `intakeActions` takes it and returns the next. */
 export interface Intake {
   request: PdfRequest;
   /** False where only a ready PDF will do. */
   takesPictures: boolean;
-  /** Pictures that wait to be bound into one PDF. */
+  /** Pictures that are not in a PDF yet. */
   pages: LocalPhoto[];
   pdfs: LocalPdf[];
   problems: MediaProblem[];
   cameraTrouble: CameraTrouble | null;
 }
+
+export interface PageProgress {
+  /** The one-based position of the picture being processed. */
+  number: number;
+  total: number;
+}
+
+type ProgressListener = (storedPages: LocalPhoto[], progress: PageProgress) => void;
 
 function spareBytesAfter({spareBytes = LIMITS.fileBytes}: PdfRequest, pdfs: LocalPdf[]): number {
   return spareBytes - totalBytes(pdfs);
@@ -42,9 +52,11 @@ async function addPages(
   device: Device,
   intake: Intake,
   pictures: {uri: string; name?: string}[],
+  onProgress: ProgressListener,
 ): Promise<Intake> {
   const [pages, problems] = [[...intake.pages], [...intake.problems]];
-  for (const {uri, name} of pictures) {
+  for (const [index, {uri, name}] of pictures.entries()) {
+    onProgress([...pages], {number: index + 1, total: pictures.length});
     try {
       pages.push(await storePhoto(device, uri, intake.request.folder));
     } catch (error) {
@@ -69,8 +81,8 @@ async function addPdfs({files}: Device, intake: Intake, picked: PickedFile[]): P
   return {...intake, pdfs, problems};
 }
 
-export const intakeMoves = {
-  async scan(device, intake) {
+export const intakeActions = {
+  async scan(device, intake, onProgress) {
     const permission = await device.camera.requestPermission();
     if (permission !== 'granted') {
       return {...intake, cameraTrouble: permission};
@@ -81,12 +93,13 @@ export const intakeMoves = {
         device,
         intake,
         scan.pageUris.map(uri => ({uri})),
+        onProgress,
       );
     }
     return scan.outcome === 'unavailable' ? {...intake, cameraTrouble: 'unavailable'} : intake;
   },
 
-  async files(device, intake) {
+  async files(device, intake, onProgress) {
     const {takesPictures} = intake;
     const picked = await device.filePicker.pick({
       accept: takesPictures ? 'pdfOrPictures' : 'pdf',
@@ -96,19 +109,36 @@ export const intakeMoves = {
       file => takesPictures && file.sizeBytes > 0 && file.mimeType?.startsWith('image/'),
     );
     const others = picked.filter(file => !pictures.includes(file));
-    return addPdfs(device, await addPages(device, intake, pictures), others);
+    return addPdfs(device, await addPages(device, intake, pictures, onProgress), others);
   },
 
-  async gallery(device, intake) {
-    return addPages(device, intake, await device.gallery.pick(MOST_PAGES_AT_ONCE));
+  async gallery(device, intake, onProgress) {
+    return addPages(device, intake, await device.gallery.pick(GALLERY_SELECTION_LIMIT), onProgress);
   },
 
-  async bind({files}, intake) {
+  /** A scan over the size limit becomes several PDFs. After a failure all pages remain, and no PDF. */
+  async savePages({files}, intake) {
     const {request, pages, pdfs} = intake;
-    const pdf = await bindPages(files, pages, request.folder, spareBytesAfter(request, pdfs));
+    const pageGroups = splitPagesBySize(pages);
+    if (pdfs.length + pageGroups.length > (request.most ?? 1)) {
+      throw new Refusal(pageGroups.length > 1 ? 'media_too_large' : 'too_many_items');
+    }
+    const createdPdfs: LocalPdf[] = [];
+    try {
+      for (const group of pageGroups) {
+        const availableBytes = spareBytesAfter(request, [...pdfs, ...createdPdfs]);
+        createdPdfs.push(await createPdf(files, group, request.folder, availableBytes));
+      }
+    } catch (error) {
+      await Promise.allSettled(createdPdfs.map(pdf => files.remove(pdf.path)));
+      throw error;
+    }
     await removePhotos(files, pages);
-    return {...intake, pages: [], pdfs: [...pdfs, pdf]};
+    return {...intake, pages: [], pdfs: [...pdfs, ...createdPdfs]};
   },
-} satisfies Record<string, (device: Device, intake: Intake) => Promise<Intake>>;
+} satisfies Record<
+  string,
+  (device: Device, intake: Intake, onProgress: ProgressListener) => Promise<Intake>
+>;
 
-export type IntakeMove = keyof typeof intakeMoves;
+export type IntakeAction = keyof typeof intakeActions;

@@ -114,6 +114,8 @@ export const draftSectionsSchema = z.object({
   property: propertyFormSchema,
   orientations: z.partialRecord(z.enum(ELEMENTS), draftOrientationSchema),
   documents: z.array(draftDocumentSchema),
+  /** Scanned pages that are not saved as a PDF yet. */
+  scan: z.object({kind: documentNamingSchema, pages: z.array(localPhotoSchema)}).nullable(),
   rooms: z.array(draftRoomSchema),
   slots: z.array(slotSchema),
   contact: contactFormSchema,

@@ -27,6 +27,7 @@ export function blankSections(owner: Pick<User, 'name' | 'phone'>): DraftSection
     },
     orientations: {},
     documents: [],
+    scan: null,
     rooms: [],
     slots: [],
     contact: {

@@ -1,5 +1,6 @@
 import {fileContentSchema} from '@heemfolio/contract';
 import {expect, test} from 'vitest';
+import {createSampleDraft} from '../../test/app/sampleDraft';
 import type {DraftDocument, DraftSections, PropertyForm} from '../types/draft.types';
 import {blankSections} from './blankSections';
 import {draftContent, unfinishedSteps} from './draftContent';
@@ -13,25 +14,10 @@ function draftOf(
   property: Partial<PropertyForm>,
   changes: Partial<DraftSections> = {},
 ): DraftSections {
-  const photo = {...medium(), thumbnailPath: 'thumb', width: 4, height: 3, caption: ''};
+  const draft = createSampleDraft();
   return {
-    ...blank,
-    situation: {...blank.situation, reason: 'inheritance', valuationDate: '4.11.2026'},
-    property: {
-      ...blank.property,
-      addressLine: '12A, Om Bongert',
-      postcode: 'L-5682',
-      locality: 'Dalheim',
-      position: {lat: 49.5452, lon: 6.2601},
-      floorArea: '164',
-      landArea: '625',
-      yearBuilt: '1987',
-      rooms: '6',
-      condition: 'good',
-      energyClass: 'E',
-      ...property,
-    },
-    rooms: [{id: newId(), name: 'Kitchen', roomType: 'kitchen', photos: [photo]}],
+    ...draft,
+    property: {...draft.property, ...property},
     slots: [
       {date: '2027-03-08', half: 'pm'},
       {date: '2027-03-02', half: 'am'},

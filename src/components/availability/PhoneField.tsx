@@ -2,6 +2,7 @@ import {parsePhone, typedPhoneOf, type TypedPhone} from '@heemfolio/contract';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {callingCountries} from '../../utils/callingCountries';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
@@ -23,6 +24,7 @@ interface PhoneFieldProps {
 export function PhoneField({value, onChange, ...field}: PhoneFieldProps) {
   const {t, i18n} = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const [isChoosing, setChoosing] = useState(false);
   const countries = useMemo(() => callingCountries(i18n.language), [i18n.language]);
   const understood = parsePhone(value);
@@ -54,7 +56,7 @@ export function PhoneField({value, onChange, ...field}: PhoneFieldProps) {
             aria-label={t('availability.country.change', {country: dialling})}
             onPress={() => setChoosing(true)}
             className="min-h-[44px] flex-row items-center rounded-full pl-3">
-            <Text variant="lead">{dialling}</Text>
+            <Text variant="lead">{isLargeText ? code : dialling}</Text>
             <Icon name="menu-down" />
           </Touchable>
         }

@@ -1,8 +1,9 @@
 import {HALF_DAY_HOURS, HALVES, LIMITS, dayOffOn, type Slot} from '@heemfolio/contract';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
 import {showToast} from '../../utils/showToast';
 import {openSlots, slotKey, slotWeeks} from '../../utils/slotCalendar';
 import {Chip} from '../ui/Chip';
@@ -16,11 +17,11 @@ interface SlotPickerProps {
   onChange(slots: Slot[]): void;
 }
 
-/** Brings no surface of its own: put it in a card or a sheet. */
-export function SlotPicker({value, onChange}: SlotPickerProps) {
+/** Has no background: put it in a card or a sheet. Memoized, as it shares a page with text fields. */
+export const SlotPicker = memo(function SlotPicker({value, onChange}: SlotPickerProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const now = Date.now();
+  const now = useNow();
   const weeks = slotWeeks(now);
   const chosen = openSlots(value, now);
   const [shownDay, setShownDay] = useState(
@@ -31,7 +32,17 @@ export function SlotPicker({value, onChange}: SlotPickerProps) {
     weeks.findIndex(days => days.some(day => day === shownDay)),
   );
   const week = weeks[weekIndex] ?? [];
-  const weekEnds = week.filter((_, index) => index === 0 || index === week.length - 1);
+
+  function formatWeek(days: string[]): string {
+    const endpoints = days.filter((_, index) => index === 0 || index === days.length - 1);
+    return endpoints.map(day => format.day(day, 'short')).join(' – ');
+  }
+
+  function showWeek(index: number) {
+    const days = weeks[index] ?? [];
+    setShownDay(days[0]);
+    AccessibilityInfo.announceForAccessibility(formatWeek(days));
+  }
 
   function toggle(slot: Slot) {
     const others = chosen.filter(each => slotKey(each) !== slotKey(slot));
@@ -51,11 +62,11 @@ export function SlotPicker({value, onChange}: SlotPickerProps) {
           icon="chevron-left"
           label={t('availability.previousWeek')}
           disabled={weekIndex === 0}
-          onPress={() => setShownDay(weeks[weekIndex - 1]?.[0])}
+          onPress={() => showWeek(weekIndex - 1)}
         />
-        <View aria-live="polite" className="flex-1">
+        <View className="flex-1">
           <Text variant="strong" className="text-center">
-            {weekEnds.map(day => format.day(day, 'short')).join(' – ')}
+            {formatWeek(week)}
           </Text>
           <Text variant="caption" className="text-center">
             {t('availability.chosen', {chosen: chosen.length, most: LIMITS.slots})}
@@ -65,7 +76,7 @@ export function SlotPicker({value, onChange}: SlotPickerProps) {
           icon="chevron-right"
           label={t('availability.nextWeek')}
           disabled={weekIndex === weeks.length - 1}
-          onPress={() => setShownDay(weeks[weekIndex + 1]?.[0])}
+          onPress={() => showWeek(weekIndex + 1)}
         />
       </View>
       {week.map(date => (
@@ -105,4 +116,4 @@ export function SlotPicker({value, onChange}: SlotPickerProps) {
       )}
     </View>
   );
-}
+});

@@ -2,16 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {useFormat} from '../../hooks/useFormat';
+import type {IntakeSource} from '../../hooks/usePdfIntake';
 import {documentIcons} from '../../theme/icons';
 import type {DraftDocument} from '../../types/draft.types';
 import type {LocalPdf} from '../../types/media.types';
 import type {ChecklistEntry} from '../../utils/documentChecklist';
 import {totalBytes} from '../../utils/draftMedia';
-import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
+import {CardButton} from '../wizard/CardButton';
 import {FoldingCard} from '../wizard/FoldingCard';
 
 interface ChecklistCardProps {
@@ -19,7 +20,7 @@ interface ChecklistCardProps {
   isOpen: boolean;
   canAdd: boolean;
   onToggle(): void;
-  onAdd(source: 'scan' | 'import' | 'any'): void;
+  onAdd(source: IntakeSource): void;
   onLater(): void;
   onView(pdf: LocalPdf): void;
   onRemove(document: DraftDocument): void;
@@ -40,6 +41,10 @@ export function ChecklistCard({
   const {kind, documents} = entry;
   const name = useDocumentName()(kind);
   const topic = kind.otherKind ?? kind.docType;
+  // Most of these documents are issued in French, whatever language the owner speaks.
+  const frenchName = kind.otherKind
+    ? t(`terms.otherKind.${kind.otherKind}`, {lng: 'fr'})
+    : t(`terms.docType.${kind.docType}`, {lng: 'fr'});
   const pdfs = documents.flatMap(document => document.pdf ?? []);
   const promised = documents.find(document => !document.pdf);
 
@@ -53,16 +58,6 @@ export function ChecklistCard({
     );
   }
 
-  function action(label: string) {
-    return {
-      label,
-      spokenLabel: `${label}, ${name}`,
-      size: 'small',
-      variant: 'secondary',
-      className: 'grow',
-    } as const;
-  }
-
   const missing = promised
     ? ({icon: 'clock-outline', tone: 'waiting', subtitle: t('documents.willSendLater')} as const)
     : {icon: documentIcons[kind.docType], subtitle: t('documents.notAddedYet')};
@@ -74,16 +69,20 @@ export function ChecklistCard({
       {documents.map((document, index) => {
         const {id, pdf} = document;
         const numbered = {name: pdfs.length > 1 ? `${name} ${index + 1}` : name};
+        const viewLabel = format.facts(
+          t('documents.view'),
+          pdf && pdfs.length > 1 && sizeOf([pdf]),
+        );
         return (
           pdf && (
             <View key={id} className="flex-row items-center rounded-row bg-page pr-1">
               <Touchable
-                aria-label={t('wizard.openNamed', numbered)}
+                aria-label={`${viewLabel}, ${numbered.name}`}
                 onPress={() => onView(pdf)}
                 className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3">
                 <Icon name="file-eye-outline" />
                 <Text variant="label" color="navy" className="flex-1 underline">
-                  {sizeOf([pdf])}
+                  {viewLabel}
                 </Text>
               </Touchable>
               <IconButton
@@ -97,26 +96,45 @@ export function ChecklistCard({
         );
       })}
       {pdfs.length > 0 ? (
-        <Button
-          {...action(t('documents.addMore'))}
+        <CardButton
+          label={t('documents.addMore')}
+          cardTitle={name}
           icon="plus"
           disabled={!canAdd}
           onPress={() => onAdd('any')}
         />
       ) : (
         <>
-          {topic !== 'other' && <Text>{t(`documents.where.${topic}`)}</Text>}
+          {topic !== 'other' && (
+            <View className="gap-1">
+              <Text>{t(`documents.where.${topic}`)}</Text>
+              {frenchName !== name && (
+                <Text variant="caption">{t('documents.frenchName', {name: frenchName})}</Text>
+              )}
+            </View>
+          )}
           <View className="flex-row flex-wrap gap-1.5">
-            <Button
-              {...action(t('documents.source.scan.short'))}
+            <CardButton
+              label={t('documents.source.scan.short')}
+              cardTitle={name}
               variant="primary"
               icon="line-scan"
               onPress={() => onAdd('scan')}
             />
-            <Button {...action(t('documents.import'))} onPress={() => onAdd('import')} />
-            {!promised && <Button {...action(t('documents.sendLater'))} onPress={onLater} />}
+            <CardButton
+              label={t('documents.import')}
+              cardTitle={name}
+              onPress={() => onAdd('import')}
+            />
+            {!promised && (
+              <CardButton label={t('documents.sendLater')} cardTitle={name} onPress={onLater} />
+            )}
             {promised?.title ? (
-              <Button {...action(t('common.remove'))} onPress={() => onRemove(promised)} />
+              <CardButton
+                label={t('common.remove')}
+                cardTitle={name}
+                onPress={() => onRemove(promised)}
+              />
             ) : null}
           </View>
         </>

@@ -1,43 +1,43 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Intake, IntakeMove} from '../../services/pdfIntake.service';
+import type {Intake, IntakeAction} from '../../services/pdfIntake.service';
 import {Button} from '../ui/Button';
 import {Divided} from '../ui/Divided';
 import {Field} from '../ui/Field';
 import {ListRow} from '../ui/ListRow';
 
 const SOURCES = [
-  {move: 'scan', icon: 'line-scan'},
-  {move: 'files', icon: 'folder-outline'},
-  {move: 'gallery', icon: 'image-multiple-outline'},
+  {action: 'scan', icon: 'line-scan'},
+  {action: 'files', icon: 'folder-outline'},
+  {action: 'gallery', icon: 'image-multiple-outline'},
 ] as const;
 
 interface IntakeActionsProps {
   intake: Intake;
   offersScan: boolean;
-  onMove(move: IntakeMove): void;
+  onAction(action: IntakeAction): void;
   onDone(): void;
 }
 
 /** What can be done next: choose a source, add pages and save them, or leave. */
-export function IntakeActions({intake, offersScan, onMove, onDone}: IntakeActionsProps) {
+export function IntakeActions({intake, offersScan, onAction, onDone}: IntakeActionsProps) {
   const {t} = useTranslation();
-  const sources = SOURCES.filter(({move}) => offersScan || move !== 'scan');
+  const sources = SOURCES.filter(({action}) => offersScan || action !== 'scan');
 
   if (intake.pages.length > 0) {
     return (
       <>
         <Field label={t('documents.addPages')}>
           <View className="flex-row flex-wrap gap-2">
-            {sources.map(({move, icon}) => (
+            {sources.map(({action, icon}) => (
               <Button
-                key={move}
+                key={action}
                 size="small"
                 variant="secondary"
                 icon={icon}
-                label={t(`documents.source.${move}.short`)}
+                label={t(`documents.source.${action}.short`)}
                 className="grow"
-                onPress={() => onMove(move)}
+                onPress={() => onAction(action)}
               />
             ))}
           </View>
@@ -45,7 +45,7 @@ export function IntakeActions({intake, offersScan, onMove, onDone}: IntakeAction
         <Button
           label={t('documents.savePages', {count: intake.pages.length})}
           icon="check"
-          onPress={() => onMove('bind')}
+          onPress={() => onAction('savePages')}
         />
       </>
     );
@@ -54,19 +54,19 @@ export function IntakeActions({intake, offersScan, onMove, onDone}: IntakeAction
     return <Button label={t('common.done')} onPress={onDone} />;
   }
   if (!intake.takesPictures) {
-    return <Button label={t('documents.source.files.title')} onPress={() => onMove('files')} />;
+    return <Button label={t('documents.source.files.title')} onPress={() => onAction('files')} />;
   }
   return (
     <View>
       <Divided>
-        {sources.map(({move, icon}) => (
+        {sources.map(({action, icon}) => (
           <ListRow
-            key={move}
+            key={action}
             icon={icon}
             tone="success"
-            title={t(`documents.source.${move}.title`)}
-            subtitle={t(`documents.source.${move}.hint`)}
-            onPress={() => onMove(move)}
+            title={t(`documents.source.${action}.title`)}
+            subtitle={t(`documents.source.${action}.hint`)}
+            onPress={() => onAction(action)}
           />
         ))}
       </Divided>

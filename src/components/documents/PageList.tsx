@@ -9,13 +9,12 @@ import {Touchable} from '../ui/Touchable';
 
 interface PageListProps {
   pages: readonly LocalPhoto[];
-  disabled: boolean;
   onOpen(index: number): void;
   onMove(page: LocalPhoto, by: -1 | 1): void;
   onRemove(page: LocalPhoto): void;
 }
 
-export function PageList({pages, disabled, onOpen, onMove, onRemove}: PageListProps) {
+export function PageList({pages, onOpen, onMove, onRemove}: PageListProps) {
   const {t} = useTranslation();
   return (
     <View>
@@ -40,13 +39,13 @@ export function PageList({pages, disabled, onOpen, onMove, onRemove}: PageListPr
                     <IconButton
                       icon="arrow-up"
                       label={`${t('wizard.moveUp')}, ${name}`}
-                      disabled={disabled || index === 0}
+                      disabled={index === 0}
                       onPress={() => onMove(page, -1)}
                     />
                     <IconButton
                       icon="arrow-down"
                       label={`${t('wizard.moveDown')}, ${name}`}
-                      disabled={disabled || index === pages.length - 1}
+                      disabled={index === pages.length - 1}
                       onPress={() => onMove(page, 1)}
                     />
                   </>
@@ -55,7 +54,6 @@ export function PageList({pages, disabled, onOpen, onMove, onRemove}: PageListPr
                   icon="trash-can-outline"
                   tone="bare"
                   label={t('wizard.removeNamed', {name})}
-                  disabled={disabled}
                   onPress={() => onRemove(page)}
                 />
               </View>

@@ -5,27 +5,42 @@ import {roomIcons} from '../../theme/icons';
 import {Card} from '../ui/Card';
 import {IconButton} from '../ui/IconButton';
 import {ListRow} from '../ui/ListRow';
+import {CardButton} from '../wizard/CardButton';
 import {MediaTrouble, type MediaTroubleProps} from './MediaTrouble';
 import {PhotoGrid, type PhotoGridProps} from './PhotoGrid';
 
 interface RoomCardProps extends PhotoGridProps {
-  trouble?: MediaTroubleProps;
+  errors?: MediaTroubleProps;
+  onCamera(): void;
+  onGallery(): void;
   onOptions(): void;
+  /** Offered while the room is empty, since an empty room blocks the step. */
+  onRemove?(): void;
 }
 
-export function RoomCard({trouble, onOptions, ...grid}: RoomCardProps) {
+export function RoomCard({
+  errors,
+  onCamera,
+  onGallery,
+  onOptions,
+  onRemove,
+  ...grid
+}: RoomCardProps) {
   const {t} = useTranslation();
   const {name, roomType, photos} = grid.room;
-  const taken = photos.length;
+  const totalCount = photos.length + grid.pendingCount;
+  const isEmpty = totalCount === 0;
   return (
     <Card>
       <View className="-my-2.5 -mr-2.5">
         <ListRow
           icon={roomIcons[roomType]}
-          tone={taken > 0 ? 'success' : 'waiting'}
+          tone={isEmpty ? 'waiting' : 'success'}
           title={name}
           subtitle={
-            taken > 0 ? t('photos.count', {taken, most: LIMITS.photosPerRoom}) : t('photos.needOne')
+            isEmpty
+              ? t('photos.needOne')
+              : t('photos.count', {taken: photos.length, most: LIMITS.photosPerRoom})
           }
           actions={
             <IconButton
@@ -37,8 +52,28 @@ export function RoomCard({trouble, onOptions, ...grid}: RoomCardProps) {
           }
         />
       </View>
-      <PhotoGrid {...grid} />
-      <MediaTrouble {...trouble} />
+      {!isEmpty && <PhotoGrid {...grid} />}
+      <MediaTrouble {...errors} />
+      {totalCount < LIMITS.photosPerRoom && (
+        <View className="flex-row flex-wrap gap-1.5">
+          <CardButton
+            label={t('photos.take')}
+            cardTitle={name}
+            icon="camera-outline"
+            variant={isEmpty ? 'primary' : 'secondary'}
+            onPress={onCamera}
+          />
+          <CardButton
+            label={t('documents.source.gallery.short')}
+            cardTitle={name}
+            icon={isEmpty ? undefined : 'image-multiple-outline'}
+            onPress={onGallery}
+          />
+          {isEmpty && onRemove && (
+            <CardButton label={t('common.remove')} cardTitle={name} onPress={onRemove} />
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,9 @@ import {TextField} from '../ui/TextField';
 
 const captionSchema = textSchema(LIMITS.captionLength);
 
-/** Saves when it is left, not at each key, because captions are stored with all the photos. */
+const SAVE_DEBOUNCE_MS = 1_000;
+
+/** Saves after a pause and on unmount, because each save rewrites the list of all photos. */
 function CaptionField({saved, onSave}: {saved: string; onSave(caption: string): void}) {
   const {t} = useTranslation();
   const faultText = useFaultText();
@@ -25,8 +27,12 @@ function CaptionField({saved, onSave}: {saved: string; onSave(caption: string): 
       onSave(caption.data);
     }
   }
-  const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => saveOnLeaving(), []);
+  const saveLatestCaption = useEffectEvent(save);
+  useEffect(() => () => saveLatestCaption(), []);
+  useEffect(() => {
+    const timer = setTimeout(() => saveLatestCaption(), SAVE_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
 
   return (
     <TextField

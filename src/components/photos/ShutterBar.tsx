@@ -16,8 +16,8 @@ interface ShutterBarProps {
 export function ShutterBar({latest, canShoot, onShoot, onDone}: ShutterBarProps) {
   const {t} = useTranslation();
   return (
-    <View className={`${COLUMN} flex-row items-center gap-2 pt-1`}>
-      <View className="flex-1">
+    <View className={`${COLUMN} flex-row items-center justify-between gap-2 pt-1`}>
+      <View className="w-[92px] shrink overflow-hidden">
         {latest && (
           <MediaImage
             source={{kind: 'local', path: latest.thumbnailPath}}
@@ -32,15 +32,13 @@ export function ShutterBar({latest, canShoot, onShoot, onDone}: ShutterBarProps)
         className="h-20 w-20 rounded-full border-4 border-white p-1">
         <View className="flex-1 rounded-full bg-white" />
       </Touchable>
-      <View className="flex-1 items-end">
-        <Button
-          label={t('common.done')}
-          size="small"
-          variant={latest ? 'accent' : 'onNavy'}
-          className="max-w-full"
-          onPress={onDone}
-        />
-      </View>
+      <Button
+        label={t('common.done')}
+        size="small"
+        variant={latest ? 'accent' : 'onNavy'}
+        className="min-w-[92px]"
+        onPress={onDone}
+      />
     </View>
   );
 }

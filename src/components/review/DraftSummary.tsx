@@ -1,9 +1,11 @@
 import {cardinalOf} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
+import {useDocumentName} from '../../hooks/useDocumentName';
 import {useFormat} from '../../hooks/useFormat';
 import {propertyIcons, reasonIcons, type IconName} from '../../theme/icons';
 import type {DraftSections} from '../../types/draft.types';
 import {parseContact} from '../../utils/contactForm';
+import {checklistOf, isMissing} from '../../utils/documentChecklist';
 import type {EditableStep} from '../../utils/draftContent';
 import {totalBytes} from '../../utils/draftMedia';
 import {answeredSides} from '../../utils/orientationSides';
@@ -32,6 +34,16 @@ export function DraftSummary({draft, now, unfinished, onEdit}: ReviewProps) {
   const area = property?.floorArea ?? property?.landArea;
   const photos = draft.rooms.flatMap(room => room.photos);
   const pdfs = draft.documents.flatMap(document => document.pdf ?? []);
+  const getDocumentName = useDocumentName();
+  const missingNames = checklistOf(draft.property.type, draft.documents)
+    .filter(isMissing)
+    .map(entry => getDocumentName(entry.kind));
+  const directions = answeredSides(draft.property.type, draft.orientations).flatMap(
+    ({element, headingDeg}) =>
+      headingDeg === null
+        ? []
+        : `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(headingDeg)}`)}`,
+  );
   const about = (isApproximate: boolean, value: string | number) =>
     `${isApproximate ? '≈\u00a0' : ''}${value}`;
 
@@ -84,17 +96,17 @@ export function DraftSummary({draft, now, unfinished, onEdit}: ReviewProps) {
           'orientation',
           'compass-outline',
           null,
-          answeredSides(draft.property.type, draft.orientations).map(
-            ({element, headingDeg}) =>
-              headingDeg !== null &&
-              `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(headingDeg)}`)}`,
-          ),
+          directions.length > 0 ? directions : [t('wizard.review.notRecorded')],
         )}
         {row(
           'documents',
           'file-document-multiple-outline',
           t('terms.documents', {count: pdfs.length}),
-          [pdfs.length > 0 && format.bytes(totalBytes(pdfs))],
+          [
+            pdfs.length > 0 && format.bytes(totalBytes(pdfs)),
+            missingNames.length > 0 &&
+              t('wizard.review.toFollow', {names: missingNames.join(', ')}),
+          ],
         )}
         {row('photos', 'image-multiple-outline', t('terms.photos', {count: photos.length}), [
           draft.rooms.map(room => room.name).join(', '),

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {IconName} from '../../theme/icons';
 import type {Tone} from '../../theme/tones';
 import {Card} from '../ui/Card';
@@ -27,15 +28,16 @@ export function FoldingCard({
   onToggle,
   children,
 }: FoldingCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card rows>
       <Touchable
         aria-expanded={isOpen}
         onPress={() => onToggle()}
-        className="flex-row items-center gap-3 py-3">
-        <IconDisc icon={icon} tone={tone} />
-        <View className="flex-1">
-          <Text variant="lead">{title}</Text>
+        className="-mr-1 flex-row items-center gap-3 py-3">
+        {!isLargeText && <IconDisc icon={icon} tone={tone} />}
+        <View className="-mr-3 flex-1">
+          <Text variant="strong">{title}</Text>
           <Text variant="caption">{subtitle}</Text>
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="secondary" />

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {WIZARD_STEPS, type DraftTrouble, type WizardStep} from '../../types/draft.types';
@@ -6,6 +7,7 @@ import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {COLUMN} from '../ui/Screen';
 import {Text} from '../ui/Text';
+import {FIXED_CAPTION_MAX_SCALE} from './WizardFooter';
 
 interface WizardHeaderProps {
   step: WizardStep;
@@ -17,6 +19,7 @@ interface WizardHeaderProps {
 
 export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: WizardHeaderProps) {
   const {t} = useTranslation();
+  const [isDamageDismissed, setDamageDismissed] = useState(false);
   const position = WIZARD_STEPS.indexOf(step) + 1;
   const progress = t('wizard.progress', {position, total: WIZARD_STEPS.length});
   const hasSaveFailed = trouble === 'unsaved';
@@ -26,18 +29,27 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
       <View className="flex-row items-center gap-3">
         <IconButton icon="close" label={t('wizard.close')} onPress={onClose} />
         <View className="-mr-3 flex-1 gap-0.5">
-          <Text variant="overline">{progress}</Text>
+          <Text variant="overline" maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}>
+            {progress}
+          </Text>
           <View className="flex-row items-center gap-1">
             <Icon
               name={hasSaveFailed ? 'alert-circle-outline' : 'check'}
               size={14}
               color={saveColor}
             />
-            <Text variant="caption" color={saveColor} className="shrink">
+            <Text
+              variant="caption"
+              color={saveColor}
+              maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}
+              className="shrink">
               {t(hasSaveFailed ? 'wizard.notSaved' : 'wizard.saved')}
             </Text>
           </View>
         </View>
+        {hasSaveFailed && (
+          <IconButton icon="refresh" tone="error" label={t('common.retry')} onPress={onRetrySave} />
+        )}
         <View className="-mr-3">
           <IconButton
             icon="trash-can-outline"
@@ -62,12 +74,10 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
           />
         ))}
       </View>
-      {trouble === 'damaged' && <Banner message={t('wizard.damaged')} />}
-      {hasSaveFailed && (
+      {trouble === 'damaged' && !isDamageDismissed && (
         <Banner
-          tone="error"
-          message={t('wizard.saveFailed')}
-          action={{label: t('common.retry'), onPress: onRetrySave}}
+          message={t('wizard.damaged')}
+          action={{label: t('common.close'), onPress: () => setDamageDismissed(true)}}
         />
       )}
     </View>

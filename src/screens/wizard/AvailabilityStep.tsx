@@ -1,5 +1,6 @@
 import {CHANNELS} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {PhoneField} from '../../components/availability/PhoneField';
 import {SlotPicker} from '../../components/availability/SlotPicker';
 import {Card} from '../../components/ui/Card';
@@ -9,6 +10,7 @@ import {Text} from '../../components/ui/Text';
 import {TextField} from '../../components/ui/TextField';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useDraftSection} from '../../hooks/useDraftSection';
+import {useScrollTarget} from '../../hooks/useScrollTarget';
 import {useSectionForm} from '../../hooks/useSectionForm';
 import {contactFaults} from '../../utils/contactForm';
 import {openSlots} from '../../utils/slotCalendar';
@@ -27,20 +29,25 @@ export function AvailabilityStep({draftId, frame}: StepProps) {
     keyHolderName: t('availability.keyHolder.name'),
     keyHolderPhone: t('availability.keyHolder.phone'),
   };
+  const {scrollRef, targetRef, scrollToTarget} = useScrollTarget();
   const hasSlot = openSlots(slots, Date.now()).length > 0;
 
   return (
     <WizardFrame
       frame={frame}
       title={t('availability.title')}
-      blocker={hasSlot ? blockerAmong(labels) : t('errors.fault.slot_required')}>
-      <Text className="-mt-1.5">{t('availability.intro')}</Text>
+      intro={t('availability.intro')}
+      scrollRef={scrollRef}
+      blocker={hasSlot ? blockerAmong(labels) : t('errors.fault.slot_required')}
+      onBlockerPress={hasSlot ? scrollToTarget : undefined}>
       <Card>
         <SlotPicker value={slots} onChange={setSlots} />
       </Card>
-      <Text role="heading" variant="heading" className="mt-2">
-        {t('availability.contact')}
-      </Text>
+      <View ref={targetRef} collapsable={false} className="pt-2">
+        <Text role="heading" variant="heading">
+          {t('availability.contact')}
+        </Text>
+      </View>
       <TextField
         {...textField('name')}
         label={labels.name}

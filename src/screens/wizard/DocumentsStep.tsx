@@ -1,20 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChecklistCard} from '../../components/documents/ChecklistCard';
 import {PdfIntakeSheets} from '../../components/documents/PdfIntakeSheets';
 import {Button} from '../../components/ui/Button';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
-import {Text} from '../../components/ui/Text';
 import {NameSheet} from '../../components/wizard/NameSheet';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {useDraftActions} from '../../hooks/useDraftActions';
 import {useDraftDocuments} from '../../hooks/useDraftDocuments';
-import {usePdfIntake} from '../../hooks/usePdfIntake';
+import {useDraftSection} from '../../hooks/useDraftSection';
+import {usePdfIntake, type IntakeSource} from '../../hooks/usePdfIntake';
 import type {ScreenProps} from '../../navigation/types';
 import type {DraftDocument} from '../../types/draft.types';
-import type {LocalPdf} from '../../types/media.types';
+import type {LocalPdf, LocalPhoto} from '../../types/media.types';
 import {
   isMissing,
   kindKey,
@@ -33,20 +33,45 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   const nameOf = useDocumentName();
   const drafts = useDraftActions();
   const intake = usePdfIntake();
-  const {checklist, placesLeft, add, remove} = useDraftDocuments(draftId);
+  const {checklist, remainingCount, add, remove} = useDraftDocuments(draftId);
+  const [scan, setScan] = useDraftSection(draftId, 'scan');
   const [openKey, setOpenKey] = useState(() => firstUntouched(checklist));
   const [isNaming, setNaming] = useState(false);
-  const [leaving, setLeaving] = useState<DraftDocument | null>(null);
+  const [documentToRemove, setDocumentToRemove] = useState<DraftDocument | null>(null);
 
-  const placesFor = (entry: ChecklistEntry) => placesLeft + Number(isMissing(entry));
+  const getCapacity = (entry: ChecklistEntry) => remainingCount + Number(isMissing(entry));
 
-  /** Settling an entry opens the next one, which leads the owner down the list. */
-  function settle(entry: ChecklistEntry, pdf: LocalPdf | null) {
+  /** Completing an entry opens the next one, which leads the owner down the list. */
+  function completeEntry(entry: ChecklistEntry, pdf: LocalPdf | null) {
     add(entry.kind, pdf);
     if (isMissing(entry)) {
       setOpenKey(firstUntouched(checklist.slice(checklist.indexOf(entry) + 1)));
     }
   }
+
+  function startIntake(entry: ChecklistEntry, source: IntakeSource, savedPages?: LocalPhoto[]) {
+    intake.start(
+      source,
+      {
+        title: nameOf(entry.kind),
+        folder: drafts.folderOf(draftId),
+        most: getCapacity(entry),
+        spareBytes: spareBytesOf(drafts.read(draftId)),
+        onPdf: pdf => completeEntry(entry, pdf),
+        onPagesChange: pages => setScan(pages.length > 0 ? {kind: entry.kind, pages} : null),
+      },
+      savedPages,
+    );
+  }
+
+  /** Reopens the scan that was in progress when the app was killed. */
+  const resumeScan = useEffectEvent(() => {
+    const entry = scan && checklist.find(({key}) => key === kindKey(scan.kind));
+    if (entry) {
+      startIntake(entry, 'any', scan.pages);
+    }
+  });
+  useEffect(() => resumeScan(), []);
 
   function addEntry(title: string) {
     const kind: DocumentKind = {docType: 'other', otherKind: null, title};
@@ -58,32 +83,23 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   }
 
   return (
-    <WizardFrame frame={frame} title={t('documents.title')}>
-      <Text className="-mt-1.5">{t('documents.intro')}</Text>
+    <WizardFrame frame={frame} title={t('documents.title')} intro={t('documents.intro')}>
       {checklist.map(entry => (
         <ChecklistCard
           key={entry.key}
           entry={entry}
           isOpen={entry.key === openKey}
-          canAdd={placesFor(entry) > 0}
+          canAdd={getCapacity(entry) > 0}
           onToggle={() => setOpenKey(entry.key === openKey ? undefined : entry.key)}
-          onAdd={source =>
-            intake.start(source, {
-              title: nameOf(entry.kind),
-              folder: drafts.folderOf(draftId),
-              most: placesFor(entry),
-              spareBytes: spareBytesOf(drafts.read(draftId)),
-              onPdf: pdf => settle(entry, pdf),
-            })
-          }
-          onLater={() => settle(entry, null)}
+          onAdd={source => startIntake(entry, source)}
+          onLater={() => completeEntry(entry, null)}
           onView={({path}) =>
             navigation.navigate('Pdf', {title: nameOf(entry.kind), source: {kind: 'local', path}})
           }
-          onRemove={document => (document.pdf ? setLeaving(document) : remove(document))}
+          onRemove={document => (document.pdf ? setDocumentToRemove(document) : remove(document))}
         />
       ))}
-      {placesLeft > 0 && (
+      {remainingCount > 0 && (
         <Button
           label={t('documents.another')}
           icon="plus"
@@ -103,16 +119,16 @@ export function DocumentsStep({draftId, frame}: StepProps) {
           onClose={() => setNaming(false)}
         />
       )}
-      {leaving && (
+      {documentToRemove && (
         <ConfirmSheet
           destructive
           title={t('documents.remove.title')}
           message={t('documents.remove.message')}
           confirmLabel={t('common.remove')}
-          onClose={() => setLeaving(null)}
+          onClose={() => setDocumentToRemove(null)}
           onConfirm={() => {
-            remove(leaving);
-            setLeaving(null);
+            remove(documentToRemove);
+            setDocumentToRemove(null);
           }}
         />
       )}

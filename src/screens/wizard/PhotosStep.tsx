@@ -2,19 +2,25 @@ import {LIMITS} from '@heemfolio/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
 import type {MediaTroubleProps} from '../../components/photos/MediaTrouble';
 import {RoomCard} from '../../components/photos/RoomCard';
 import {RoomOverlay, type RoomView} from '../../components/photos/RoomOverlay';
 import {RoomSuggestions} from '../../components/photos/RoomSuggestions';
-import {Text} from '../../components/ui/Text';
-import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
+import {listColumn} from '../../components/ui/Screen';
+import {WizardFooter} from '../../components/wizard/WizardFooter';
+import type {StepProps} from '../../components/wizard/WizardFrame';
+import {WizardTitle} from '../../components/wizard/WizardTitle';
 import {useDevice} from '../../hooks/useDevice';
 import {useDraftRooms} from '../../hooks/useDraftRooms';
 import {useDraftSection} from '../../hooks/useDraftSection';
 import {usePhotoIntake} from '../../hooks/usePhotoIntake';
 import type {ScreenProps} from '../../navigation/types';
 import type {DraftRoom} from '../../types/draft.types';
-import {mediaProblemOf} from '../../utils/mediaProblem';
+
+const INITIAL_ROOM_COUNT = 4;
+/** In viewport heights. Rooms outside it are unmounted, which frees their decoded thumbnails. */
+const RENDER_WINDOW_SIZE = 7;
 
 export function PhotosStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
@@ -23,7 +29,7 @@ export function PhotosStep({draftId, frame}: StepProps) {
   const [{type}] = useDraftSection(draftId, 'property');
   const {rooms, edit} = useDraftRooms(draftId);
   const intake = usePhotoIntake(draftId);
-  const [troubles, setTroubles] = useState<Record<string, MediaTroubleProps>>({});
+  const [errorsByRoom, setErrorsByRoom] = useState<Record<string, MediaTroubleProps>>({});
   const [overlay, setOverlay] = useState<{roomId: string; view: RoomView} | null>(null);
   const overlaidRoom = rooms.find(room => room.id === overlay?.roomId);
 
@@ -35,28 +41,23 @@ export function PhotosStep({draftId, frame}: StepProps) {
     }
   }, [needsPlot, edit, t]);
 
-  function report({id}: DraftRoom, trouble: MediaTroubleProps) {
-    setTroubles(others => ({...others, [id]: trouble}));
+  function showErrors({id}: DraftRoom, errors: MediaTroubleProps) {
+    setErrorsByRoom(previous => ({...previous, [id]: errors}));
   }
 
   async function openCamera(room: DraftRoom) {
     const answer = await camera.requestPermission();
-    report(room, {cameraTrouble: answer === 'granted' ? null : answer});
+    showErrors(room, {cameraTrouble: answer === 'granted' ? null : answer});
     if (answer === 'granted') {
       navigation.navigate('RoomCamera', {draftId, roomId: room.id});
     }
   }
 
   async function openGallery(room: DraftRoom) {
-    const placesLeft = LIMITS.photosPerRoom - room.photos.length - intake.waitingIn(room.id);
-    try {
-      report(room, {problems: await intake.add(room.id, await gallery.pick(placesLeft))});
-    } catch (error) {
-      report(room, {problems: [mediaProblemOf(error)]});
-    }
+    showErrors(room, {problems: await intake.addFromGallery(room.id)});
   }
 
-  function blocker(): string | undefined {
+  function getBlocker(): string | undefined {
     const emptyRoom = rooms.find(room => room.photos.length === 0);
     if (intake.isBusy) {
       return t('photos.preparing');
@@ -71,26 +72,38 @@ export function PhotosStep({draftId, frame}: StepProps) {
   }
 
   return (
-    <WizardFrame
-      frame={frame}
-      title={t(isLand ? 'photos.landTitle' : 'photos.title')}
-      blocker={blocker()}>
-      <Text className="-mt-1.5">{t(isLand ? 'photos.landIntro' : 'photos.intro')}</Text>
-      {rooms.map(room => (
-        <RoomCard
-          key={room.id}
-          room={room}
-          waiting={intake.waitingIn(room.id)}
-          trouble={troubles[room.id]}
-          onCamera={() => void openCamera(room)}
-          onGallery={() => void openGallery(room)}
-          onOpen={index => setOverlay({roomId: room.id, view: index})}
-          onOptions={() => setOverlay({roomId: room.id, view: 'options'})}
-        />
-      ))}
-      {rooms.length < LIMITS.rooms && (
-        <RoomSuggestions type={type} rooms={rooms} onAdd={edit.add} />
-      )}
+    <>
+      <FlatList
+        data={rooms}
+        initialNumToRender={INITIAL_ROOM_COUNT}
+        maxToRenderPerBatch={INITIAL_ROOM_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        contentContainerStyle={listColumn}
+        ListHeaderComponent={
+          <WizardTitle
+            title={t(isLand ? 'photos.landTitle' : 'photos.title')}
+            intro={t(isLand ? 'photos.landIntro' : 'photos.intro')}
+          />
+        }
+        renderItem={({item: room}) => (
+          <RoomCard
+            room={room}
+            pendingCount={intake.countPendingPhotos(room.id)}
+            errors={errorsByRoom[room.id]}
+            onCamera={() => void openCamera(room)}
+            onGallery={() => void openGallery(room)}
+            onOpen={index => setOverlay({roomId: room.id, view: index})}
+            onOptions={() => setOverlay({roomId: room.id, view: 'options'})}
+            onRemove={isLand && rooms.length === 1 ? undefined : () => edit.remove(room)}
+          />
+        )}
+        ListFooterComponent={
+          rooms.length < LIMITS.rooms ? (
+            <RoomSuggestions type={type} rooms={rooms} onAdd={edit.add} />
+          ) : null
+        }
+      />
+      <WizardFooter frame={frame} blocker={getBlocker()} />
       {overlay && overlaidRoom && (
         <RoomOverlay
           view={overlay.view}
@@ -101,6 +114,6 @@ export function PhotosStep({draftId, frame}: StepProps) {
           onClose={() => setOverlay(null)}
         />
       )}
-    </WizardFrame>
+    </>
   );
 }

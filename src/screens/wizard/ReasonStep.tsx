@@ -7,8 +7,14 @@ import {FoldingCard} from '../../components/wizard/FoldingCard';
 import {ReasonTiles} from '../../components/wizard/ReasonTiles';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
 import {useSectionForm} from '../../hooks/useSectionForm';
-import {situationFaults} from '../../utils/situationForm';
+import {findImplausibleDates, situationFaults, type DateField} from '../../utils/situationForm';
+
+const IMPLAUSIBLE_DATE_KEYS = {
+  valuationDate: 'wizard.reason.dateInFuture',
+  deadline: 'wizard.reason.dateInPast',
+} as const;
 
 export function ReasonStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
@@ -29,11 +35,24 @@ export function ReasonStep({draftId, frame}: StepProps) {
     deadline: t('terms.field.deadline'),
   };
 
-  function dayField(name: 'valuationDate' | 'deadline', hint: string) {
+  const implausibleDates = findImplausibleDates(values, useNow());
+
+  function getBlocker(): string | undefined {
+    if (!values.reason) {
+      return t('wizard.reason.choose');
+    }
+    return implausibleDates.length > 0
+      ? t('wizard.pleaseCheck', {what: implausibleDates.map(name => labels[name]).join(', ')})
+      : blockerAmong(labels);
+  }
+
+  function renderDateField(name: DateField, hint: string) {
     const day = parseDay(values[name]);
+    const field = textField(name);
     return (
       <TextField
-        {...textField(name)}
+        {...field}
+        error={implausibleDates.includes(name) ? t(IMPLAUSIBLE_DATE_KEYS[name]) : field.error}
         label={t('common.optional', {label: labels[name]})}
         placeholder={t('wizard.reason.datePlaceholder')}
         keyboardType="decimal-pad"
@@ -43,10 +62,7 @@ export function ReasonStep({draftId, frame}: StepProps) {
   }
 
   return (
-    <WizardFrame
-      frame={frame}
-      title={t('wizard.reason.title')}
-      blocker={values.reason ? blockerAmong(labels) : t('wizard.reason.choose')}>
+    <WizardFrame frame={frame} title={t('wizard.reason.title')} blocker={getBlocker()}>
       <ReasonTiles value={values.reason} onChange={reason => form.setValue('reason', reason)} />
       <TextField
         {...textField('note')}
@@ -62,11 +78,11 @@ export function ReasonStep({draftId, frame}: StepProps) {
         subtitle={t('wizard.reason.moreHint')}
         isOpen={showsMore}
         onToggle={() => setShowsMore(!showsMore)}>
-        {dayField(
+        {renderDateField(
           'valuationDate',
           t(isInheritance ? 'wizard.reason.dateOfDeathHint' : 'wizard.reason.valuationDateHint'),
         )}
-        {dayField('deadline', t('wizard.reason.deadlineHint'))}
+        {renderDateField('deadline', t('wizard.reason.deadlineHint'))}
         <ChipChoice
           label={t('wizard.reason.isLet')}
           options={[

@@ -11,7 +11,9 @@ import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
 import {useDraft} from '../../hooks/useDraft';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useNow} from '../../hooks/useNow';
+import {usePendingRoomIds} from '../../hooks/usePhotoIntake';
 import {useQueue} from '../../hooks/useQueue';
+import {useScrollTarget} from '../../hooks/useScrollTarget';
 import type {ScreenProps} from '../../navigation/types';
 import {draftContent, unfinishedSteps} from '../../utils/draftContent';
 
@@ -24,6 +26,8 @@ export function ReviewStep({draftId, frame}: StepProps) {
   // Never saved with the draft: consent is given afresh, to the file as it now stands.
   const [hasConsent, setConsent] = useState(false);
   const [isSubmitting, setSubmitting] = useState(false);
+  const hasPendingPhotos = usePendingRoomIds(draftId).length > 0;
+  const {scrollRef, targetRef, scrollToTarget} = useScrollTarget();
   const now = useNow();
   const unfinished = draft ? unfinishedSteps(draft, now) : [];
 
@@ -36,18 +40,23 @@ export function ReviewStep({draftId, frame}: StepProps) {
     }
   }
 
+  function getContentBlocker(): string | undefined {
+    if (hasPendingPhotos) {
+      return t('photos.preparing');
+    }
+    const stepNames = unfinished.map(step => t(`wizard.step.${step}`));
+    return stepNames.length > 0 ? t('wizard.stillNeeded', {what: stepNames.join(', ')}) : undefined;
+  }
+
+  const contentBlocker = getContentBlocker();
   const consentBlocker = hasConsent ? undefined : t('wizard.review.tickConsent');
   return (
     <WizardFrame
       frame={frame}
       title={t('wizard.review.title')}
-      blocker={
-        unfinished.length > 0
-          ? t('wizard.stillNeeded', {
-              what: unfinished.map(step => t(`wizard.step.${step}`)).join(', '),
-            })
-          : consentBlocker
-      }
+      scrollRef={scrollRef}
+      blocker={contentBlocker ?? consentBlocker}
+      onBlockerPress={contentBlocker ? undefined : scrollToTarget}
       action={{label: t('wizard.review.submit'), busy: isSubmitting, onPress: () => void submit()}}>
       {draft && (
         <>
@@ -58,7 +67,7 @@ export function ReviewStep({draftId, frame}: StepProps) {
       {!isOnline && (
         <Banner tone="info" icon="cloud-off-outline" message={t('wizard.review.offline')} />
       )}
-      <View className="rounded-card border border-gold bg-gold-wash px-4 py-2">
+      <View ref={targetRef} className="rounded-card border border-gold bg-gold-wash px-4 py-2">
         <Checkbox label={t('wizard.review.consent')} checked={hasConsent} onChange={setConsent} />
         <TextButton
           label={t('wizard.review.privacy')}

@@ -6,6 +6,7 @@ import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MediaTrouble} from '../../components/photos/MediaTrouble';
 import {ShutterBar} from '../../components/photos/ShutterBar';
+import {Button} from '../../components/ui/Button';
 import {IconButton} from '../../components/ui/IconButton';
 import {COLUMN} from '../../components/ui/Screen';
 import {Text} from '../../components/ui/Text';
@@ -16,6 +17,7 @@ import {useDraftRooms} from '../../hooks/useDraftRooms';
 import {useMediaProblemText} from '../../hooks/useMediaProblemText';
 import {usePhotoIntake} from '../../hooks/usePhotoIntake';
 import type {ScreenProps} from '../../navigation/types';
+import {groupProblems, type MediaProblem} from '../../utils/mediaProblem';
 import {showToast} from '../../utils/showToast';
 
 /** Stays open between shots, which are prepared in the background. */
@@ -33,23 +35,26 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
   const [isCapturing, setCapturing] = useState(false);
   const [isUnavailable, setUnavailable] = useState(false);
 
-  const most = LIMITS.photosPerRoom;
-  const taken = (room?.photos.length ?? 0) + intake.waitingIn(roomId);
-  const count = t('photos.count', {taken, most});
+  const photoCount = intake.countPhotos(roomId);
+  const isRoomFull = photoCount >= LIMITS.photosPerRoom;
+  const countLabel = t('photos.count', {taken: photoCount, most: LIMITS.photosPerRoom});
   const isOutdoors = room?.roomType === 'exterior' || room?.roomType === 'plot';
   const advice = t(isOutdoors ? 'photos.camera.outdoors' : 'photos.camera.indoors');
-  useAnnouncement(count);
+  useAnnouncement(countLabel);
+
+  function showProblems(problems: MediaProblem[]) {
+    if (problems.length > 0) {
+      showToast('error', groupProblems(problems).map(problemText).join('\n'));
+    }
+  }
 
   async function takePhoto() {
     setCapturing(true);
     const uri = await shutter.current?.capture().catch(() => null);
     setCapturing(false);
-    const [problem] = uri
-      ? await intake.add(roomId, [{uri}])
-      : [{reason: 'unreadable_picture'} as const];
-    if (problem) {
-      showToast('error', problemText(problem));
-    }
+    showProblems(
+      uri ? await intake.addPictures(roomId, [{uri}]) : [{reason: 'unreadable_picture'}],
+    );
   }
 
   return (
@@ -64,7 +69,7 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
             {room?.name}
           </Text>
           <Text variant="caption" color="sky">
-            {count}
+            {countLabel}
           </Text>
         </View>
         <IconButton
@@ -75,8 +80,19 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
         />
       </View>
       {isUnavailable ? (
-        <View className={`${COLUMN} flex-1 justify-center`}>
+        <View className={`${COLUMN} flex-1 justify-center gap-3`}>
           <MediaTrouble cameraTrouble="unavailable" />
+          <Button
+            label={t('documents.source.gallery.title')}
+            variant="accent"
+            disabled={isRoomFull}
+            onPress={() => void intake.addFromGallery(roomId).then(showProblems)}
+          />
+          <Button
+            label={t('common.retry')}
+            variant="onNavy"
+            onPress={() => setUnavailable(false)}
+          />
         </View>
       ) : (
         <>
@@ -90,13 +106,13 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
             {isCapturing && <View className="absolute inset-0 bg-black/50" />}
           </View>
           <Text color="white" className={`${COLUMN} text-center`}>
-            {taken < most ? advice : t('photos.camera.full', {most})}
+            {isRoomFull ? t('photos.camera.full', {most: LIMITS.photosPerRoom}) : advice}
           </Text>
         </>
       )}
       <ShutterBar
         latest={room?.photos.at(-1)}
-        canShoot={!isCapturing && !isUnavailable && taken < most}
+        canShoot={!isCapturing && !isUnavailable && !isRoomFull}
         onShoot={() => void takePhoto()}
         onDone={navigation.goBack}
       />

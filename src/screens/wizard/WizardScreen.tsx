@@ -3,13 +3,15 @@ import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
 import {Screen} from '../../components/ui/Screen';
-import type {FrameControls, StepProps} from '../../components/wizard/WizardFrame';
+import type {FrameControls} from '../../components/wizard/WizardFooter';
+import type {StepProps} from '../../components/wizard/WizardFrame';
 import {WizardHeader} from '../../components/wizard/WizardHeader';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useDraftTrouble} from '../../hooks/useDraft';
 import {useDraftActions} from '../../hooks/useDraftActions';
 import {useDraftSection} from '../../hooks/useDraftSection';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useRetryDraftSave} from '../../hooks/useRetryDraftSave';
 import type {ScreenProps} from '../../navigation/types';
 import {WIZARD_STEPS, type WizardStep} from '../../types/draft.types';
 import {showToast} from '../../utils/showToast';
@@ -37,6 +39,7 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>) {
   const errorText = useErrorText();
   const drafts = useDraftActions();
   const trouble = useDraftTrouble(draftId);
+  const retrySave = useRetryDraftSave(draftId);
   const [step, setStep] = useDraftSection(draftId, 'step');
   const [isFromReview, setFromReview] = useState(false);
   const [isDeleting, setDeleting] = useState(false);
@@ -77,7 +80,7 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>) {
       <WizardHeader
         step={step}
         trouble={trouble}
-        onRetrySave={() => void drafts.saveAgain()}
+        onRetrySave={() => void retrySave()}
         onClose={navigation.goBack}
         onDelete={() => setDeleting(true)}
       />
