@@ -5,6 +5,7 @@ import {countAddresses, type Street} from './streets';
 
 /** Spreadsheets may write a `sep=;` line or a title above the header. */
 const MAX_HEADER_LINE = 10;
+const XLS_MAX_ROW_COUNT = 65_536;
 const NO_HEADER_MESSAGE = `no header (rue;numero;localite;…) in the first ${MAX_HEADER_LINE} lines`;
 
 export interface OfficialList {
@@ -60,6 +61,11 @@ export function createOfficialParser(sourceName: string) {
     const streets = collector.getStreets();
     if (streets.length === 0) {
       throw new AddressListError(`${sourceName}: ${table ? 'no address rows' : NO_HEADER_MESSAGE}`);
+    }
+    if (lineCount === XLS_MAX_ROW_COUNT) {
+      throw new AddressListError(
+        `${sourceName}: ends at line ${lineCount}, where saving as .xls truncates a file`,
+      );
     }
     if (streets.every(({lats, lons}) => [...lats, ...lons].every(hasAtMostTwoDecimals))) {
       throw new AddressListError(`${sourceName}: every coordinate is rounded to two decimals`);
