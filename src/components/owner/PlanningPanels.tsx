@@ -57,8 +57,7 @@ export function PlanningPanels({file, now, onChooseSlots}: PlanningPanelsProps) 
     );
   }
 
-  const wasDeclined = [file.proposal, appointment].some(time => time?.ownerAnswer === 'other_time');
-  if (wasDeclined && next === 'appointment') {
+  if (appointment?.ownerAnswer === 'other_time') {
     return (
       <LeadPanel
         overline={t('owner.visit.overline')}

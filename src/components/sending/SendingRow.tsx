@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {useFailureText} from '../../hooks/useFailureText';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {documentIcons, type IconName} from '../../theme/icons';
 import type {ColorName} from '../../theme/tokens';
 import type {SendingItem, UploadTarget} from '../../types/queue.types';
@@ -60,6 +61,7 @@ export function SendingRow({item, isOptional, onRetry, onReplace, onDrop}: Sendi
   const {t} = useTranslation();
   const format = useFormat();
   const failureText = useFailureText();
+  const isLargeText = useIsLargeText();
   const name = useItemName(item.target);
   const spoken = (action: string) => t('sending.actionOn', {action, name});
   const named = (label: string) =>
@@ -68,7 +70,7 @@ export function SendingRow({item, isOptional, onRetry, onReplace, onDrop}: Sendi
   return (
     <View className="gap-2 py-2.5">
       <View className="flex-row items-center gap-3">
-        <Picture target={item.target} />
+        {!isLargeText && <Picture target={item.target} />}
         <View accessible className="flex-1">
           <Text variant="strong">{name}</Text>
           <Text variant="caption">
