@@ -2,5 +2,6 @@
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_no_overlap" EXCLUDE USING gist (
 	"expert_id" WITH =,
 	tstzrange("starts_at", "ends_at") WITH &&,
-	"file_id" WITH <>
+	-- The cast keeps the planner from using this index for lookups by file_id, which would scan all of it.
+	("file_id"::text) WITH <>
 );
