@@ -98,8 +98,12 @@ export async function fillAvailability(phone: Phone) {
   await next(phone);
 }
 
+export function getConsentCheckbox({page}: Phone) {
+  return page.getByRole('checkbox', {name: /^I agree/});
+}
+
 export async function consentAndSubmit(phone: Phone) {
-  await phone.page.getByRole('checkbox', {name: /^I agree/}).click();
+  await getConsentCheckbox(phone).click();
   await phone.button('Submit').click();
 }
 
