@@ -1,6 +1,8 @@
 const {version: runtimeVersion} = require('@babel/runtime/package.json');
 
 module.exports = {
+  // Omits the check in every constructor that it was called with `new`.
+  assumptions: {noClassCalls: true},
   presets: [
     // Without the version, Babel assumes runtime 7.0 and inlines newer helpers into every module.
     ['module:@react-native/babel-preset', {enableBabelRuntime: runtimeVersion}],

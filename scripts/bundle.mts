@@ -51,7 +51,7 @@ async function createBundle(platform: Platform): Promise<void> {
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=build/${platform}.js`,
     `--sourcemap-output=build/${platform}.js.map`,
     `--max-workers=${options['max-workers']}`,
