@@ -93,3 +93,7 @@ it('starts the registered component, in debug builds from the dev entry', () => 
   expect(read(`${kotlin}/MainActivity.kt`)).toContain(`String = "${app.name}"`);
   expect(read(`${kotlin}/MainApplication.kt`)).toContain('jsMainModulePath = "dev/phone"');
 });
+
+it('minifies the release bundle, as `npm run bundle` does', () => {
+  expect(read('android/app/build.gradle')).toContain('extraPackagerArgs = ["--minify", "true"]');
+});

@@ -135,3 +135,7 @@ it("has an icon that the App Store accepts, and the theme's launch colour", asyn
   });
   expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(colors.page);
 });
+
+it('minifies the release bundle, as `npm run bundle` does', () => {
+  expect(settingsOf('Release').EXTRA_PACKAGER_ARGS).toBe('--minify true');
+});
