@@ -16,6 +16,7 @@ interface PhoneFieldProps {
   label: string;
   value: TypedPhone;
   error?: string;
+  autoComplete?: 'tel' | 'off';
   onChange(phone: TypedPhone): void;
   onBlur?(): void;
 }
@@ -44,9 +45,9 @@ export function PhoneField({value, onChange, ...field}: PhoneFieldProps) {
   return (
     <>
       <TextField
+        autoComplete="tel"
         {...field}
         keyboardType="phone-pad"
-        autoComplete="tel"
         maxLength={LONGEST_TYPED_NUMBER}
         value={value.number}
         onChangeText={number => onChange({...value, number})}

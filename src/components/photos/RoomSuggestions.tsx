@@ -1,12 +1,14 @@
-import type {PropertyType} from '@heemfolio/contract';
+import type {PropertyType, RoomType} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {RoomDetails} from '../../hooks/useDraftRooms';
+import {roomIcons} from '../../theme/icons';
 import type {DraftRoom} from '../../types/draft.types';
 import {freeRoomName, suggestedRooms} from '../../utils/roomSuggestions';
 import {Chip} from '../ui/Chip';
 import {Field} from '../ui/Field';
+import {Tile} from '../wizard/Tile';
 import {RoomSheet} from './RoomSheet';
 
 interface RoomSuggestionsProps {
@@ -15,6 +17,7 @@ interface RoomSuggestionsProps {
   onAdd(details: RoomDetails): void;
 }
 
+/** Large tiles while choosing a room is the only action of the step, then chips. */
 export function RoomSuggestions({type, rooms, onAdd}: RoomSuggestionsProps) {
   const {t} = useTranslation();
   const [isNaming, setNaming] = useState(false);
@@ -22,23 +25,26 @@ export function RoomSuggestions({type, rooms, onAdd}: RoomSuggestionsProps) {
   if (suggestions.length === 0) {
     return null;
   }
+
+  function selectRoomType(roomType: RoomType) {
+    if (roomType === 'other') {
+      setNaming(true);
+    } else {
+      onAdd({name: freeRoomName(t(`terms.roomType.${roomType}`), rooms), roomType});
+    }
+  }
+
   return (
     <Field label={t('photos.suggestions')}>
       <View className="flex-row flex-wrap gap-2">
         {suggestions.map(roomType => {
           const name = t(`terms.roomType.${roomType}`);
-          return (
-            <Chip
-              key={roomType}
-              icon="plus"
-              label={name}
-              spokenLabel={t('photos.addNamed', {name})}
-              onPress={() =>
-                roomType === 'other'
-                  ? setNaming(true)
-                  : onAdd({name: freeRoomName(name, rooms), roomType})
-              }
-            />
+          const spokenLabel = t('photos.addNamed', {name});
+          const props = {label: name, onPress: () => selectRoomType(roomType)};
+          return rooms.length === 0 ? (
+            <Tile key={roomType} icon={roomIcons[roomType]} aria-label={spokenLabel} {...props} />
+          ) : (
+            <Chip key={roomType} icon="plus" spokenLabel={spokenLabel} {...props} />
           );
         })}
       </View>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -44,7 +45,7 @@ function BlockerMessage({message, onPress}: {message: string; onPress?(): void})
   return onPress ? (
     <Touchable
       onPress={() => onPress()}
-      className="-mb-2.5 -mt-3.5 min-h-[44px] flex-row items-center justify-center gap-1.5 py-1">
+      className="-mb-2.5 -mt-3.5 min-h-[44px] flex-row items-center justify-center gap-1.5 py-2">
       <Icon name="arrow-down" size={18} />
       {text}
     </Touchable>
@@ -58,7 +59,9 @@ export function WizardFooter({frame, blocker, onBlockerPress, action}: WizardFoo
   const {t} = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const size = isKeyboardVisible ? 'small' : 'large';
-  useAnnouncement(blocker);
+  // Announcing the initial blocker would interrupt the announcement of the step's title.
+  const [initialBlocker] = useState(blocker);
+  useAnnouncement(blocker === initialBlocker ? undefined : blocker);
   return (
     <StickyFooter>
       <View className="flex-1 gap-2.5">

@@ -73,7 +73,11 @@ export function AvailabilityStep({draftId, frame}: StepProps) {
             label={labels.keyHolderName}
             autoCapitalize="words"
           />
-          <PhoneField {...field('keyHolderPhone')} label={labels.keyHolderPhone} />
+          <PhoneField
+            {...field('keyHolderPhone')}
+            label={labels.keyHolderPhone}
+            autoComplete="off"
+          />
         </>
       )}
     </WizardFrame>

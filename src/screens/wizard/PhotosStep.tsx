@@ -18,14 +18,14 @@ import {usePhotoIntake} from '../../hooks/usePhotoIntake';
 import type {ScreenProps} from '../../navigation/types';
 import type {DraftRoom} from '../../types/draft.types';
 
-const INITIAL_ROOM_COUNT = 4;
+const INITIAL_ROOM_COUNT = 3;
 /** In viewport heights. Rooms outside it are unmounted, which frees their decoded thumbnails. */
 const RENDER_WINDOW_SIZE = 7;
 
 export function PhotosStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<ScreenProps<'Wizard'>['navigation']>();
-  const {camera, gallery} = useDevice();
+  const {camera} = useDevice();
   const [{type}] = useDraftSection(draftId, 'property');
   const {rooms, edit} = useDraftRooms(draftId);
   const intake = usePhotoIntake(draftId);
@@ -74,6 +74,8 @@ export function PhotosStep({draftId, frame}: StepProps) {
   return (
     <>
       <FlatList
+        // Resets the scroll offset when the first room replaces the suggestion tiles.
+        key={rooms.length === 0 ? 'empty' : 'filled'}
         data={rooms}
         initialNumToRender={INITIAL_ROOM_COUNT}
         maxToRenderPerBatch={INITIAL_ROOM_COUNT}

@@ -1,5 +1,5 @@
-import {LIMITS, parseDay} from '@heemfolio/contract';
-import {useState} from 'react';
+import {LIMITS, parseDay, type Reason} from '@heemfolio/contract';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/ui/ChipChoice';
 import {TextField} from '../../components/ui/TextField';
@@ -28,6 +28,7 @@ export function ReasonStep({draftId, frame}: StepProps) {
     Boolean(values.valuationDate || values.deadline) || values.isLet !== null,
   );
 
+  const selectReason = useCallback((reason: Reason) => form.setValue('reason', reason), [form]);
   const isInheritance = values.reason === 'inheritance';
   const labels = {
     note: t('wizard.reason.note'),
@@ -63,7 +64,7 @@ export function ReasonStep({draftId, frame}: StepProps) {
 
   return (
     <WizardFrame frame={frame} title={t('wizard.reason.title')} blocker={getBlocker()}>
-      <ReasonTiles value={values.reason} onChange={reason => form.setValue('reason', reason)} />
+      <ReasonTiles value={values.reason} onChange={selectReason} />
       <TextField
         {...textField('note')}
         multiline

@@ -1,0 +1,39 @@
+import './support/screenLibraries';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Keyboard} from 'react-native';
+import {room} from './support/appFixtures';
+import {openRoute, renderApp} from './support/renderApp';
+
+const KEYBOARD_EVENT = {endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 300}};
+
+const emitKeyboardEvent = (name: string) =>
+  act(async () => DeviceEventEmitter.emit(name, KEYBOARD_EVENT));
+
+it('offers Done in the footer only while the keyboard is open', async () => {
+  const {draftId} = await renderApp('owner', 'availability');
+  const wizard = await openRoute('Wizard', {draftId});
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await emitKeyboardEvent('keyboardDidShow');
+  fireEvent.press(wizard.getByLabelText('Done'));
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+
+  await emitKeyboardEvent('keyboardDidHide');
+  expect(wizard.queryAllByLabelText('Done').length).toBe(0);
+});
+
+it('keeps Next disabled while a picture is processed, also after the step was left', async () => {
+  const {device, draftId} = await renderApp('owner', 'photos');
+  let rejectResize = (_error: Error) => {};
+  device.gallery.pick = async () => [{uri: 'picked.jpg', name: 'picked.jpg'}];
+  device.imageResizer.toJpeg = () => new Promise((_resolve, reject) => (rejectResize = reject));
+  await openRoute('Wizard', {draftId});
+
+  for (const label of [`Gallery, ${room.name}`, 'Back', 'Next']) {
+    await act(async () => fireEvent.press(screen.getByLabelText(label)));
+  }
+  expect(screen.getByLabelText('Next')).toBeDisabled();
+
+  await act(async () => rejectResize(new Error('Cannot decode')));
+  expect(screen.getByLabelText('Next')).toBeEnabled();
+});
