@@ -1,23 +1,11 @@
-import {execFileSync} from 'node:child_process';
-import {mkdtempSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import JSZip from 'jszip';
 
-/** Extracts `archive` with the system's `unzip`, and returns each file's content by path. */
-export function extractArchive(archive: Buffer): Record<string, Buffer> {
-  const directory = mkdtempSync(join(tmpdir(), 'heemfolio-zip-'));
-  const archivePath = join(directory, 'archive.zip');
-  const outputDirectory = join(directory, 'output');
-  try {
-    writeFileSync(archivePath, archive);
-    execFileSync('unzip', ['-q', archivePath, '-d', outputDirectory], {
-      env: {...process.env, LC_ALL: 'C.UTF-8'},
-    });
-    const paths = readdirSync(outputDirectory, {recursive: true, encoding: 'utf8'})
-      .filter(path => statSync(join(outputDirectory, path)).isFile())
-      .sort();
-    return Object.fromEntries(paths.map(path => [path, readFileSync(join(outputDirectory, path))]));
-  } finally {
-    rmSync(directory, {recursive: true});
+/** Verifies the checksums of `archive`, and returns each entry's content, sorted by path. */
+export async function extractArchive(archive: Buffer): Promise<Record<string, Buffer>> {
+  const {files} = await JSZip.loadAsync(archive, {checkCRC32: true});
+  const entries: Record<string, Buffer> = {};
+  for (const path of Object.keys(files).sort()) {
+    entries[path] = await files[path].async('nodebuffer');
   }
+  return entries;
 }

@@ -171,13 +171,13 @@ describe('a mailed download link', () => {
     const link = await requestLink(expert, await fileIn('received', {owner}));
     const {body} = await openLink(link, 'POST');
 
-    expect(Object.keys(extractArchive(body))).toContain('Visit sheet.pdf');
+    expect(Object.keys(await extractArchive(body))).toContain('Visit sheet.pdf');
   });
 
   test("returns the owner's account archive on POST", async () => {
     const {body} = await openLink(await requestLink(owner), 'POST');
 
-    expect(Object.keys(extractArchive(body))).toEqual(['account.json']);
+    expect(Object.keys(await extractArchive(body))).toEqual(['account.json']);
   });
 
   test('is logged without its token', async () => {

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {OwnerFile} from '@heemfolio/contract';
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 import {sendDueReminders} from '../../server/src/appointments/reminders';
+import {defineJob} from '../../server/src/jobs/jobs';
 import {fileIn, pdf} from './fileFixtures';
 import {startTestServer, type SignedIn, type TestServer} from './support/testServer';
 import {
@@ -51,6 +52,18 @@ test('the owner is reminded once, on the day before the visit', async () => {
     {to: owner.user.email, subject: `Reminder of your appointment · ${file.fileNumber}`},
   ]);
   expect(await runReminderJob('2031-03-09 11:01')).toEqual([]);
+});
+
+test('the scheduled job sends the due reminders', async () => {
+  await bookVisit(expert, file, VISIT_TIME);
+  await server.waitForJobs();
+  server.clock.set(parseLocalTime(REMINDER_TIME));
+
+  const [{name}] = await server.query(`select name from pgboss.schedule where name like 'remind%'`);
+  await server.context.jobs.enqueueAll(server.context.db, defineJob(name), [{}]);
+  await server.waitForJobs();
+
+  expect(server.mailer.mails.at(-1)!.subject).toContain('Reminder of your appointment');
 });
 
 test('a moved visit gets a new reminder', async () => {

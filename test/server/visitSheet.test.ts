@@ -14,7 +14,7 @@ let expert: SignedIn;
 async function exportVisitSheet(content: Partial<FileContentInput>, language: Language) {
   const file = await fileIn('received', {owner}, content);
   await expert.call('changeAccount', {body: {language}});
-  const entries = extractArchive(await expert.call('exportFile', {params: file}));
+  const entries = await extractArchive(await expert.call('exportFile', {params: file}));
   return entries[`${TEXTS[language].sheet.title}.pdf`];
 }
 

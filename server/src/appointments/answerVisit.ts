@@ -7,7 +7,7 @@ import {changeFile} from '../files/changeFile';
 import type {FileHead} from '../files/findFile';
 import type {Call, JsonText} from '../http/handlers';
 import {announce} from '../notifications/announce';
-import {withdrawProposal} from './callOff';
+import {withdrawProposal} from './cancellations';
 import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {reminderTimeFor} from './reminders';
 import {appointments, type AppointmentRow} from './tables';

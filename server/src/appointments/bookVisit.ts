@@ -5,7 +5,7 @@ import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import {changeFile} from '../files/changeFile';
 import type {Call, JsonText} from '../http/handlers';
-import {withdrawProposal} from './callOff';
+import {withdrawProposal} from './cancellations';
 import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {reminderTimeFor} from './reminders';
 import {NO_OVERLAP_CONSTRAINT, appointments} from './tables';

@@ -3,7 +3,7 @@ import {Router, type ErrorRequestHandler, type Request, type Response} from 'exp
 import {readAccount} from '../accounts/profile';
 import type {Context} from '../context';
 import {renderHtml, type TemplateData} from '../mail/template';
-import {wordNotice} from '../texts/notice';
+import {localizeNotice} from '../texts/notice';
 import {TEXTS} from '../texts/texts';
 import {accountArchive} from './accountArchive';
 import {fileArchive, findExportableFile} from './fileArchive';
@@ -36,7 +36,7 @@ export function downloadPages(context: Context): Router {
     const {grant, user, file} = await authorizeLink(context, req);
     const {download} = TEXTS[user.language];
     sendPage(res, {
-      ...wordNotice(noticeFor(grant), user.language),
+      ...localizeNotice(noticeFor(grant), user.language),
       language: user.language,
       fileNumber: file?.fileNumber,
       submitLabel: download.start,

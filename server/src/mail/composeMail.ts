@@ -1,7 +1,7 @@
 import type {Context} from '../context';
 import {LINK_MINUTES, createLink} from '../exports/links';
 import {formatAddressLines, joinFacts} from '../texts/formats';
-import {wordNotice} from '../texts/notice';
+import {localizeNotice} from '../texts/notice';
 import {TEXTS, fill} from '../texts/texts';
 import type {Mail} from './mailer';
 import type {QueuedMail} from './outbox';
@@ -47,7 +47,7 @@ function buildAttachment({settings}: Context, mail: QueuedMail): Mail['calendar'
 
 export async function composeMail(context: Context, mail: QueuedMail): Promise<Mail> {
   const {notice, recipient, fileNumber} = mail;
-  const {title, body, details} = wordNotice(notice, recipient.language);
+  const {title, body, details} = localizeNotice(notice, recipient.language);
   const calendar = buildAttachment(context, mail);
   const bodies = renderMailBodies({
     language: recipient.language,

@@ -5,8 +5,7 @@ import {sessions} from '../auth/tables';
 import type {Database} from '../database/connect';
 import {files} from '../files/tables';
 import type {Viewer} from '../http/handlers';
-import {joinFacts} from '../texts/formats';
-import {wordNotice} from '../texts/notice';
+import {formatPushText} from '../texts/notice';
 import {devices, notifications} from './tables';
 
 /** An install follows its latest sign-in, so that on a shared tablet the account before goes quiet. */
@@ -54,17 +53,13 @@ export function createNotificationReader(db: Database) {
 
   return async (viewer: Viewer): Promise<PushNotification[]> => {
     const rows = await pending.execute({userId: viewer.id, sessionId: viewer.sessionId});
-    return rows.map(({id, fileId, fileNumber, notice, at, language}) => {
-      const {title, body, detail} = wordNotice(notice, language);
-      return {
-        id,
-        kind: notice.kind,
-        fileId,
-        title,
-        body: joinFacts(fileNumber, detail || body),
-        at: at.toISOString(),
-      };
-    });
+    return rows.map(({id, fileId, fileNumber, notice, at, language}) => ({
+      id,
+      kind: notice.kind,
+      fileId,
+      ...formatPushText(notice, fileNumber, language),
+      at: at.toISOString(),
+    }));
   };
 }
 

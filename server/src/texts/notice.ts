@@ -20,7 +20,7 @@ export interface Notice {
   day?: string;
 }
 
-export function wordNotice(notice: Notice, language: Language) {
+export function localizeNotice(notice: Notice, language: Language) {
   const format = FORMATS[language];
   const details = [
     notice.visit && format.weekday(luxembourgDay(notice.visit.startsAt)),
@@ -29,5 +29,11 @@ export function wordNotice(notice: Notice, language: Language) {
     notice.rejection && TERMS[language].rejection[notice.rejection],
     notice.day && format.day(notice.day),
   ].filter(line => line !== undefined);
-  return {...TEXTS[language].notices[notice.kind], details, detail: joinFacts(...details)};
+  return {...TEXTS[language].notices[notice.kind], details};
+}
+
+export function formatPushText(notice: Notice, fileNumber: string | null, language: Language) {
+  const {title, body, details} = localizeNotice(notice, language);
+  const lines = details.length > 0 ? details : [body];
+  return {title, body: joinFacts(fileNumber, ...lines)};
 }

@@ -1,7 +1,7 @@
 import {readFileSync, readdirSync} from 'node:fs';
 import {LANGUAGES} from '@heemfolio/contract';
 import {describe, expect, test} from 'vitest';
-import {wordNotice} from './notice';
+import {formatPushText} from './notice';
 import {TEXTS, fill} from './texts';
 
 const SOURCE_DIRECTORY = new URL('../', import.meta.url);
@@ -65,8 +65,8 @@ test.each([
   ['pt', '2027-10-31T08:00:00Z', /^Domingo, 31 de outubro de 2027 · 09:00–10:30/],
   ['lb', '2027-06-30T22:30:00Z', /^Donneschdeg, 1\. Juli 2027 · 00:30–02:00/],
   ['it', '2027-12-31T23:00:00Z', /^Sabato 1 gennaio 2028 · 00:00–01:30/],
-] as const)('a %s notice gives %s in Luxembourg time', (language, startsAt, expected) => {
+] as const)('a push in %s gives %s in Luxembourg time', (language, startsAt, expected) => {
   const notice = {kind: 'visit_moved', visit: {startsAt, durationMin: 90}} as const;
 
-  expect(wordNotice(notice, language).detail).toMatch(expected);
+  expect(formatPushText(notice, null, language).body).toMatch(expected);
 });

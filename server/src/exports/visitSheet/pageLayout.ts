@@ -25,6 +25,10 @@ export const RIGHT: Column = {
   width: FULL.width - LEFT.width - GUTTER,
 };
 
+/** Also matches the joiner, the variation selector and the keycap frame, but not a keycap's digit. */
+const EMOJI_PATTERN =
+  /\p{Extended_Pictographic}\uFE0F|\p{Emoji_Presentation}|\u200D|\uFE0F|\u20E3/gu;
+
 const MEDIUM = packedPath('assets/fonts/Manrope-Medium.ttf');
 const HEAVY = packedPath('assets/fonts/Manrope-ExtraBold.ttf');
 
@@ -58,10 +62,7 @@ export interface FactSection {
 
 /** Manrope has no emoji, and line breaks could make one cell taller than a page. */
 function toPrintableText(text: string): string {
-  return text
-    .normalize()
-    .replace(/\p{Emoji}\uFE0F|\p{Emoji_Presentation}|\u200D/gu, '')
-    .replace(/\s+/g, ' ');
+  return text.normalize().replace(EMOJI_PATTERN, '').replace(/\s+/g, ' ');
 }
 
 function toFactRows(facts: Fact[], {x, width}: Column): Cell[][] {

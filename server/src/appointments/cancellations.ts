@@ -7,8 +7,8 @@ import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {appointments} from './tables';
 import {calendarEvent, findUpcomingVisit, isVisit} from './visits';
 
-/** Frees the expert's time, and takes a visit still to come out of the owner's calendar. */
-export async function callOffVisits(
+/** Deletes the file's visit and proposal, and announces the cancellation of an upcoming visit. */
+export async function cancelAllVisits(
   tx: Transaction,
   context: Context,
   fileId: string,
