@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 
 const SKETCH_SIDE = 96;
 
@@ -7,7 +7,7 @@ const POSES = [false, true].flatMap(isMirrored =>
   [0, 90, 180, 270].map(angle => ({isMirrored, angle})),
 );
 
-function sketch(picture: sharp.Sharp) {
+function sketch(picture: Sharp) {
   return picture
     .resize(SKETCH_SIDE, SKETCH_SIDE, {fit: 'fill'})
     .flatten()
