@@ -2,7 +2,6 @@ import {
   LANGUAGES,
   MINUTE_MS,
   TERMS,
-  luxembourgDay,
   luxembourgTime,
   type Appointment,
   type FileDocument,
