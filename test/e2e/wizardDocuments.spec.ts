@@ -73,6 +73,15 @@ test('a PDF beyond the 400 MB total is rejected when it is picked', async ({owne
   await expect(owner.page.getByRole('alert')).toContainText('400 MB in all');
 });
 
+test('"Send later" opens the next document with its title in view', async ({owner}) => {
+  await owner.set({textScale: 2});
+  await openSampleDraft(owner, {step: 'documents'});
+  await owner.button('Another document').scrollIntoViewIfNeeded();
+  await owner.button('Send later, Cadastral extract').click();
+  await expect(owner.button('Scan, Energy certificate')).toBeVisible();
+  await expect(owner.button(/^Energy certificate/)).toBeInViewport({ratio: 1});
+});
+
 test('removing one of two documents of a type keeps the other', async ({owner}) => {
   const documents = [createSampleDocument('plans'), createSampleDocument('plans')];
   await openSampleDraft(owner, {step: 'documents', documents});

@@ -10,22 +10,21 @@ import {TextField} from '../ui/TextField';
 import {Touchable} from '../ui/Touchable';
 
 /** Enough for every country that shares +1. */
-const MOST_SHOWN = 25;
+const MAX_RESULT_COUNT = 25;
 
-interface CountrySheetProps {
+interface CountrySearchProps {
   countries: CallingCountry[];
   chosenCode: string;
   onChoose(code: string): void;
-  onClose(): void;
 }
 
-export function CountrySheet({countries, chosenCode, onChoose, onClose}: CountrySheetProps) {
+function CountrySearch({countries, chosenCode, onChoose}: CountrySearchProps) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = searchCountries(countries, query).slice(0, MOST_SHOWN);
+  const matches = searchCountries(countries, query).slice(0, MAX_RESULT_COUNT);
   const title = t('availability.country.title');
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <TextField
         hideLabel
         icon="magnify"
@@ -61,6 +60,15 @@ export function CountrySheet({countries, chosenCode, onChoose, onClose}: Country
           <Text className="p-4 text-center">{t('availability.country.none')}</Text>
         )}
       </View>
+    </>
+  );
+}
+
+export function CountrySheet({onClose, ...search}: CountrySearchProps & {onClose(): void}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('availability.country.title')} onClose={onClose}>
+      <CountrySearch {...search} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {ChecklistCard} from '../../components/documents/ChecklistCard';
 import {PdfIntakeSheets} from '../../components/documents/PdfIntakeSheets';
 import {Button} from '../../components/ui/Button';
@@ -12,6 +13,7 @@ import {useDraftActions} from '../../hooks/useDraftActions';
 import {useDraftDocuments} from '../../hooks/useDraftDocuments';
 import {useDraftSection} from '../../hooks/useDraftSection';
 import {usePdfIntake, type IntakeSource} from '../../hooks/usePdfIntake';
+import {useScrollTarget} from '../../hooks/useScrollTarget';
 import type {ScreenProps} from '../../navigation/types';
 import type {DraftDocument} from '../../types/draft.types';
 import type {LocalPdf, LocalPhoto} from '../../types/media.types';
@@ -22,6 +24,9 @@ import {
   type DocumentKind,
 } from '../../utils/documentChecklist';
 import {spareBytesOf} from '../../utils/draftMedia';
+
+/** Keeps the card above the open one visible, since it confirms what was just added. */
+const COLLAPSED_CARD_HEIGHT = 100;
 
 function firstUntouched(entries: ChecklistEntry[]): string | undefined {
   return entries.find(entry => entry.documents.length === 0)?.key;
@@ -36,6 +41,8 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   const {checklist, remainingCount, add, remove} = useDraftDocuments(draftId);
   const [scan, setScan] = useDraftSection(draftId, 'scan');
   const [openKey, setOpenKey] = useState(() => firstUntouched(checklist));
+  const [advanceCount, setAdvanceCount] = useState(0);
+  const {scrollRef, targetRef, scrollToTarget} = useScrollTarget(COLLAPSED_CARD_HEIGHT);
   const [isNaming, setNaming] = useState(false);
   const [documentToRemove, setDocumentToRemove] = useState<DraftDocument | null>(null);
 
@@ -46,8 +53,17 @@ export function DocumentsStep({draftId, frame}: StepProps) {
     add(entry.kind, pdf);
     if (isMissing(entry)) {
       setOpenKey(firstUntouched(checklist.slice(checklist.indexOf(entry) + 1)));
+      setAdvanceCount(count => count + 1);
     }
   }
+
+  // Collapsing a tall card would otherwise move the title of the next one out of the viewport.
+  const scrollToOpenCard = useEffectEvent(scrollToTarget);
+  useEffect(() => {
+    if (advanceCount > 0) {
+      scrollToOpenCard();
+    }
+  }, [advanceCount]);
 
   function startIntake(entry: ChecklistEntry, source: IntakeSource, savedPages?: LocalPhoto[]) {
     intake.start(
@@ -83,21 +99,26 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   }
 
   return (
-    <WizardFrame frame={frame} title={t('documents.title')} intro={t('documents.intro')}>
+    <WizardFrame
+      frame={frame}
+      title={t('documents.title')}
+      intro={t('documents.intro')}
+      scrollRef={scrollRef}>
       {checklist.map(entry => (
-        <ChecklistCard
-          key={entry.key}
-          entry={entry}
-          isOpen={entry.key === openKey}
-          canAdd={getCapacity(entry) > 0}
-          onToggle={() => setOpenKey(entry.key === openKey ? undefined : entry.key)}
-          onAdd={source => startIntake(entry, source)}
-          onLater={() => completeEntry(entry, null)}
-          onView={({path}) =>
-            navigation.navigate('Pdf', {title: nameOf(entry.kind), source: {kind: 'local', path}})
-          }
-          onRemove={document => (document.pdf ? setDocumentToRemove(document) : remove(document))}
-        />
+        <View key={entry.key} ref={entry.key === openKey ? targetRef : null} collapsable={false}>
+          <ChecklistCard
+            entry={entry}
+            isOpen={entry.key === openKey}
+            canAdd={getCapacity(entry) > 0}
+            onToggle={() => setOpenKey(entry.key === openKey ? undefined : entry.key)}
+            onAdd={source => startIntake(entry, source)}
+            onLater={() => completeEntry(entry, null)}
+            onView={({path}) =>
+              navigation.navigate('Pdf', {title: nameOf(entry.kind), source: {kind: 'local', path}})
+            }
+            onRemove={document => (document.pdf ? setDocumentToRemove(document) : remove(document))}
+          />
+        </View>
       ))}
       {remainingCount > 0 && (
         <Button

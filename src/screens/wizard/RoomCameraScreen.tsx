@@ -8,7 +8,7 @@ import {MediaTrouble} from '../../components/photos/MediaTrouble';
 import {ShutterBar} from '../../components/photos/ShutterBar';
 import {Button} from '../../components/ui/Button';
 import {IconButton} from '../../components/ui/IconButton';
-import {COLUMN} from '../../components/ui/Screen';
+import {COLUMN, ScreenScroll} from '../../components/ui/Screen';
 import {Text} from '../../components/ui/Text';
 import type {Shutter} from '../../device/camera';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -80,20 +80,22 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
         />
       </View>
       {isUnavailable ? (
-        <View className={`${COLUMN} flex-1 justify-center gap-3`}>
-          <MediaTrouble cameraTrouble="unavailable" />
-          <Button
-            label={t('documents.source.gallery.title')}
-            variant="accent"
-            disabled={isRoomFull}
-            onPress={() => void intake.addFromGallery(roomId).then(showProblems)}
-          />
-          <Button
-            label={t('common.retry')}
-            variant="onNavy"
-            onPress={() => setUnavailable(false)}
-          />
-        </View>
+        <ScreenScroll>
+          <View className="grow justify-center gap-3">
+            <MediaTrouble cameraTrouble="unavailable" />
+            <Button
+              label={t('documents.source.gallery.title')}
+              variant="accent"
+              disabled={isRoomFull}
+              onPress={() => void intake.addFromGallery(roomId).then(showProblems)}
+            />
+            <Button
+              label={t('common.retry')}
+              variant="onNavy"
+              onPress={() => setUnavailable(false)}
+            />
+          </View>
+        </ScreenScroll>
       ) : (
         <>
           <View className="flex-1 overflow-hidden bg-black">
