@@ -78,6 +78,20 @@ describe('areas', () => {
     );
   });
 
+  test('any area in ares is converted to the exact number of square metres', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({min: 1, max: 1e7}),
+        fc.constantFrom(',', '.'),
+        (expected, separator) => {
+          const input = String(expected / 100).replace('.', separator);
+          expect(parseArea(input, 'ares')).toBe(expected);
+        },
+      ),
+      SEEDED,
+    );
+  });
+
   test('no text gives a negative or endless area', () => {
     fc.assert(
       fc.property(fc.string({unit: fc.constantFrom(..."0159.,' -ehacm²")}), typed => {
@@ -101,6 +115,16 @@ test.each([
 ])('the whole number in "%s" is %s', (typed, number) =>
   expect(parseWholeNumber(typed)).toBe(number),
 );
+
+test('any integer is parsed as each locale formats it', () => {
+  const locales = fc.constantFrom('en', 'fr', 'de', 'de-CH', 'it', 'pt-PT');
+  fc.assert(
+    fc.property(fc.integer({min: -9_999, max: 9_999}), locales, (expected, locale) => {
+      expect(parseWholeNumber(expected.toLocaleString(locale))).toBe(expected);
+    }),
+    SEEDED,
+  );
+});
 
 test.each([
   ['L-2143', '2143'],
