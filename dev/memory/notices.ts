@@ -1,6 +1,5 @@
 import type {Role} from '@heemfolio/contract';
-import {joinFacts} from '../../server/src/texts/formats';
-import {wordNotice, type Notice} from '../../server/src/texts/notice';
+import {formatPushText, type Notice} from '../../server/src/texts/notice';
 import {now, type Handlers, type Memory, type StoredFile} from './memory';
 
 /** Mails and pushes to the owner, or to the file's expert (all of them while it has none). */
@@ -9,8 +8,7 @@ export function tell(memory: Memory, file: StoredFile, audience: Role, notice: N
   const concernedId = audience === 'owner' ? ownerId : file.assigneeId;
   for (const user of memory.users.values()) {
     if (user.role === audience && (concernedId ?? user.id) === user.id) {
-      const {title, body, detail} = wordNotice(notice, user.language);
-      const text = joinFacts(fileNumber, detail || body);
+      const {title, body: text} = formatPushText(notice, fileNumber, user.language);
       const push = {
         id: crypto.randomUUID(),
         kind: notice.kind,

@@ -8,15 +8,14 @@ import {
   type Role,
   type Status,
 } from '@heemfolio/contract';
-import {eq} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
 import {announce, type FileEvent} from '../notifications/announce';
 import {lockFile, type FileHead} from './findFile';
-import {flagNews} from './news';
 import {readFileJson, type Reader} from './readFile';
-import {files, seenActions, statusEvents, type FileRow} from './tables';
+import {seenActions, type FileRow} from './tables';
+import {updateFile} from './updateFile';
 
 interface Change {
   viewer: Reader;
@@ -47,19 +46,19 @@ export async function recordChange(
   file: FileHead,
   {by, status, set, note, news, announcement}: Effects & {by: Role; status: Status},
 ): Promise<void> {
-  const {id: fileId} = file;
-  const at = set?.updatedAt ?? context.clock.now();
-  const version = file.version + 1;
-  await tx
-    .update(files)
-    .set({...set, ...(!isOpen(status) && {addressKey: null}), status, version, updatedAt: at})
-    .where(eq(files.id, fileId));
-  if (status !== file.status) {
-    await tx.insert(statusEvents).values({fileId, status, at, note});
-  }
-  if (news) {
-    await flagNews(tx, {fileId, audience: otherSideOf(by), kind: news, version});
-  }
+  await updateFile(tx, file.id, {
+    columns: {
+      updatedAt: context.clock.now(),
+      ...set,
+      ...(!isOpen(status) && {addressKey: null}),
+      status,
+      version: file.version + 1,
+    },
+    isStatusChange: status !== file.status,
+    statusNote: note ?? null,
+    newsKind: news ?? null,
+    newsAudience: otherSideOf(by),
+  });
   if (announcement) {
     await announce(tx, context, announcement);
   }

@@ -1,6 +1,6 @@
 import {eraseDateAfterRequest, searchTermsOf} from '@heemfolio/contract';
 import {eq} from 'drizzle-orm';
-import {callOffVisits} from '../appointments/callOff';
+import {cancelAllVisits} from '../appointments/cancellations';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
@@ -16,7 +16,7 @@ async function withdraw(
   file: FileHead,
 ): Promise<Partial<FileRow>> {
   const {id, fileNumber} = file;
-  await callOffVisits(tx, context, id);
+  await cancelAllVisits(tx, context, id);
   const [dates] = await tx.select({purgeAt: files.purgeAt}).from(files).where(eq(files.id, id));
   return {
     eraseAt: eraseDateAfterRequest(context.clock.now(), dates?.purgeAt ?? null),

@@ -1,5 +1,5 @@
 import {LIMITS, Refusal, statusAfter} from '@heemfolio/contract';
-import {and, eq, type SQL} from 'drizzle-orm';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import type {JsonText} from '../http/handlers';
@@ -8,30 +8,41 @@ import {removeLooseObjects} from '../media/looseObjects';
 import {releaseMedia} from '../media/releaseMedia';
 import {findFile} from './findFile';
 import {readFileJson, type Reader} from './readFile';
+import {placeholdersFor, statement} from './statement';
 import {files} from './tables';
+
+const lockActiveUser = statement<{userId: string}>(
+  'lock_active_user',
+  () => sql`select from ${users}
+    where ${users.id} = ${sql.placeholder('userId')} and ${users.deletedAt} is null
+    for no key update`,
+);
+
+const insertDraft = statement<typeof files.$inferInsert>('insert_draft', db =>
+  db
+    .insert(files)
+    .values(placeholdersFor('id', 'ownerId', 'wrappedKey', 'createdAt', 'updatedAt'))
+    .onConflictDoNothing(),
+);
+
+const selectDraftIds = statement<{ownerId: string}>(
+  'select_draft_ids',
+  () => sql`select ${files.id} from ${files}
+    where ${files.ownerId} = ${sql.placeholder('ownerId')} and ${files.status} = 'draft'`,
+);
 
 export async function createDraft(context: Context, owner: Reader, id: string): Promise<JsonText> {
   const now = context.clock.now();
   const wrappedKey = newWrappedKey(context.settings.mediaKey);
   await context.db.transaction(async tx => {
-    // The owner's row orders parallel creations, and a creation against the account's deletion.
-    const [account] = await tx
-      .select({deletedAt: users.deletedAt})
-      .from(users)
-      .where(eq(users.id, owner.id))
-      .for('no key update');
-    if (account?.deletedAt !== null) {
+    // This lock serialises concurrent creations, and a creation with the account's deletion.
+    const [activeUser] = await lockActiveUser(tx, {userId: owner.id});
+    if (!activeUser) {
       throw new Refusal('session_ended');
     }
-    await tx
-      .insert(files)
-      .values({id, ownerId: owner.id, wrappedKey, createdAt: now, updatedAt: now})
-      .onConflictDoNothing();
-    const drafts = await tx.$count(
-      files,
-      and(eq(files.ownerId, owner.id), eq(files.status, 'draft')),
-    );
-    if (drafts > LIMITS.serverDrafts) {
+    await insertDraft(tx, {id, ownerId: owner.id, wrappedKey, createdAt: now, updatedAt: now});
+    const drafts = await selectDraftIds(tx, {ownerId: owner.id});
+    if (drafts.length > LIMITS.serverDrafts) {
       throw new Refusal('too_many_drafts');
     }
   });

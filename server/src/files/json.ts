@@ -1,5 +1,6 @@
-import {is, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
-import {PgTimestamp} from 'drizzle-orm/pg-core';
+import {getTableColumns, is, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {toSnakeCase} from 'drizzle-orm/casing';
+import {PgTimestamp, type PgTable} from 'drizzle-orm/pg-core';
 
 // PostgreSQL builds the answers, so that Node neither parses nor prints them.
 
@@ -30,6 +31,19 @@ export function jsonRow<Shape>(fields: JsonFields<Shape>, rest = sql``): SQL {
 /** The rows that `rest` (`from … order by …`) finds, as a JSON array. */
 export function jsonRows<Shape>(fields: JsonFields<Shape>, rest: SQL): SQL {
   return sql`array_to_json(array(select item from (${selectAs(fields, rest)}) item))`;
+}
+
+/**
+ * Inserts `rows`, a jsonb array of complete rows with camelCase keys. Unlike a VALUES list, the SQL
+ * is the same for any row count, so it can be prepared.
+ */
+export function insertJsonRows(table: PgTable, rows: SQL): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const definitions = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`insert into ${table} ${names} select * from jsonb_to_recordset(${rows}) as ${definitions}`;
 }
 
 /** The columns that go into an answer under their own names. */

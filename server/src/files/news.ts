@@ -1,32 +1,11 @@
-import type {NewsKind, Role} from '@heemfolio/contract';
+import type {Role} from '@heemfolio/contract';
 import {sql, type Placeholder, type SQL} from 'drizzle-orm';
 import type {Context} from '../context';
 import {rowsOfFile} from './fileJson';
 import {lockFile} from './findFile';
 import {literal} from './json';
 import type {Reader} from './readFile';
-import {statement} from './statement';
 import {fileNews, fileReaders} from './tables';
-
-export const flagNews = statement<{
-  fileId: string;
-  audience: Role;
-  kind: NewsKind;
-  version: number;
-}>('flag_news', db =>
-  db
-    .insert(fileNews)
-    .values({
-      fileId: sql.placeholder('fileId'),
-      audience: sql.placeholder('audience'),
-      kind: sql.placeholder('kind'),
-      fileVersion: sql.placeholder('version'),
-    })
-    .onConflictDoUpdate({
-      target: [fileNews.fileId, fileNews.audience, fileNews.kind],
-      set: {fileVersion: sql`excluded.file_version`},
-    }),
-);
 
 /** The kinds of news that the reader has not seen, for the file that the outer query is on. */
 export function unseenNews(role: Role, readerId: string | Placeholder): SQL {

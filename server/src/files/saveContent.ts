@@ -1,6 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {afterListing, refuseFaults, slotFaults, type FileContent} from '@heemfolio/contract';
-import {and, eq, notInArray} from 'drizzle-orm';
-import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
+import {and, eq, notInArray, sql} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
@@ -8,23 +8,30 @@ import {removeLooseObjects} from '../media/looseObjects';
 import {releaseMedia} from '../media/releaseMedia';
 import {documents, media, photos} from '../media/tables';
 import {changeFile} from './changeFile';
+import {insertJsonRows, literal} from './json';
 import type {Reader} from './readFile';
+import {statement} from './statement';
 import {orientations, properties, rooms, slots, type FileRow} from './tables';
 
 interface Items {
-  photos: (typeof photos.$inferInsert)[];
-  documents: (typeof documents.$inferInsert)[];
+  photos: (typeof photos.$inferSelect)[];
+  documents: (typeof documents.$inferSelect)[];
 }
 
-async function insertAll<Table extends PgTable>(
-  tx: Transaction,
-  table: Table,
-  rows: PgInsertValue<Table>[],
-): Promise<void> {
-  if (rows.length > 0) {
-    await tx.insert(table).values(rows);
-  }
-}
+const CONTENT_TABLES = {properties, orientations, slots, rooms, photos, documents};
+
+type ContentRows = {
+  [Name in keyof typeof CONTENT_TABLES]: (typeof CONTENT_TABLES)[Name]['$inferSelect'][];
+};
+
+const insertContentRows = statement<{rows: ContentRows}>('insert_content', () => {
+  const inserts = Object.entries(CONTENT_TABLES).map(([name, table]) => {
+    const tableRows = sql`(select rows -> ${literal(name)} from input)`;
+    return sql`${sql.identifier(`new_${name}`)} as (${insertJsonRows(table, tableRows)})`;
+  });
+  return sql`with input as (select ${sql.placeholder('rows')}::jsonb as rows),
+    ${sql.join(inserts, sql`, `)} select`;
+});
 
 async function clearContent(tx: Transaction, fileId: string): Promise<Items> {
   const earlier = {
@@ -43,7 +50,7 @@ function itemsOf(fileId: string, content: FileContent, earlier: Items): Items {
   return {
     photos: content.rooms.flatMap(room =>
       room.photos.map((photo, position) => ({
-        ...earlierPhotos.get(photo.id),
+        ...(earlierPhotos.get(photo.id) ?? {mediaRef: null, width: 0, height: 0}),
         ...photo,
         fileId,
         roomId: room.id,
@@ -52,24 +59,34 @@ function itemsOf(fileId: string, content: FileContent, earlier: Items): Items {
     ),
     documents: content.documents.map((document, position) => {
       const held = earlier.documents.find(({id}) => id === document.id);
-      return {...document, ...afterListing(document, held), fileId, position};
+      return {
+        ...document,
+        ...afterListing(document, held),
+        fileId,
+        position,
+        note: null,
+        verdict: null,
+        rejectionReason: null,
+      };
     }),
   };
 }
 
 async function insertContent(tx: Transaction, fileId: string, content: FileContent, items: Items) {
-  const sides = content.orientations.map(({capturedAt, ...side}) => ({
-    ...side,
-    fileId,
-    capturedAt: capturedAt === null ? null : new Date(capturedAt),
-  }));
-  const ofFile = <Row>(row: Row) => ({...row, fileId});
-  await insertAll(tx, properties, [ofFile(content.property)]);
-  await insertAll(tx, orientations, sides);
-  await insertAll(tx, slots, content.slots.map(ofFile));
-  await insertAll(tx, rooms, content.rooms.map(ofFile));
-  await insertAll(tx, photos, items.photos);
-  await insertAll(tx, documents, items.documents);
+  await insertContentRows(tx, {
+    rows: {
+      ...items,
+      properties: [{...content.property, fileId}],
+      orientations: content.orientations.map(({id = randomUUID(), capturedAt, ...orientation}) => ({
+        ...orientation,
+        id,
+        fileId,
+        capturedAt: capturedAt === null ? null : new Date(capturedAt),
+      })),
+      slots: content.slots.map(slot => ({...slot, id: randomUUID(), fileId})),
+      rooms: content.rooms.map(({photos: _photos, ...room}) => ({...room, fileId})),
+    },
+  });
 }
 
 async function dropUnlistedMedia(tx: Transaction, fileId: string, items: Items) {

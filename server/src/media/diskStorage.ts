@@ -1,4 +1,4 @@
-import {mkdir, open, readdir, rm, rmdir, type FileHandle} from 'node:fs/promises';
+import {mkdir, open, readdir, rm, rmdir, unlink, type FileHandle} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {MB} from '@heemfolio/contract';
@@ -36,7 +36,7 @@ async function namesIn(path: string): Promise<string[]> {
 export function createDiskStorage(root: string): Storage {
   async function remove(key: string) {
     const path = join(root, key);
-    await rm(path, {force: true});
+    await unlink(path).catch(ignoring('ENOENT'));
     await rmdir(dirname(path)).catch(ignoring('ENOENT', 'ENOTEMPTY'));
   }
 

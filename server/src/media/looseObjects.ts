@@ -1,5 +1,6 @@
 import {HOUR_MS, Refusal} from '@heemfolio/contract';
 import {and, eq, gt, inArray, lte, sql} from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type {Context} from '../context';
 import type {Queryable, Transaction} from '../database/connect';
 import {placeholdersFor, statement} from '../files/statement';
@@ -11,8 +12,10 @@ import {looseObjects} from './tables';
 
 /** Longer than any upload may take. */
 const WRITING_ALLOWANCE_MS = 3 * HOUR_MS;
-const CONDEMNED = new Date(0);
+/** This `sweepAt` value marks an object whose removal has begun. */
+const MARKED_FOR_REMOVAL = new Date(0);
 const SWEEP_BATCH = 100;
+const REMOVAL_CONCURRENCY = 8;
 
 interface ObjectName {
   fileId: string;
@@ -30,7 +33,12 @@ const insertLoose = statement<ObjectName & {sweepAt: Date}>('insert_loose_object
 const strikeOff = statement<{ref: string}>('strike_off_loose_object', db =>
   db
     .delete(looseObjects)
-    .where(and(eq(looseObjects.ref, sql.placeholder('ref')), gt(looseObjects.sweepAt, CONDEMNED)))
+    .where(
+      and(
+        eq(looseObjects.ref, sql.placeholder('ref')),
+        gt(looseObjects.sweepAt, MARKED_FOR_REMOVAL),
+      ),
+    )
     .returning({ref: looseObjects.ref}),
 );
 
@@ -48,24 +56,26 @@ export async function keepObject(tx: Transaction, {ref}: ObjectName): Promise<vo
 
 export async function loosenObjects(db: Queryable, objects: ObjectName[]): Promise<void> {
   if (objects.length > 0) {
-    await db.insert(looseObjects).values(objects.map(object => ({...object, sweepAt: CONDEMNED})));
+    await db
+      .insert(looseObjects)
+      .values(objects.map(object => ({...object, sweepAt: MARKED_FOR_REMOVAL})));
   }
 }
 
-async function remove({db, storage}: Context, refs: string[]): Promise<void> {
-  const isNamed = inArray(looseObjects.ref, refs);
-  const condemned = await db
+async function removeObjects({db, storage}: Context, refs: string[]): Promise<void> {
+  const markedObjects = await db
     .update(looseObjects)
-    .set({sweepAt: CONDEMNED})
-    .where(isNamed)
+    .set({sweepAt: MARKED_FOR_REMOVAL})
+    .where(inArray(looseObjects.ref, refs))
     .returning();
-  for (const object of condemned) {
-    await storage.remove(objectKey(object));
-  }
+  const limitConcurrency = pLimit(REMOVAL_CONCURRENCY);
+  await Promise.all(
+    markedObjects.map(object => limitConcurrency(() => storage.remove(objectKey(object)))),
+  );
   await db.delete(looseObjects).where(
     inArray(
       looseObjects.ref,
-      condemned.map(object => object.ref),
+      markedObjects.map(object => object.ref),
     ),
   );
 }
@@ -73,7 +83,7 @@ async function remove({db, storage}: Context, refs: string[]): Promise<void> {
 /** Removes those of `refs` that are loose. A failure is left to the sweep. */
 export async function removeLooseObjects(context: Context, refs: string[]): Promise<void> {
   if (refs.length > 0) {
-    await remove(context, refs).catch(err =>
+    await removeObjects(context, refs).catch(err =>
       context.logger.warn({err}, 'Left media for the sweep'),
     );
   }
@@ -91,7 +101,7 @@ export async function sweepLooseObjects(context: Context): Promise<number> {
     if (due.length === 0) {
       return swept;
     }
-    await remove(
+    await removeObjects(
       context,
       due.map(object => object.ref),
     );

@@ -8,7 +8,7 @@ import {
   type RoomForPhoto,
 } from '@heemfolio/contract';
 import {eq, sql} from 'drizzle-orm';
-import {withdrawProposal} from '../appointments/callOff';
+import {withdrawProposal} from '../appointments/cancellations';
 import type {Clock} from '../context';
 import {pick, selectAs} from '../files/json';
 import {placeholdersFor, statement} from '../files/statement';
