@@ -127,7 +127,7 @@ CREATE TABLE "files" (
 	"size_bytes" integer DEFAULT 0 NOT NULL,
 	"cover_media_ref" uuid,
 	"wrapped_key" "bytea" NOT NULL,
-	"search_terms" text[],
+	"search_terms" "tsvector",
 	"address_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
