@@ -119,9 +119,12 @@ describeBackends(signIn => {
     expect(await listIds(expert, {q: '27'})).toEqual([receivedFiles.at(-1)!.id]);
   });
 
-  it.each(['wilwerwiltz dalheim', `w%z' or {"a"} \\`, '%'])('finds nothing by "%s"', async q => {
-    expect(await listIds(expert, {q})).toEqual([]);
-  });
+  it.each(['wilwerwiltz dalheim', `w%z' or {"a"} \\`, '%', `'&|!:*\\`])(
+    'finds nothing by "%s"',
+    async q => {
+      expect(await listIds(expert, {q})).toEqual([]);
+    },
+  );
 
   it.each([
     ['no timestamp', 'x'],

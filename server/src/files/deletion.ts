@@ -4,6 +4,7 @@ import {cancelAllVisits} from '../appointments/cancellations';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
+import {formatSearchVector} from '../inbox/textSearch';
 import {changeFile, recordChange} from './changeFile';
 import type {FileHead} from './findFile';
 import type {Reader} from './readFile';
@@ -20,7 +21,7 @@ async function withdraw(
   const [dates] = await tx.select({purgeAt: files.purgeAt}).from(files).where(eq(files.id, id));
   return {
     eraseAt: eraseDateAfterRequest(context.clock.now(), dates?.purgeAt ?? null),
-    searchTerms: fileNumber === null ? null : searchTermsOf({fileNumber}),
+    searchTerms: fileNumber === null ? null : formatSearchVector(searchTermsOf({fileNumber})),
   };
 }
 

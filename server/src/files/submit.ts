@@ -11,6 +11,7 @@ import {sql} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
+import {formatSearchVector} from '../inbox/textSearch';
 import {announce} from '../notifications/announce';
 import {changeFile} from './changeFile';
 import type {FileHead} from './findFile';
@@ -51,7 +52,7 @@ export function submitFile(context: Context, viewer: Reader, fileId: string): Pr
         purgeAt,
         eraseAt: purgeAt,
         coverMediaRef: coverOf(draft.rooms),
-        searchTerms: searchTermsOf({...draft, fileNumber}),
+        searchTerms: formatSearchVector(searchTermsOf({...draft, fileNumber})),
         addressKey: draft.property && addressKeyOf(draft.property),
       },
       news: 'file',

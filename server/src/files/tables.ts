@@ -17,6 +17,7 @@ import {sql} from 'drizzle-orm';
 import {
   boolean,
   check,
+  customType,
   date,
   doublePrecision,
   index,
@@ -42,6 +43,9 @@ export const accuracyEnum = pgEnum('accuracy', ACCURACIES);
 export const roomTypeEnum = pgEnum('room_type', ROOM_TYPES);
 export const halfEnum = pgEnum('half', HALVES);
 export const newsKindEnum = pgEnum('news_kind', NEWS_KINDS);
+
+/** Matched by binary search, which filters rows several times faster than `text[]` does. */
+const tsvector = customType<{data: string}>({dataType: () => 'tsvector'});
 
 function within({min, max}: {min: number; max: number}) {
   return sql.raw(`between ${min} and ${max}`);
@@ -71,7 +75,7 @@ export const files = pgTable(
     coverMediaRef: uuid(),
     /** The key of this file's media, wrapped by `MEDIA_KEY`. */
     wrappedKey: bytes().notNull(),
-    searchTerms: text().array(),
+    searchTerms: tsvector(),
     /** Set only while the file is open, for the same-address warning. */
     addressKey: text(),
     createdAt: instant().notNull(),

@@ -8,13 +8,14 @@ import {
   type FileSummary,
   type Role,
 } from '@heemfolio/contract';
-import {and, arrayContains, desc, eq, sql} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Context} from '../context';
 import {visibleTo} from '../files/readFile';
 import {statement} from '../files/statement';
 import {files} from '../files/tables';
 import type {Call} from '../http/handlers';
 import {summaryJson} from './summaryJson';
+import {matchAllWords} from './textSearch';
 
 /** Planned afresh each time: the best index depends on how common the searched words are. */
 function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
@@ -31,7 +32,7 @@ function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
         query.scope === 'mine' && viewer.role === 'expert'
           ? eq(files.assigneeId, viewer.id)
           : undefined,
-        words.length > 0 ? arrayContains(files.searchTerms, words) : undefined,
+        words.length > 0 ? matchAllWords(words) : undefined,
         cursor && sql`(${listedAt}, ${files.id}) < ${cursor}`,
       ),
     )
