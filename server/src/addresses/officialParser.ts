@@ -17,6 +17,10 @@ function splitLine(line: string, delimiter: string | undefined) {
   if (line.includes('\ufffd')) {
     throw new AddressListError('the text is not UTF-8; save the file as "CSV UTF-8"');
   }
+  // Nearly every row is unquoted, and Papa.parse builds a new parser on each call.
+  if (delimiter && !line.includes('"')) {
+    return {cells: line.split(delimiter), delimiter};
+  }
   const {data, errors, meta} = Papa.parse<string[]>(line, {delimiter, newline: '\n'});
   if (errors.some(error => error.type === 'Quotes')) {
     throw new AddressListError('a quotation mark is misplaced or not closed on this line');
