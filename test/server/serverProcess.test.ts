@@ -1,13 +1,14 @@
-import {execFileSync, spawn} from 'node:child_process';
+import {spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
-import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import https from 'node:https';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
 import {json, text} from 'node:stream/consumers';
+import {generate} from 'selfsigned';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {TEST_ENVIRONMENT} from './support/environment';
 import {startTestServer, type TestServer} from './support/testServer';
@@ -46,10 +47,15 @@ async function waitForListeningPort(log: Readable): Promise<number> {
 async function createSelfSignedCertificate() {
   const directory = await mkdtemp(join(tmpdir(), 'heemfolio-tls-'));
   onTestFinished(() => rm(directory, {recursive: true}));
-  const command =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout key.pem -out cert.pem';
-  execFileSync('openssl', command.split(' '), {cwd: directory, stdio: 'ignore'});
-  return {certFile: join(directory, 'cert.pem'), keyFile: join(directory, 'key.pem')};
+  const pems = await generate([{name: 'commonName', value: 'localhost'}], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+  });
+  const certFile = join(directory, 'cert.pem');
+  const keyFile = join(directory, 'key.pem');
+  await writeFile(certFile, pems.cert);
+  await writeFile(keyFile, pems.private);
+  return {certFile, keyFile};
 }
 
 test('the server terminates TLS with TLS_CERT_FILE and TLS_KEY_FILE', async () => {

@@ -66,7 +66,7 @@ export function createClient(
   const send: Client['send'] = (name, {params = {}, query, body, file} = {}) => {
     const {method, path, transfer}: CallDefinition = CALLS[name];
     const search = query ? `?${new URLSearchParams(definedEntries(query))}` : '';
-    return request(path.replace(/:(\w+)/g, (_, param) => params[param]) + search, {
+    return request(path.replace(/:(\w+)/g, (_, param) => String(params[param])) + search, {
       method: method.toUpperCase(),
       ...(transfer === 'upload'
         ? {body: multipart(body, file)}

@@ -116,7 +116,6 @@ export async function startTestServer(options: Options = {}) {
     logs,
     query,
     waitForJobs,
-    settle: waitForJobs,
     anonymous: createClient(url),
     signInOwner: (person?: Person) => signIn('owner', person),
     signInExpert: (person?: Person) => signIn('expert', person),
