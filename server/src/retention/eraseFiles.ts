@@ -1,4 +1,5 @@
 import {and, eq, inArray, isNull, type SQL} from 'drizzle-orm';
+import pLimit from 'p-limit';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
@@ -7,14 +8,11 @@ import {queueMails} from '../mail/outbox';
 import {BATCH_SIZE, inBatches} from './batches';
 import {writeLedger} from './ledger';
 
-const FOLDERS_AT_ONCE = 4;
+const REMOVAL_CONCURRENCY = 4;
 
-async function removeFolders({storage}: Context, ids: string[]): Promise<void> {
-  for (let start = 0; start < ids.length; start += FOLDERS_AT_ONCE) {
-    await Promise.all(
-      ids.slice(start, start + FOLDERS_AT_ONCE).map(id => storage.removeFolder(id)),
-    );
-  }
+async function removeMedia({storage}: Context, fileIds: string[]): Promise<void> {
+  const limit = pLimit(REMOVAL_CONCURRENCY);
+  await Promise.all(fileIds.map(fileId => limit(() => storage.removeFolder(fileId))));
 }
 
 /** The rows go last, so whatever a crash interrupts is found and finished by the next run. */
@@ -33,7 +31,7 @@ async function eraseBatch(tx: Transaction, context: Context, which: SQL[]): Prom
 
   const ids = batch.map(file => file.id);
   await writeLedger(context, 'files', ids);
-  await removeFolders(context, ids);
+  await removeMedia(context, ids);
 
   const confirmations = batch
     .filter(file => file.status === 'deletion_requested' && file.userId !== null)
