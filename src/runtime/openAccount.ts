@@ -149,6 +149,7 @@ export async function openAccount({
     /** At launch, in the foreground and whenever the network changes. */
     resume(isOnline: boolean): void {
       queue.resume(isOnline);
+      void drafts.reloadDamaged();
       void drafts.saveAgain();
       removeExpiredCopies().catch(onError);
       if (isOnline) {

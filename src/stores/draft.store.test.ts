@@ -1,6 +1,7 @@
 import {beforeEach, describe, expect, test, vi} from 'vitest';
-import {createDraft} from '../../test/app/support/scenarios';
+import {createDraft, launchWithFailingReads} from '../../test/app/support/scenarios';
 import {startSignedInApp, type TestApp} from '../../test/app/support/testApp';
+import type {DraftRoom} from '../types/draft.types';
 import {troubleOf} from './draft.store';
 
 let app: TestApp;
@@ -75,6 +76,36 @@ describe('on a full disk', () => {
     await app.clock.advanceUntil(() => getTrouble(id) === undefined);
     await app.launch();
     expect(readNote(id)).toBe('Two heirs');
+  });
+});
+
+describe('after a transient read failure at launch', () => {
+  let id: string;
+
+  const countRooms = () => app.account.drafts.read(id)?.rooms.length;
+
+  beforeEach(async () => {
+    id = (await createDraft(app)).id;
+    await launchWithFailingReads(app);
+  });
+
+  test('the draft keeps its media', () => {
+    expect(getTrouble(id)).toBe('damaged');
+    expect(app.phone.files.size).toBe(3);
+  });
+
+  test('foregrounding restores the draft', async () => {
+    void app.runtime.resume();
+    await app.clock.advanceBy(1_000);
+    expect(getTrouble(id)).toBeUndefined();
+    expect(countRooms()).toBe(1);
+  });
+
+  test('a change applies to the stored section instead of overwriting it', async () => {
+    const attic: DraftRoom = {id: 'attic', name: 'Attic', roomType: 'attic', photos: []};
+    await app.waitFor(app.account.drafts.change(id, 'rooms', rooms => [...rooms, attic]));
+    await app.launch();
+    expect(countRooms()).toBe(2);
   });
 });
 

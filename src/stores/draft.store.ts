@@ -98,11 +98,25 @@ export async function openDraftStore(parts: DraftStoreParts) {
     await Promise.all([...new Set([...keys, ...store.getState().unsavedKeys])].map(save));
   }
 
+  /** A failed read may have been transient, with the section still intact on disk. */
+  async function reloadDamagedSection(key: string): Promise<void> {
+    const stored = await shelf.records.read(key, storedSectionSchema);
+    const [id, section] = partsOf(key);
+    const {drafts, damagedKeys} = store.getState();
+    if (stored && drafts[id] && damagedKeys.includes(key)) {
+      store.setState({
+        drafts: {...drafts, [id]: {...drafts[id], [section]: stored[section]}},
+        damagedKeys: damagedKeys.filter(other => other !== key),
+      });
+    }
+  }
+
   return {
     store,
     read,
     folderOf: (id: string) => shelf.within(id).folder,
     saveAgain: () => saveWithUnsaved(),
+    reloadDamaged: () => Promise.all(store.getState().damagedKeys.map(reloadDamagedSection)),
     /** A queued submission keeps its media even if a full disk kept its draft from being stored. */
     sweep: (isQueued: (id: string) => boolean) =>
       shelf.sweep(id => read(id) !== undefined || isQueued(id)),
@@ -117,12 +131,16 @@ export async function openDraftStore(parts: DraftStoreParts) {
       return id;
     },
 
-    /** Takes effect at once; the promise ends with the write, and never rejects. */
+    /** Synchronous in memory unless `section` is damaged. Resolves after the write; never rejects. */
     async change<Section extends DraftSection>(
       id: string,
       section: Section,
       update: (value: DraftSections[Section]) => DraftSections[Section],
     ): Promise<void> {
+      const key = `${id}/${section}`;
+      if (store.getState().damagedKeys.includes(key)) {
+        await reloadDamagedSection(key);
+      }
       const draft = read(id);
       const value = draft && update(draft[section]);
       if (draft && value !== draft[section]) {
@@ -130,7 +148,7 @@ export async function openDraftStore(parts: DraftStoreParts) {
           drafts: {...drafts, [id]: {...draft, [section]: value, updatedAt: timestamp()}},
           untouchedId: untouchedId === id ? null : untouchedId,
         }));
-        await saveWithUnsaved(`${id}/${section}`);
+        await saveWithUnsaved(key);
       }
     },
 

@@ -42,8 +42,22 @@ export async function openJobStore(shelf: Shelf) {
     }
   }
 
+  /** A failed read may have been transient, with the job still intact on disk. */
+  async function reloadUnreadable(): Promise<void> {
+    for (const fileId of store.getState().unreadableIds) {
+      const job = await records.read(fileId, jobSchema);
+      if (job) {
+        store.setState(({jobs, unreadableIds}) => ({
+          jobs: {[fileId]: job, ...jobs},
+          unreadableIds: unreadableIds.filter(id => id !== fileId),
+        }));
+      }
+    }
+  }
+
   return {
     store,
+    reloadUnreadable,
     read,
     put,
     change,
@@ -72,6 +86,7 @@ export async function openJobStore(shelf: Shelf) {
     },
 
     async dismissUnreadable(): Promise<void> {
+      await reloadUnreadable();
       const {unreadableIds} = store.getState();
       store.setState({unreadableIds: []});
       await Promise.all(unreadableIds.map(fileId => put(fileId, read(fileId))));

@@ -168,6 +168,7 @@ export function createQueue(parts: QueueParts) {
         }));
       }
       sender.resume(isOnline);
+      void jobs.reloadUnreadable().then(sender.startDueTasks);
     },
   };
 }

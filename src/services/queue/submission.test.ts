@@ -7,6 +7,7 @@ import {
   createReceivedFile,
   getSending,
   getServerFile,
+  launchWithFailingReads,
   listHashes,
   listServerHashes,
   submitDraft,
@@ -262,6 +263,14 @@ describe('storage faults', () => {
     await submitDraft(app, draft);
     await app.waitForEmptyQueue();
     expect(await listServerHashes(app, draft.id)).toEqual(listHashes(draft.media));
+  });
+
+  test('a job that a transient read failure hid is sent after foregrounding', async () => {
+    const draft = await createQueuedFile(app);
+    await launchWithFailingReads(app);
+    void app.runtime.resume();
+    await app.clock.advanceBy(MINUTE_MS);
+    expect(await getServerStatus(draft.id)).toBe('received');
   });
 
   test('a draft that lost its job is deleted once the server lists it as received', async () => {

@@ -1,11 +1,22 @@
 import {DAY_MS, DOCUMENT_TYPE, type ValuationFile} from '@heemfolio/contract';
 import {randomUUID} from 'node:crypto';
+import {vi} from 'vitest';
 import type {Backend} from '../../../src/api/backend';
 import {sendingOf} from '../../../src/services/queue/sendingOf';
 import type {LocalMedia} from '../../../src/types/media.types';
 import {sha256Of} from '../fakeDevice';
 import {writeDraft, writePdf, type DraftFixture, type DraftMediaBytes} from './draftFixtures';
 import type {TestApp} from './testApp';
+
+/** Every storage read fails during the launch, and succeeds again afterwards. */
+export async function launchWithFailingReads(app: TestApp): Promise<void> {
+  const get = vi.spyOn(app.phone.storage, 'get').mockImplementation(() => {
+    throw new Error('Storage read failed');
+  });
+  await app.launch();
+  await app.clock.advanceBy(1_000);
+  get.mockRestore();
+}
 
 export function createDraft(app: TestApp, bytes: DraftMediaBytes = {}) {
   return app.waitFor(writeDraft(app.account.drafts, app.phone, bytes));

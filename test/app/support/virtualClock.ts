@@ -2,7 +2,7 @@ import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 import {vi} from 'vitest';
 
 const START_TIME = Date.parse('2027-03-15T09:00:00Z');
-const MAX_EVENTS_PER_WAIT = 100_000;
+const MAX_EVENTS_PER_WAIT = 10_000;
 
 interface Timer {
   dueAt: number;
