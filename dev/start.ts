@@ -4,7 +4,7 @@ import {SAMPLE_EXPERT_EMAILS} from './samples/accounts';
 import {seed} from './samples/seed';
 import {connectTo} from './server/connection';
 import {createDatabase, devDatabaseUrl} from './server/database';
-import {devMediaFolder} from './server/mediaFolder';
+import {getDevMediaDirectory} from './server/mediaDirectory';
 import {DEV_PORT} from './server/previewServer';
 import {exitWith} from './server/setupProblem';
 import {startStack} from './server/stack';
@@ -12,8 +12,8 @@ import {startStack} from './server/stack';
 async function start() {
   const databaseUrl = devDatabaseUrl();
   await createDatabase(databaseUrl);
-  const mediaFolder = devMediaFolder(databaseUrl);
-  const {origin, server} = await startStack({port: DEV_PORT, databaseUrl, mediaFolder});
+  const mediaDirectory = getDevMediaDirectory(databaseUrl);
+  const {origin, server} = await startStack({port: DEV_PORT, databaseUrl, mediaDirectory});
 
   if ((await server.context.db.$count(users)) === 0) {
     console.log('Adding the sample accounts and files…');

@@ -7,7 +7,11 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin-top: 40vh; text-align: center; font-family: sans-serif">
+        Starting Heemfolio…
+      </p>
+    </div>
     <script type="module" src="./withServer.ts"></script>
   </body>
 </html>

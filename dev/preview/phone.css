@@ -60,6 +60,18 @@
   min-height: 0;
   overflow: clip;
   contain: paint;
+  anchor-name: --screen;
+}
+
+/* react-native-web appends each <Modal> to the body; this keeps it inside the phone frame. */
+@supports (position-anchor: --screen) {
+  body:has(.side-by-side) > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    position-anchor: --screen;
+    inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
+    border-radius: 0 0 30px 30px;
+    contain: paint;
+  }
 }
 
 /* Lays <Text> out as Yoga does: it shrinks only when asked to, and then even below its longest word. */
@@ -67,6 +79,11 @@
   flex-shrink: 0;
   min-width: 0;
   max-width: 100%;
+}
+
+/* react-native-web ignores the tab labels' `maxFontSizeMultiplier`. */
+[role='tablist'] {
+  --max-text-scale: 1.3;
 }
 
 .status-bar {

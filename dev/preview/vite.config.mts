@@ -32,7 +32,8 @@ const scalableText: PostcssPlugin = {
     sheet.walkDecls(/^(font-size|line-height)$/, rule => {
       if (/^[\d.]+px$/.test(rule.value)) {
         const maxSize = rule.prop === 'font-size' ? '38px' : '48px';
-        rule.value = `clamp(${rule.value}, ${rule.value} * var(--text-scale, 1), ${maxSize})`;
+        const scale = 'min(var(--text-scale, 1), var(--max-text-scale, 2))';
+        rule.value = `clamp(${rule.value}, ${rule.value} * ${scale}, ${maxSize})`;
       }
     });
   },
@@ -47,7 +48,10 @@ export default defineConfig({
   plugins: [react({jsxImportSource: 'nativewind'}), worklets],
   define: {__DEV__: 'true', global: 'globalThis'},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
-  optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
+  optimizeDeps: {
+    entries: ['withServer.ts', 'inMemory.ts'],
+    rolldownOptions: {moduleTypes, resolve: {extensions}},
+  },
   css: {
     postcss: {
       plugins: [tailwind(join(import.meta.dirname, '../../tailwind.config.js')), scalableText],

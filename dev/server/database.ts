@@ -48,14 +48,17 @@ function describeError(error: NodeJS.ErrnoException, {host, port, user}: pg.Clie
     : `Cannot connect to PostgreSQL at ${host}:${port} (${error.code ?? error.message}).`;
 }
 
-async function withAdminClient(url: string, action: (client: pg.Client) => Promise<unknown>) {
+async function withAdminClient<Result>(
+  url: string,
+  action: (client: pg.Client) => Promise<Result>,
+) {
   const client = new pg.Client({
     connectionString: withDatabaseName(url, 'postgres'),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   try {
     await client.connect();
-    await action(client);
+    return await action(client);
   } catch (error) {
     throw new SetupProblem(`${describeError(error as Error, client)}\n\n${ADVICE}`);
   } finally {
@@ -64,19 +67,23 @@ async function withAdminClient(url: string, action: (client: pg.Client) => Promi
 }
 
 /** Does nothing when the database exists. */
-export function createDatabase(url: string): Promise<void> {
-  const name = databaseName(url);
-  return withAdminClient(url, async client => {
-    const {rowCount} = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
-    if (rowCount === 0) {
-      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
-    }
-  });
+export async function createDatabase(url: string): Promise<void> {
+  if (!(await databaseExists(url))) {
+    const name = pg.escapeIdentifier(databaseName(url));
+    await withAdminClient(url, client => client.query(`CREATE DATABASE ${name}`));
+  }
 }
 
-export function dropDatabase(url: string): Promise<void> {
+export async function databaseExists(url: string): Promise<boolean> {
+  const {rowCount} = await withAdminClient(url, client =>
+    client.query('SELECT FROM pg_database WHERE datname = $1', [databaseName(url)]),
+  );
+  return rowCount === 1;
+}
+
+export async function dropDatabase(url: string): Promise<void> {
   const name = pg.escapeIdentifier(databaseName(url));
-  return withAdminClient(url, client =>
+  await withAdminClient(url, client =>
     client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   );
 }

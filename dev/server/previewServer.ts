@@ -11,7 +11,7 @@ const AS_TLS_PROXY = {'X-Forwarded-Proto': 'https'};
 interface PreviewOptions {
   port: number;
   /** Serves this build instead of the live sources. */
-  buildFolder?: string;
+  buildDirectory?: string;
   /** Everything outside `/preview/` is passed on to it, so that one address serves both. */
   apiUrl?: string;
   plugins: Plugin[];
@@ -36,7 +36,7 @@ export async function buildPreview(outDir: string): Promise<void> {
   await build({configFile, build: {outDir, emptyOutDir: true}});
 }
 
-export async function servePreview({port, buildFolder, apiUrl, plugins}: PreviewOptions) {
+export async function servePreview({port, buildDirectory, apiUrl, plugins}: PreviewOptions) {
   const {createServer, preview} = await import('vite');
   const server = {
     host: '127.0.0.1',
@@ -46,8 +46,8 @@ export async function servePreview({port, buildFolder, apiUrl, plugins}: Preview
   };
   const config: InlineConfig = {configFile, plugins, server, preview: server};
   try {
-    await (buildFolder
-      ? preview({...config, build: {outDir: buildFolder}})
+    await (buildDirectory
+      ? preview({...config, build: {outDir: buildDirectory}})
       : (await createServer(config)).listen());
   } catch (error) {
     throw /already in use/.test(String(error))

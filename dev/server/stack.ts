@@ -13,12 +13,17 @@ const devKey = (use: string) =>
 export interface StackOptions {
   port: number;
   databaseUrl: string;
-  mediaFolder: string;
-  buildFolder?: string;
+  mediaDirectory: string;
+  buildDirectory?: string;
 }
 
 /** The real server, a mailbox and the preview, behind one loopback address. */
-export async function startStack({port, databaseUrl, mediaFolder, buildFolder}: StackOptions) {
+export async function startStack({
+  port,
+  databaseUrl,
+  mediaDirectory,
+  buildDirectory,
+}: StackOptions) {
   const origin = `http://localhost:${port}`;
   const {smtpUrl, readMail} = await startMailbox();
   const settings = readSettings({
@@ -30,7 +35,7 @@ export async function startStack({port, databaseUrl, mediaFolder, buildFolder}: 
     MAIL_FROM: 'Sample Valuations <valuations@example.com>',
     TOKEN_SECRET: devKey('tokens'),
     MEDIA_KEY: devKey('media'),
-    MEDIA_DIR: mediaFolder,
+    MEDIA_DIR: mediaDirectory,
     ADDRESS_LIST: process.env.ADDRESS_LIST || 'dev/sampleAddresses.csv',
     FIRM_NAME: 'Sample Valuations',
     FIRM_CONTACT: 'privacy@example.com',
@@ -39,6 +44,6 @@ export async function startStack({port, databaseUrl, mediaFolder, buildFolder}: 
   const server = await createServer(await openParts(settings));
   const listener = await server.listen();
   const apiUrl = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-  await servePreview({port, buildFolder, apiUrl, plugins: [mailboxPage(readMail)]});
+  await servePreview({port, buildDirectory, apiUrl, plugins: [mailboxPage(readMail)]});
   return {origin, server};
 }

@@ -27,6 +27,10 @@ export const calendar: Calendar = {
     simulator.setState({calendarEvents: [...without(calendarEvents, eventId), saved]});
     return {outcome: 'saved', eventId: saved.id};
   },
+  async hasEvent(eventId) {
+    const {calendar: permission, calendarEvents} = simulator.getState();
+    return permission === 'granted' && calendarEvents.some(({id}) => id === eventId);
+  },
   async remove(eventId) {
     const {calendar: permission, calendarEvents} = simulator.getState();
     if (permission === 'granted') {

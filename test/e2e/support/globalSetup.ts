@@ -7,8 +7,8 @@ export default async function buildOnce() {
   if (process.env.PREVIEW_BUILD) {
     return undefined;
   }
-  const folder = await mkdtemp(join(tmpdir(), 'heemfolio-preview-'));
-  await buildPreview(folder);
-  process.env.PREVIEW_BUILD = folder;
-  return () => rm(folder, {recursive: true});
+  const buildDirectory = await mkdtemp(join(tmpdir(), 'heemfolio-preview-'));
+  await buildPreview(buildDirectory);
+  process.env.PREVIEW_BUILD = buildDirectory;
+  return () => rm(buildDirectory, {recursive: true});
 }

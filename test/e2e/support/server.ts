@@ -14,7 +14,7 @@ import {
 } from '../../../dev/server/database';
 import type {StackOptions} from '../../../dev/server/stack';
 
-async function freePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const {port} = probe.address() as AddressInfo;
@@ -22,25 +22,26 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-async function hear(child: ChildProcess, expected: string): Promise<void> {
+async function waitForMessage(child: ChildProcess, expected: string): Promise<void> {
   for await (const [message] of on(child, 'message', {close: ['exit']})) {
     if (message === expected) {
       return;
     }
   }
-  throw new Error('The server stopped; its output says why.');
+  throw new Error(`The server process exited before sending "${expected}".`);
+}
+
+export function generateDatabaseUrl(): string {
+  return withDatabaseName(devDatabaseUrl(), `heemfolio_e2e_${randomBytes(6).toString('hex')}`);
 }
 
 /** The dev stack in a process of its own, on an empty throw-away database. */
-export async function startServer(buildFolder: string) {
+export async function startServer(buildDirectory: string) {
   const options: StackOptions = {
-    buildFolder,
-    port: await freePort(),
-    databaseUrl: withDatabaseName(
-      devDatabaseUrl(),
-      `heemfolio_e2e_${randomBytes(6).toString('hex')}`,
-    ),
-    mediaFolder: await mkdtemp(join(tmpdir(), 'heemfolio-media-')),
+    buildDirectory,
+    port: await findFreePort(),
+    databaseUrl: generateDatabaseUrl(),
+    mediaDirectory: await mkdtemp(join(tmpdir(), 'heemfolio-media-')),
   };
   const origin = `http://localhost:${options.port}`;
   let child: ChildProcess;
@@ -48,7 +49,7 @@ export async function startServer(buildFolder: string) {
   function launch() {
     const execArgv = ['--import', 'tsx'];
     child = fork(join(__dirname, 'serverProcess.ts'), [JSON.stringify(options)], {execArgv});
-    return hear(child, 'ready');
+    return waitForMessage(child, 'ready');
   }
 
   async function kill() {
@@ -60,7 +61,7 @@ export async function startServer(buildFolder: string) {
   async function stop() {
     await kill();
     await dropDatabase(options.databaseUrl);
-    await rm(options.mediaFolder, {recursive: true});
+    await rm(options.mediaDirectory, {recursive: true});
   }
 
   await createDatabase(options.databaseUrl);
@@ -78,7 +79,7 @@ export async function startServer(buildFolder: string) {
     restart: () => kill().then(launch),
     addExpert(email: string) {
       child.send(email);
-      return hear(child, email);
+      return waitForMessage(child, email);
     },
   };
 }
