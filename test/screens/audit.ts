@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 import {en} from '../../src/i18n/locales/en';
 import {findLayoutDefects} from './layoutAudit';
 

@@ -3,33 +3,30 @@ import {declareFlowTests, FLOWS} from './catalogue';
 import {OUTPUT_DIRECTORY, type Options} from './options';
 import {applyVariant, waitForStableLayout} from './variant';
 
-const MAX_HEIGHT = 6_000;
 const MAX_RESIZE_COUNT = 3;
 
 const options: Options = JSON.parse(process.env.SCREENS_OPTIONS!);
 
-/** Runs in the page: how much taller the topmost layer's content is than its scroll view. */
-function measureHiddenHeight(): number {
-  const modal = document.querySelector('body > div:not(#root) [aria-modal]');
-  const scrollViews = [...(modal ?? document).querySelectorAll('div')].filter(
-    element =>
-      /auto|scroll/.test(getComputedStyle(element).overflowY) &&
-      !element.closest('[aria-hidden="true"], .pdf-pages'),
-  );
-  return Math.max(0, ...scrollViews.map(view => view.scrollHeight - view.clientHeight));
+/** Runs in the page. Makes the phone taller by what its scroll view hides, and returns that height. */
+function growPhone(phone: HTMLElement): number {
+  const isCoveredByModal = document.querySelector('body > div:not(#root) [aria-modal]') !== null;
+  const hiddenHeights = [...phone.querySelectorAll('div')]
+    .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
+    .filter(view => !isCoveredByModal && !view.closest('[aria-hidden="true"], .pdf-pages'))
+    .map(view => view.scrollHeight - view.clientHeight);
+  const addedHeight = Math.max(0, ...hiddenHeights);
+  phone.style.cssText = `position: absolute; height: ${phone.offsetHeight + addedHeight}px`;
+  return addedHeight;
 }
 
-/** The app scrolls inside its window, so `fullPage` would capture only the first screenful. */
-async function growViewportToContent(page: Page): Promise<void> {
-  for (let resizeCount = 0; resizeCount < MAX_RESIZE_COUNT; resizeCount++) {
-    const hiddenHeight = await page.evaluate(measureHiddenHeight);
-    if (hiddenHeight <= 1) {
-      return;
-    }
-    const {width, height} = page.viewportSize()!;
-    await page.setViewportSize({width, height: Math.min(height + hiddenHeight, MAX_HEIGHT)});
+/** The window keeps its height, so that layouts which depend on it stay as on the phone. */
+async function captureWholeScreen(page: Page, path: string): Promise<void> {
+  const phone = page.locator('.preview');
+  for (let count = 0; count < MAX_RESIZE_COUNT && (await phone.evaluate(growPhone)) > 1; count++) {
     await waitForStableLayout(page);
   }
+  await page.screenshot({path, fullPage: true, style: '.status-bar button {display: none}'});
+  await phone.evaluate(element => element.removeAttribute('style'));
 }
 
 const flowNames = Object.keys(FLOWS).filter(flowName =>
@@ -47,9 +44,8 @@ declareFlowTests(flowNames, async (page, stateName) => {
     for (const width of options.width) {
       for (const textSize of options['text-size']) {
         await applyVariant(page, {language, width, textScale: textSize / 100});
-        await growViewportToContent(page);
         const path = `${OUTPUT_DIRECTORY}/${language}-${width}-${textSize}/${stateName}.png`;
-        await page.screenshot({path, style: '.status-bar button {display: none}'});
+        await captureWholeScreen(page, path);
       }
     }
   }

@@ -1,6 +1,8 @@
 import type {Language} from '@heemfolio/contract';
 import {expect, type Page} from '@playwright/test';
 
+const LAYOUT_TIMEOUT_MS = 20_000;
+
 export interface Variant {
   language: Language;
   width: number;
@@ -24,13 +26,19 @@ export async function waitForContent(page: Page): Promise<void> {
   );
 }
 
-/** Waits until fonts and images have loaded and no element has moved for three frames. */
+/** Waits until fonts and images have loaded and no element has moved for several frames. */
 export async function waitForStableLayout(page: Page): Promise<void> {
-  await page.evaluate(async () => {
+  await page.evaluate(async timeoutMs => {
+    // A sheet measures itself in several passes, and does not move between them.
+    const requiredFrameCount = document.querySelector('[role="dialog"]') ? 8 : 3;
+    const deadline = Date.now() + timeoutMs;
     let previousLayout = '';
-    for (let stableFrameCount = 0; stableFrameCount < 3;) {
+    for (let stableFrameCount = 0; stableFrameCount < requiredFrameCount;) {
+      if (Date.now() > deadline) {
+        throw new Error(`The layout was still changing after ${timeoutMs} ms.`);
+      }
       await new Promise(requestAnimationFrame);
-      const layout = [...document.querySelectorAll('[dir], [role], img')]
+      const layout = [...document.querySelectorAll('div')]
         .map(element => element.getBoundingClientRect())
         .map(({x, y, height}) => [x, y, height].map(Math.round))
         .join();
@@ -39,7 +47,7 @@ export async function waitForStableLayout(page: Page): Promise<void> {
       stableFrameCount = isLoaded && layout === previousLayout ? stableFrameCount + 1 : 0;
       previousLayout = layout;
     }
-  });
+  }, LAYOUT_TIMEOUT_MS);
 }
 
 export async function applyVariant(page: Page, {language, width, textScale}: Variant) {

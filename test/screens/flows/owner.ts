@@ -24,7 +24,7 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
   });
   await visitState('my-files-empty', phone.heading('No file yet'));
 
-  await phone.set({faults: {getFile: NEVER_ANSWERS}});
+  await phone.set({faults: {getFile: NEVER_ANSWERS, downloadReport: NEVER_ANSWERS}});
   const accounts = {owner, expert};
   const [deletedFile, reportedFile, file] = await Promise.all([
     newFile({...accounts, status: 'deletion_requested', content: {property: PROPERTIES.shop}}),
@@ -116,7 +116,11 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
 
   await openFile(phone, reportedFile);
   await visitState('file-report-ready', phone.button('View report'));
-  await phone.button('View report').click();
+  await visitQueryStates(phone, visitState, {
+    name: 'report',
+    call: 'downloadReport',
+    openScreen: () => phone.button('View report').click(),
+  });
   await visitState('report', phone.text(/^Page 1 of/));
   await phone.button('Back').click();
   await expert.call('changeStatus', {params: {id: reportedFile.id}, body: {status: 'closed'}});
@@ -127,4 +131,7 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
   await visitState('my-files-cached', phone.text('You are offline.'));
   await openFile(phone, reportedFile);
   await visitState('file-cached', phone.button('View report'));
+
+  await phone.set({airplaneMode: false, faults: {getFile: {failure: 'not_found'}}});
+  await visitState('file-erased', phone.heading(/^This file/));
 };
