@@ -18,6 +18,11 @@ export function useOrientationAnswers(draftId: string, propertyType: PropertyTyp
     setEditing(false);
   }
 
+  function editAnswer(selected: OrientationElement) {
+    setElement(selected);
+    setEditing(true);
+  }
+
   /** "Not present" has no result to show, so it advances to the next element. */
   function saveAnswer(answer: DraftOrientation) {
     setAnswers(previous => ({...previous, [element]: answer}));
@@ -33,6 +38,6 @@ export function useOrientationAnswers(draftId: string, propertyType: PropertyTyp
     needsAnswer: isEditing || !answers[element],
     selectElement,
     saveAnswer,
-    editAnswer: () => setEditing(true),
+    editAnswer,
   };
 }

@@ -60,7 +60,7 @@ test('low calibration: the figure-eight prompt is shown and low accuracy is save
 test('a captured direction can be changed', async ({owner}) => {
   await wizard.reachStep(owner, 'orientation');
   await owner.button('Capture').click();
-  await owner.button('Change: Façade').click();
+  await owner.button('Change, Façade').click();
   await owner.button('Choose a direction').click();
   await owner.button('East').click();
   await expect(owner.text('Façade · East')).toBeVisible();

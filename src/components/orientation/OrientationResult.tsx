@@ -4,7 +4,6 @@ import type {Side} from '../../utils/orientationSides';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Text} from '../ui/Text';
-import {TextButton} from '../ui/TextButton';
 import {SideList} from './SideList';
 
 interface OrientationResultProps {
@@ -14,7 +13,7 @@ interface OrientationResultProps {
   sides: Side[];
   position: Coordinates;
   onSelect(element: OrientationElement): void;
-  onEdit(): void;
+  onEdit(element: OrientationElement): void;
 }
 
 export function OrientationResult({
@@ -30,7 +29,7 @@ export function OrientationResult({
   return (
     <>
       <Card rows>
-        <SideList sides={listedSides} position={position} />
+        <SideList sides={listedSides} position={position} onEdit={onEdit} />
       </Card>
       {nextElement && (
         <Button
@@ -39,11 +38,6 @@ export function OrientationResult({
           onPress={() => onSelect(nextElement)}
         />
       )}
-      <TextButton
-        label={t('orientation.change', {side: t(`terms.element.${element}`)})}
-        className="-my-2 self-center"
-        onPress={onEdit}
-      />
       <Text variant="caption" className="text-center">
         {t('orientation.sunCaveat')}
       </Text>

@@ -4,49 +4,80 @@ import {
   solsticesOf,
   sunHours,
   type Coordinates,
+  type OrientationElement,
 } from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {elementIcons} from '../../theme/icons';
 import type {Side} from '../../utils/orientationSides';
 import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
+import {Text} from '../ui/Text';
+import {TextButton} from '../ui/TextButton';
 
-export function SideList({sides, position}: {sides: Side[]; position: Coordinates}) {
+interface SideListProps {
+  sides: Side[];
+  position: Coordinates;
+  /** Adds a Change button to each row. */
+  onEdit?(element: OrientationElement): void;
+}
+
+export function SideList({sides, position, onEdit}: SideListProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const today = luxembourgDay(useNow());
   const {june, december} = solsticesOf(today);
 
-  function describe({element, headingDeg, accuracy, manual}: Side) {
+  function getRowTexts({element, headingDeg, accuracy, manual}: Side) {
     const name = t(`terms.element.${element}`);
     if (headingDeg === null) {
       return {title: name, subtitle: t('orientation.notPresent')};
     }
-    const hoursOn = (day: string) => format.number(sunHours(headingDeg, day, position));
-    const sun = t('orientation.sunHours', {
-      today: hoursOn(today),
-      june: hoursOn(june),
-      december: hoursOn(december),
-    });
-    const doubt = manual ? 'chosenByHand' : accuracy === 'low' && 'lowAccuracy';
     const direction = t(`terms.cardinal.${cardinalOf(headingDeg)}`);
+    if (manual) {
+      return {title: format.facts(name, direction), subtitle: t('orientation.chosenByHand')};
+    }
     return {
-      title: format.facts(name, direction, !manual && `${Math.floor(headingDeg)}°`),
-      subtitle: doubt ? `${t(`orientation.${doubt}`)}\n${sun}` : sun,
+      title: format.facts(name, direction, `${Math.floor(headingDeg)}°`),
+      subtitle: accuracy === 'low' ? t('orientation.lowAccuracy') : undefined,
     };
+  }
+
+  function formatSunHours(headingDeg: number): string {
+    const formatHours = (day: string) => format.number(sunHours(headingDeg, day, position));
+    return t('orientation.sunHours', {
+      today: formatHours(today),
+      june: formatHours(june),
+      december: formatHours(december),
+    });
   }
 
   return (
     <Divided>
       {sides.map(side => (
-        <ListRow
-          key={side.element}
-          icon={elementIcons[side.element]}
-          tone={side.headingDeg === null ? 'neutral' : 'success'}
-          {...describe(side)}
-        />
+        <View key={side.element}>
+          <ListRow
+            icon={elementIcons[side.element]}
+            tone={side.headingDeg === null ? 'neutral' : 'success'}
+            {...getRowTexts(side)}
+            actions={
+              onEdit && (
+                <TextButton
+                  label={t('orientation.change')}
+                  spokenLabel={`${t('orientation.change')}, ${t(`terms.element.${side.element}`)}`}
+                  onPress={() => onEdit(side.element)}
+                />
+              )
+            }
+          />
+          {side.headingDeg !== null && (
+            <Text variant="caption" color="secondary" className="-mt-1 pb-3">
+              {formatSunHours(side.headingDeg)}
+            </Text>
+          )}
+        </View>
       ))}
     </Divided>
   );
