@@ -1,9 +1,11 @@
 import type {Accuracy} from '@heemfolio/contract';
 import {Platform} from 'react-native';
-import {orientation, setUpdateIntervalForType} from 'react-native-sensors';
+import {magnetometer, orientation, setUpdateIntervalForType} from 'react-native-sensors';
 import type {Compass, Quaternion} from '../compass';
 
+/** Always set, because Android 12 throws at the library's default interval of zero. */
 const INTERVAL_MS = 100;
+const MAX_CALIBRATION_LEVEL = {ios: 2, android: 3};
 
 /** Core Motion's world has X north and Y west; a quarter turn about Z makes it east and north. */
 function fromCoreMotion({x, y, z, w}: Quaternion): Quaternion {
@@ -11,27 +13,24 @@ function fromCoreMotion({x, y, z, w}: Quaternion): Quaternion {
   return {x: half * (x - y), y: half * (x + y), z: half * (w + z), w: half * (w - z)};
 }
 
-/** Android counts calibration up to 3, iOS up to 2. */
-function accuracyOf(level: number): Accuracy {
-  const best = Platform.OS === 'ios' ? 2 : 3;
-  if (level >= best) {
+function getAccuracy(level: number, maxLevel: number): Accuracy {
+  if (level >= maxLevel) {
     return 'high';
   }
-  return level === best - 1 ? 'medium' : 'low';
+  return level === maxLevel - 1 ? 'medium' : 'low';
 }
 
-/** Relies on `patches/react-native-sensors` for magnetic north on iOS and for `accuracy`. */
-export const compass: Compass = {
+const iosCompass: Compass = {
   watch(onSample, onUnavailable) {
-    // Android 12 throws at the default interval of zero.
     setUpdateIntervalForType('orientation', INTERVAL_MS);
     const subscription = orientation.subscribe({
-      next({qx: x, qy: y, qz: z, qw: w, accuracy}) {
-        // iOS reports a failed reading as all zeros.
+      next({qx: x, qy: y, qz: z, qw: w, accuracy: level}) {
+        // A failed reading arrives as all zeros.
         if (x || y || z || w) {
-          const reading = {x, y, z, w};
-          const attitude = Platform.OS === 'ios' ? fromCoreMotion(reading) : reading;
-          onSample({attitude, accuracy: accuracyOf(accuracy)});
+          onSample({
+            attitude: fromCoreMotion({x, y, z, w}),
+            accuracy: getAccuracy(level, MAX_CALIBRATION_LEVEL.ios),
+          });
         }
       },
       error: () => onUnavailable(),
@@ -39,3 +38,32 @@ export const compass: Compass = {
     return () => subscription.unsubscribe();
   },
 };
+
+/** Android's rotation vector carries no calibration status, so that comes from the magnetometer. */
+const androidCompass: Compass = {
+  watch(onSample, onUnavailable) {
+    setUpdateIntervalForType('magnetometer', INTERVAL_MS);
+    setUpdateIntervalForType('orientation', INTERVAL_MS);
+    let accuracy: Accuracy | undefined;
+    const subscriptions = [
+      magnetometer.subscribe({
+        next({accuracy: level}) {
+          accuracy = getAccuracy(level, MAX_CALIBRATION_LEVEL.android);
+        },
+        error: () => onUnavailable(),
+      }),
+      orientation.subscribe({
+        next({qx: x, qy: y, qz: z, qw: w}) {
+          if (accuracy) {
+            onSample({attitude: {x, y, z, w}, accuracy});
+          }
+        },
+        error: () => onUnavailable(),
+      }),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.unsubscribe());
+  },
+};
+
+/** Relies on `patches/react-native-sensors` for magnetic north on iOS and for `accuracy`. */
+export const compass = Platform.OS === 'ios' ? iosCompass : androidCompass;

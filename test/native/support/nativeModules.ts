@@ -7,6 +7,16 @@ import {blobUtilModule} from './fakeDisk';
 const answering = (answer?: unknown) => jest.fn(async (..._input: any[]): Promise<any> => answer);
 const emitter = {addListener() {}, removeListeners() {}};
 
+function createSensorModule() {
+  return {
+    ...emitter,
+    isAvailable: answering(true),
+    setUpdateInterval: jest.fn(),
+    startUpdates: jest.fn(),
+    stopUpdates: jest.fn(),
+  };
+}
+
 export const storedTexts = new Map<string, string>();
 export const keychain = new Map<string, string>();
 
@@ -70,13 +80,8 @@ export const native = {
     resetGenericPasswordForOptions: async ({service}: any) => keychain.delete(service),
   },
   RNLocalize: {getLocales: jest.fn((): any[] => [])},
-  RNSensorsOrientation: {
-    ...emitter,
-    isAvailable: answering(true),
-    setUpdateInterval: jest.fn(),
-    startUpdates: jest.fn(),
-    stopUpdates: jest.fn(),
-  },
+  RNSensorsMagnetometer: createSensorModule(),
+  RNSensorsOrientation: createSensorModule(),
   SslPublicKeyPinning: {...emitter, initialize: answering(null)},
 };
 
@@ -88,7 +93,10 @@ export const settings = {
 };
 
 Object.assign(NativeModules, native);
-Object.defineProperty(Platform, 'Version', {value: Platform.OS === 'ios' ? '26.0' : 36});
+Object.defineProperty(Platform, 'Version', {
+  value: Platform.OS === 'ios' ? '26.0' : 36,
+  writable: true,
+});
 
 /** How the user answers Android's next permission dialog, in the order of the permissions asked. */
 export function answerAndroid(...answers: ('granted' | 'denied' | 'never_ask_again')[]) {
