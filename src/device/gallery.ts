@@ -1,6 +1,7 @@
 export interface PickedPicture {
   /** A temporary URI. */
   uri: string;
+  /** Empty when the platform does not provide it. */
   name: string;
 }
 
