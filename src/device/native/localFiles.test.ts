@@ -1,6 +1,6 @@
 import {isIos, native, nativeError} from '../../../test/native/support/nativeModules';
 import {CACHE, DOCUMENTS, disk, filesIn} from '../../../test/native/support/fakeDisk';
-import {excludeFromBackups, localFiles as files, removeOrphanedScans} from './localFiles';
+import {excludeFromBackups, localFiles as files} from './localFiles';
 
 const BYTES = Uint8Array.from({length: 256}, (_, index) => index);
 
@@ -62,12 +62,4 @@ it('keeps documents out of iOS backups', async () => {
   expect(native.ReactNativeBlobUtil.excludeFromBackupKey.mock.calls).toEqual(
     isIos ? [[`file://${DOCUMENTS}`]] : [],
   );
-});
-
-it('removes orphaned scanner pages and keeps stored media', async () => {
-  await files.write('draft/1.jpg', BYTES);
-  disk.set(`${DOCUMENTS}/DOCUMENT_SCAN_0_20270107_101500.jpg`, Buffer.from(BYTES));
-
-  await removeOrphanedScans();
-  expect(filesIn(DOCUMENTS)).toEqual([`${DOCUMENTS}/media/draft/1.jpg`]);
 });

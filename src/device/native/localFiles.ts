@@ -40,16 +40,6 @@ export async function excludeFromBackups(): Promise<void> {
   }
 }
 
-/**
- * Call at launch. The iOS scanner writes its pages to Documents, which the system never purges, so
- * they remain there when the app is killed before it has imported them.
- */
-export async function removeOrphanedScans(): Promise<void> {
-  const fileNames = await fs.ls(fs.dirs.DocumentDir);
-  const scanNames = fileNames.filter(fileName => fileName.startsWith('DOCUMENT_SCAN_'));
-  await Promise.all(scanNames.map(name => removeIfPresent(`${fs.dirs.DocumentDir}/${name}`)));
-}
-
 export const localFiles: LocalFiles = {
   keep: async (temporaryUri, path) => moveIn(toAbsolutePath(temporaryUri), path),
   discard: async temporaryUri => removeIfPresent(toAbsolutePath(temporaryUri)),

@@ -9,10 +9,11 @@ import {gallery} from './gallery';
 import {imageResizer} from './imageResizer';
 import {keyValueStorage} from './keyValueStorage';
 import {locale} from './locale';
-import {excludeFromBackups, localFiles, removeOrphanedScans} from './localFiles';
+import {excludeFromBackups, localFiles} from './localFiles';
 import {location} from './location';
 import {createNetwork} from './network';
 import {createNotifier} from './notifier';
+import {removeOrphanedFiles} from './orphanedFiles';
 import {passkeys} from './passkeys';
 import {PdfView} from './PdfView';
 import {scanner} from './scanner';
@@ -23,7 +24,7 @@ import {systemLinks} from './systemLinks';
 export function createNativeDevice(): Device {
   const crashReports = createCrashReports();
   excludeFromBackups().catch(crashReports.record);
-  removeOrphanedScans().catch(crashReports.record);
+  removeOrphanedFiles().catch(crashReports.record);
 
   return {
     backgroundWake,
