@@ -1,3 +1,4 @@
+import {AndroidStyle} from '@notifee/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {
   answerAndroid,
@@ -36,6 +37,14 @@ it('shows text as text, also where the library would read HTML', async () => {
           },
         }),
   });
+});
+
+it('makes the whole body readable on Android by expanding the notification', async () => {
+  await createNotifier().show(news, 'Files');
+
+  expect(notifee.displayNotification.mock.calls[0][0].android?.style).toEqual(
+    isIos ? undefined : {type: AndroidStyle.BIGTEXT, text: '&lt;b>Küche'},
+  );
 });
 
 it('shows news that is about no file', async () => {

@@ -1,4 +1,4 @@
-import notifee, {AndroidImportance, AuthorizationStatus} from '@notifee/react-native';
+import notifee, {AndroidImportance, AndroidStyle, AuthorizationStatus} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {colors} from '../../theme/tokens';
 import type {Notifier} from '../notifier';
@@ -48,6 +48,8 @@ export function createNotifier(): Notifier {
           smallIcon: 'ic_notification',
           color: colors.navy,
           pressAction: {id: 'default'},
+          // Without this style, Android truncates `body` and the notification cannot be expanded.
+          style: {type: AndroidStyle.BIGTEXT, text: asPlainText(body)},
         },
         ios: {sound: 'default'},
       });
