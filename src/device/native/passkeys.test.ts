@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {isIos, native, nativeError} from '../../../test/native/support/nativeModules';
 import {passkeys} from './passkeys';
 
@@ -22,4 +23,13 @@ it.each([
 ])('reports %s as %s', async (code, outcome) => {
   native.Passkey.get.mockRejectedValueOnce(nativeError(code));
   expect(await passkeys.get(options)).toEqual({outcome});
+});
+
+it.each([
+  [isIos ? '15.8.3' : 27, false],
+  [isIos ? '16.0' : 28, true],
+])('reports support on OS version %s as %s', (version, expected) => {
+  const replacedVersion = jest.replaceProperty(Platform, 'Version', version);
+  expect(passkeys.isSupported()).toBe(expected);
+  replacedVersion.restore();
 });

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   Passkey,
   type PasskeyCreateRequest,
@@ -7,6 +8,9 @@ import {
   type PasskeyGetResult,
 } from 'react-native-passkey';
 import type {PasskeyOptions, PasskeyOutcome, Passkeys} from '../passkeys';
+
+/** The library also accepts iOS 15, where passkeys work only with a developer setting. */
+const MIN_IOS_VERSION = 16;
 
 const OUTCOME_OF_ERROR: Record<string, 'cancelled' | 'none'> = {
   UserCancelled: 'cancelled',
@@ -27,7 +31,10 @@ async function outcomeOf(
 }
 
 export const passkeys: Passkeys = {
-  isSupported: () => Passkey.isSupported(),
+  isSupported: () =>
+    Platform.OS === 'ios'
+      ? parseInt(Platform.Version, 10) >= MIN_IOS_VERSION
+      : Passkey.isSupported(),
   create: options =>
     outcomeOf(Passkey.createPlatformKey(options as PasskeyOptions & PasskeyCreateRequest)),
   // With no passkey on this phone, `get` would show a QR code; this goes straight to the e-mail code.
