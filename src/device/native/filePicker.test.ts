@@ -68,6 +68,11 @@ describe('saving a copy', () => {
     expect(await save()).toBe('cancelled');
   });
 
+  it('treats the second call of a double tap as cancelled', async () => {
+    saveDialog.mockRejectedValueOnce(nativeError('ASYNC_OP_IN_PROGRESS'));
+    expect(await save()).toBe('cancelled');
+  });
+
   it('rejects when nothing was written, although the library resolves', async () => {
     picker.writeDocuments.mockResolvedValueOnce([{uri: 'content://x', error: 'No output stream'}]);
     await expect(save()).rejects.toThrow('could not be written');

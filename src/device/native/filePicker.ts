@@ -14,8 +14,11 @@ import {inMediaFolder, newTemporaryPath, removeIfPresent} from './localFiles';
 
 const {fs} = BlobUtil;
 
-function nothingIfCancelled(error: unknown): [] {
-  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+/** `IN_PROGRESS` is the second call of a double tap; the first one has opened the dialog. */
+const CANCELLATION_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
+function ignoreCancellation(error: unknown): [] {
+  if (isErrorWithCode(error) && CANCELLATION_CODES.includes(error.code)) {
     return [];
   }
   throw error;
@@ -50,7 +53,7 @@ export const filePicker: FilePicker = {
     const picked = await pick({
       type: accept === 'pdf' ? [types.pdf] : [types.pdf, types.images],
       allowMultiSelection: multiple,
-    }).catch(nothingIfCancelled);
+    }).catch(ignoreCancellation);
     return Promise.all(picked.map(toPickedFile));
   },
 
@@ -67,7 +70,7 @@ export const filePicker: FilePicker = {
         fileName,
         mimeType,
         copy: true,
-      }).catch(nothingIfCancelled);
+      }).catch(ignoreCancellation);
       if (saved?.error) {
         throw new Error('The copy could not be written');
       }

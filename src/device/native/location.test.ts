@@ -18,7 +18,7 @@ it('asks for a recent position, within a time limit', async () => {
   failWith({});
   expect(await location.current()).toEqual(FOUND);
   expect(getCurrentPosition.mock.calls.map(([options]) => options)).toEqual([
-    {enableHighAccuracy: true, timeout: 10_000, maximumAge: 60_000},
+    {enableHighAccuracy: true, timeout: isIos ? 30_000 : 10_000, maximumAge: 60_000},
   ]);
 });
 

@@ -3,7 +3,8 @@ import {Platform} from 'react-native';
 import type {Location, LocationOutcome} from '../location';
 import {askAndroid} from './androidPermission';
 
-const TIMEOUT_MS = 10_000;
+/** On iOS the timeout also runs while the user reads the permission dialog. */
+const TIMEOUT_MS = Platform.OS === 'ios' ? 30_000 : 10_000;
 const MAXIMUM_AGE_MS = 60_000;
 
 function locate(enableHighAccuracy: boolean): Promise<LocationOutcome> {

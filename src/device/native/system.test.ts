@@ -1,5 +1,10 @@
 import {DeviceEventEmitter, Linking} from 'react-native';
-import {native, nativeError, flushPromises} from '../../../test/native/support/nativeModules';
+import {
+  isIos,
+  native,
+  nativeError,
+  flushPromises,
+} from '../../../test/native/support/nativeModules';
 import {locale} from './locale';
 import {createNetwork} from './network';
 import {systemLinks} from './systemLinks';
@@ -38,12 +43,27 @@ it("opens the app's page in the system settings", async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-it('says whether an app took the link', async () => {
-  jest
-    .mocked(Linking.openURL)
-    .mockResolvedValueOnce(true)
-    .mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
-  expect([await systemLinks.open('mailto:a@example.com'), await systemLinks.open('tel:1')]).toEqual(
-    [true, false],
-  );
+describe('opening a link', () => {
+  const {openURL, canOpenURL} = jest.mocked(Linking);
+
+  it('returns true when an app opens it', async () => {
+    openURL.mockResolvedValueOnce(true);
+    expect(await systemLinks.open('mailto:a@example.com')).toBe(true);
+  });
+
+  it('returns true when the user cancels the call prompt', async () => {
+    openURL.mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
+    canOpenURL.mockResolvedValueOnce(true);
+    expect(await systemLinks.open('tel:1')).toBe(true);
+  });
+
+  it('returns false when no app handles its scheme', async () => {
+    openURL.mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
+    if (isIos) {
+      canOpenURL.mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
+    } else {
+      canOpenURL.mockResolvedValueOnce(false);
+    }
+    expect(await systemLinks.open('tel:1')).toBe(false);
+  });
 });
