@@ -14,6 +14,8 @@ export type CalendarOutcome =
 export interface Calendar {
   /** Asks for permission, then updates `eventId` if it still exists, or creates an event. */
   save(event: CalendarEvent, eventId?: string): Promise<CalendarOutcome>;
+  /** False when the event or the permission is gone. Never asks for permission. */
+  hasEvent(eventId: string): Promise<boolean>;
   /** Does nothing when the event or the permission is gone. */
   remove(eventId: string): Promise<void>;
 }

@@ -65,3 +65,22 @@ it('removes an event only while it and the permission are there', async () => {
 
   expect(events.removeEvent.mock.calls.map(([id]) => id)).toEqual(['41']);
 });
+
+describe('hasEvent', () => {
+  it.each([
+    [{id: '41'}, true],
+    [null, false],
+  ])('maps the lookup result %j to %s', async (event, expected) => {
+    findEvent.mockResolvedValueOnce(event);
+    expect(await calendar.hasEvent('41')).toBe(expected);
+  });
+
+  it('returns false without a dialog when the permission was revoked', async () => {
+    events.checkPermissions.mockResolvedValueOnce(isIos ? 'denied' : 'undetermined');
+
+    expect(await calendar.hasEvent('41')).toBe(false);
+    expect(findEvent).not.toHaveBeenCalled();
+    expect(events.requestPermissions).not.toHaveBeenCalled();
+    expect(native.PermissionsAndroid.requestMultiplePermissions).not.toHaveBeenCalled();
+  });
+});

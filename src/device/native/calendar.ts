@@ -11,6 +11,11 @@ async function requestPermission(): Promise<PermissionAnswer> {
   return (await CalendarEvents.requestPermissions()) === 'authorized' ? 'granted' : 'blocked';
 }
 
+async function hasEvent(eventId: string): Promise<boolean> {
+  const isAuthorized = (await CalendarEvents.checkPermissions()) === 'authorized';
+  return isAuthorized && Boolean(await CalendarEvents.findEventById(eventId));
+}
+
 /** Left to itself, Android "updates" an event that is gone, and writes new ones to calendar 1. */
 async function placeFor(eventId?: string) {
   if (eventId && (await CalendarEvents.findEventById(eventId))) {
@@ -43,9 +48,10 @@ export const calendar: Calendar = {
     return {outcome: 'saved', eventId};
   },
 
+  hasEvent,
+
   async remove(eventId) {
-    const isAllowed = (await CalendarEvents.checkPermissions()) === 'authorized';
-    if (isAllowed && (await CalendarEvents.findEventById(eventId))) {
+    if (await hasEvent(eventId)) {
       await CalendarEvents.removeEvent(eventId);
     }
   },
