@@ -1,6 +1,7 @@
 import {existsSync, readFileSync, readdirSync} from 'node:fs';
 import {LANGUAGES} from '@heemfolio/contract';
 import {XMLParser} from 'fast-xml-parser';
+import sharp from 'sharp';
 import {expect, it} from 'vitest';
 import app from '../../app.json';
 import {dependencies} from '../../package.json';
@@ -96,4 +97,30 @@ it('starts the registered component, in debug builds from the dev entry', () => 
 
 it('minifies the release bundle, as `npm run bundle` does', () => {
   expect(read('android/app/build.gradle')).toContain('extraPackagerArgs = ["--minify", "true"]');
+});
+
+it('resolves Notifee from a local Maven repository that exists', () => {
+  const [, repositoryPath] = read('android/build.gradle').match(
+    /notifeeRepository = uri\("(.+)"\)/,
+  )!;
+  expect(existsSync(`android/${repositoryPath}/app/notifee/core/maven-metadata.xml`)).toBe(true);
+});
+
+it('links no library that calls `jcenter()`, which Gradle 9 removed', () => {
+  const buildFiles = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/build.gradle`)
+    .filter(existsSync);
+
+  expect(buildFiles).toContain('node_modules/react-native-sensors/android/build.gradle');
+  expect(buildFiles.filter(path => /^\s*jcenter\(\)/m.test(read(path)))).toEqual([]);
+});
+
+it('has a white notification icon', async () => {
+  const iconOnWhite = await sharp(`${MAIN}/res/drawable-xxxhdpi/ic_notification.png`)
+    .flatten({background: 'white'})
+    .raw()
+    .toBuffer();
+
+  // Alpha compositing rounds edge pixels.
+  expect(Math.min(...new Set(iconOnWhite))).toBeGreaterThan(250);
 });
