@@ -31,4 +31,8 @@ const project = platform => ({
   clearMocks: true,
 });
 
-module.exports = {projects: [project('ios'), project('android')], testTimeout: 120_000};
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

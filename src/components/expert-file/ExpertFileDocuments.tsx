@@ -13,8 +13,9 @@ import {useFormat} from '../../hooks/useFormat';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
+import {Sheet} from '../ui/Sheet';
 import {TextButton} from '../ui/TextButton';
-import {OwnerRequestSheet} from './OwnerRequestSheet';
+import {OwnerRequestForm} from './OwnerRequestForm';
 
 const STANDINGS = {
   accepted: {icon: 'check', tone: 'success'},
@@ -81,16 +82,16 @@ export function ExpertFileDocuments({file, actions, onOpen}: ExpertFileDocuments
         ))}
       </Divided>
       {isRequesting && (
-        <OwnerRequestSheet
-          title={t('expert.action.requestDocument')}
-          choiceLabel={t('expert.documents.which')}
-          options={REQUESTABLE.map(value => ({value, label: nameOf(value)}))}
-          busy={actions.isBusy}
-          onSend={async (kind, note) =>
-            (await actions.requestDocument({...kind, note})) && setRequesting(false)
-          }
-          onClose={() => setRequesting(false)}
-        />
+        <Sheet title={t('expert.action.requestDocument')} onClose={() => setRequesting(false)}>
+          <OwnerRequestForm
+            choiceLabel={t('expert.documents.which')}
+            options={REQUESTABLE.map(value => ({value, label: nameOf(value)}))}
+            busy={actions.isBusy}
+            onSend={async (kind, note) =>
+              (await actions.requestDocument({...kind, note})) && setRequesting(false)
+            }
+          />
+        </Sheet>
       )}
     </Card>
   );

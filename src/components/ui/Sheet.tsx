@@ -43,7 +43,10 @@ function Handle() {
   return <View className="my-2 h-1 w-10 self-center rounded-full bg-line-strong" />;
 }
 
-/** Open for as long as it is rendered. Its content is drawn at the root, outside the screen's contexts. */
+/**
+ * Open while mounted. `children` render in a portal, outside the screen's contexts and one render
+ * late, so a text input's state must live in a child component or its cursor jumps.
+ */
 export function Sheet({title, onClose, children}: SheetProps & {children: ReactNode}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();

@@ -6,13 +6,15 @@ import {
 } from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {OwnerRequestSheet} from '../../components/expert-file/OwnerRequestSheet';
+import {View} from 'react-native';
+import {OwnerRequestForm} from '../../components/expert-file/OwnerRequestForm';
 import {FileAbsent} from '../../components/file/FileAbsent';
 import {PdfPages} from '../../components/media/PdfPages';
 import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/EmptyState';
 import {Header} from '../../components/ui/Header';
 import {Screen, StickyFooter} from '../../components/ui/Screen';
+import {Sheet} from '../../components/ui/Sheet';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {useExpertActions} from '../../hooks/useExpertActions';
 import {useExpertFile} from '../../hooks/useFile';
@@ -31,31 +33,38 @@ function VerdictFooter({file, document, onDone}: VerdictFooterProps) {
   const isAccepted = document.verdict === 'accepted';
   return (
     <StickyFooter>
-      <Button
-        variant="dangerOutline"
-        label={t('expert.documents.reject')}
-        onPress={() => setRejecting(true)}
-        className="shrink grow"
-      />
-      <Button
-        icon="check"
-        label={t(isAccepted ? 'expert.documents.standing.accepted' : 'expert.documents.accept')}
-        busy={isBusy}
-        disabled={isAccepted}
-        onPress={async () => (await reviewDocument(document.id, {verdict: 'accepted'})) && onDone()}
-        className="shrink grow-[2]"
-      />
-      {isRejecting && (
-        <OwnerRequestSheet
-          title={t('expert.documents.rejectTitle')}
-          choiceLabel={t('expert.documents.why')}
-          options={REJECTION_REASONS.map(value => ({value, label: t(`terms.rejection.${value}`)}))}
-          busy={isBusy}
-          onSend={async (reason, note) =>
-            (await reviewDocument(document.id, {verdict: 'rejected', reason, note})) && onDone()
-          }
-          onClose={() => setRejecting(false)}
+      <View className="flex-1 flex-row flex-wrap gap-3">
+        <Button
+          variant="dangerOutline"
+          label={t('expert.documents.reject')}
+          onPress={() => setRejecting(true)}
+          className="grow"
         />
+        <Button
+          icon="check"
+          label={t(isAccepted ? 'expert.documents.standing.accepted' : 'expert.documents.accept')}
+          busy={isBusy}
+          disabled={isAccepted}
+          onPress={async () =>
+            (await reviewDocument(document.id, {verdict: 'accepted'})) && onDone()
+          }
+          className="grow-[2]"
+        />
+      </View>
+      {isRejecting && (
+        <Sheet title={t('expert.documents.rejectTitle')} onClose={() => setRejecting(false)}>
+          <OwnerRequestForm
+            choiceLabel={t('expert.documents.why')}
+            options={REJECTION_REASONS.map(value => ({
+              value,
+              label: t(`terms.rejection.${value}`),
+            }))}
+            busy={isBusy}
+            onSend={async (reason, note) =>
+              (await reviewDocument(document.id, {verdict: 'rejected', reason, note})) && onDone()
+            }
+          />
+        </Sheet>
       )}
     </StickyFooter>
   );

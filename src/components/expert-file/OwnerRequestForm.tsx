@@ -3,29 +3,27 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../ui/Button';
 import {ChipChoice} from '../ui/ChipChoice';
-import {Sheet, type SheetProps} from '../ui/Sheet';
 import {TextField} from '../ui/TextField';
 
-interface OwnerRequestSheetProps<Choice> extends SheetProps {
+interface OwnerRequestFormProps<Choice> {
   choiceLabel: string;
   options: {value: Choice; label: string}[];
   busy: boolean;
   onSend(choice: Choice, note: string | null): void;
 }
 
-/** A choice, which the owner reads in their own language, and the expert's words beside it. */
-export function OwnerRequestSheet<Choice>({
+/** One of `options`, which the owner reads translated, and an optional free-text note. */
+export function OwnerRequestForm<Choice>({
   choiceLabel,
   options,
   busy,
   onSend,
-  ...sheet
-}: OwnerRequestSheetProps<Choice>) {
+}: OwnerRequestFormProps<Choice>) {
   const {t} = useTranslation();
   const [choice, setChoice] = useState<Choice | null>(null);
   const [note, setNote] = useState('');
   return (
-    <Sheet {...sheet}>
+    <>
       <ChipChoice label={choiceLabel} options={options} value={choice} onChange={setChoice} />
       <TextField
         multiline
@@ -41,6 +39,6 @@ export function OwnerRequestSheet<Choice>({
         disabled={choice === null}
         onPress={() => choice !== null && onSend(choice, note.trim() || null)}
       />
-    </Sheet>
+    </>
   );
 }
