@@ -1,7 +1,8 @@
 import {MB} from '@heemfolio/contract';
 import type {Job, QueueItem, RetryState} from '../../types/queue.types';
 
-const MAX_CONCURRENT_UPLOADS = 3;
+/** Two fill the link as well as three, and lose less progress when the connection drops. */
+const MAX_CONCURRENT_UPLOADS = 2;
 /**
  * Only one item above this size uploads at a time: iOS holds each request body in memory, and a
  * dropped connection discards the progress of everything in flight.
