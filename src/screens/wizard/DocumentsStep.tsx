@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChecklistCard} from '../../components/documents/ChecklistCard';
@@ -27,6 +27,8 @@ import {spareBytesOf} from '../../utils/draftMedia';
 
 /** Keeps the card above the open one visible, since it confirms what was just added. */
 const COLLAPSED_CARD_HEIGHT = 100;
+/** Enough to fill a screen; the other cards are rendered after the first frame. */
+const INITIAL_CARD_COUNT = 9;
 
 function firstUntouched(entries: ChecklistEntry[]): string | undefined {
   return entries.find(entry => entry.documents.length === 0)?.key;
@@ -43,6 +45,7 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   const [openKey, setOpenKey] = useState(() => firstUntouched(checklist));
   const [advanceCount, setAdvanceCount] = useState(0);
   const {scrollRef, targetRef, scrollToTarget} = useScrollTarget(COLLAPSED_CARD_HEIGHT);
+  const renderedCardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   const [isNaming, setNaming] = useState(false);
   const [documentToRemove, setDocumentToRemove] = useState<DraftDocument | null>(null);
 
@@ -104,7 +107,7 @@ export function DocumentsStep({draftId, frame}: StepProps) {
       title={t('documents.title')}
       intro={t('documents.intro')}
       scrollRef={scrollRef}>
-      {checklist.map(entry => (
+      {checklist.slice(0, renderedCardCount).map(entry => (
         <View key={entry.key} ref={entry.key === openKey ? targetRef : null} collapsable={false}>
           <ChecklistCard
             entry={entry}
