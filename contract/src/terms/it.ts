@@ -16,7 +16,7 @@ export const it: Terms = {
     inheritance: 'Successione',
     gift: 'Donazione o divisione',
     sale: 'Vendita o acquisto',
-    financing: 'Mutuo bancario',
+    financing: 'Finanziamento bancario',
     tax: 'Fisco o controversia',
   },
   propertyType: {
@@ -113,7 +113,7 @@ export const it: Terms = {
     utility: 'Locale caldaia',
     exterior: 'Esterno',
     plot: 'Terreno',
-    other: 'Altro locale',
+    other: 'Altra stanza',
   },
   half: {
     am: 'Mattina',

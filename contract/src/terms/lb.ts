@@ -34,7 +34,7 @@ export const lb: Terms = {
   field: {
     reason: 'Grond',
     address: 'Adress',
-    propertyType: 'Zort vun Immobilie',
+    propertyType: 'Zort Immobilie',
     floorArea: 'Wunnfläch',
     landArea: 'Fläch vum Terrain',
     yearBuilt: 'Baujoer',

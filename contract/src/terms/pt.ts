@@ -10,7 +10,7 @@ export const pt: Terms = {
     closed: 'Encerrado',
     deletion_requested: 'Eliminação pedida',
   },
-  newTimeNeeded: 'Falta nova data',
+  newTimeNeeded: 'Nova data por marcar',
   reason: {
     divorce: 'Divórcio ou separação',
     inheritance: 'Herança',
