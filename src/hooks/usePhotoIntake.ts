@@ -1,4 +1,5 @@
 import {LIMITS, checkRoomForOneMore, checkUploadSize} from '@heemfolio/contract';
+import {useState} from 'react';
 import {create} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {removePhotos, storePhoto} from '../services/photos.service';
@@ -33,6 +34,8 @@ export function usePhotoIntake(draftId: string) {
   const drafts = useDraftActions();
   const {rooms, edit} = useDraftRooms(draftId);
   const pendingRoomIds = usePendingRoomIds(draftId);
+  // The gallery closes before `pick` resolves, for example while iCloud photos download.
+  const [galleryRoomId, setGalleryRoomId] = useState<string | null>(null);
 
   const countPendingPhotos = (roomId: string) => pendingRoomIds.filter(id => id === roomId).length;
 
@@ -78,16 +81,20 @@ export function usePhotoIntake(draftId: string) {
   }
 
   async function addFromGallery(roomId: string): Promise<MediaProblem[]> {
+    setGalleryRoomId(roomId);
     try {
       const selectionLimit = LIMITS.photosPerRoom - countPhotos(roomId);
       return await addPictures(roomId, await device.gallery.pick(selectionLimit));
     } catch (error) {
       return [mediaProblemOf(error)];
+    } finally {
+      setGalleryRoomId(current => (current === roomId ? null : current));
     }
   }
 
   return {
-    isBusy: pendingRoomIds.length > 0,
+    isBusy: pendingRoomIds.length > 0 || galleryRoomId !== null,
+    galleryRoomId,
     countPendingPhotos,
     countPhotos,
     addPictures,

@@ -11,6 +11,7 @@ import {PhotoGrid, type PhotoGridProps} from './PhotoGrid';
 
 interface RoomCardProps extends PhotoGridProps {
   errors?: MediaTroubleProps;
+  isGalleryLoading: boolean;
   onCamera(): void;
   onGallery(): void;
   onOptions(): void;
@@ -20,6 +21,7 @@ interface RoomCardProps extends PhotoGridProps {
 
 export function RoomCard({
   errors,
+  isGalleryLoading,
   onCamera,
   onGallery,
   onOptions,
@@ -67,6 +69,7 @@ export function RoomCard({
             label={t('documents.source.gallery.short')}
             cardTitle={name}
             icon={isEmpty ? undefined : 'image-multiple-outline'}
+            busy={isGalleryLoading}
             onPress={onGallery}
           />
           {isEmpty && onRemove && (

@@ -92,6 +92,7 @@ export function PhotosStep({draftId, frame}: StepProps) {
             room={room}
             pendingCount={intake.countPendingPhotos(room.id)}
             errors={errorsByRoom[room.id]}
+            isGalleryLoading={room.id === intake.galleryRoomId}
             onCamera={() => void openCamera(room)}
             onGallery={() => void openGallery(room)}
             onOpen={index => setOverlay({roomId: room.id, view: index})}
