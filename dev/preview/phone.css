@@ -63,14 +63,17 @@
   anchor-name: --screen;
 }
 
-/* react-native-web appends each <Modal> to the body; this keeps it inside the phone frame. */
+/* react-native-web appends each <Modal> to the body; this keeps it within the app's screen. */
 @supports (position-anchor: --screen) {
-  body:has(.side-by-side) > div:not(#root):has([aria-modal]) {
+  body > div:not(#root):has([aria-modal]) {
     position: fixed;
     position-anchor: --screen;
     inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
-    border-radius: 0 0 30px 30px;
     contain: paint;
+  }
+
+  body:has(.side-by-side) > div:not(#root) {
+    border-radius: 0 0 29px 29px;
   }
 }
 

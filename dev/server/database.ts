@@ -82,9 +82,10 @@ export async function databaseExists(url: string): Promise<boolean> {
 }
 
 export async function dropDatabase(url: string): Promise<void> {
-  const name = pg.escapeIdentifier(databaseName(url));
+  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName(url))}`;
+  // FORCE is refused if a process of another role, such as autovacuum, is in the database.
   await withAdminClient(url, client =>
-    client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    client.query(`${statement} WITH (FORCE)`).catch(() => client.query(statement)),
   );
 }
 

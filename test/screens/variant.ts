@@ -38,7 +38,7 @@ export async function waitForStableLayout(page: Page): Promise<void> {
         throw new Error(`The layout was still changing after ${timeoutMs} ms.`);
       }
       await new Promise(requestAnimationFrame);
-      const layout = [...document.querySelectorAll('div')]
+      const layout = [...document.querySelectorAll('div:not([role="progressbar"] *)')]
         .map(element => element.getBoundingClientRect())
         .map(({x, y, height}) => [x, y, height].map(Math.round))
         .join();
