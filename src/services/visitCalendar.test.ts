@@ -43,6 +43,13 @@ test('the event follows a moved visit', async () => {
   expect(listEvents()).toMatchObject([{startsAt: new Date('2027-03-18T09:00Z')}]);
 });
 
+test('a move does not recreate an event that the owner deleted', async () => {
+  app.phone.events.clear();
+  await bookVisit(app, fileId, 3);
+  await app.clock.advanceBy(MINUTE_MS);
+  expect(listEvents()).toEqual([]);
+});
+
 test('the event is removed after a deletion request', async () => {
   await app.server.owner.call('requestDeletion', {params: {id: fileId}});
   await app.clock.advanceBy(MINUTE_MS);

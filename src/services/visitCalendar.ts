@@ -45,7 +45,11 @@ export function createVisitCalendar(calendar: Calendar, records: Records, t: TFu
       if (!visit) {
         await calendar.remove(entry.eventId);
         await records.remove(fileId);
-      } else if (visit.startsAt !== entry.startsAt || visit.durationMin !== entry.durationMin) {
+        return;
+      }
+      const isMoved = visit.startsAt !== entry.startsAt || visit.durationMin !== entry.durationMin;
+      // `save` would recreate an event that the owner deleted, or prompt for a revoked permission.
+      if (isMoved && (await calendar.hasEvent(entry.eventId))) {
         await save(file, visit, entry.eventId);
       }
     });

@@ -90,6 +90,7 @@ export function createFakeDevice(
         state.events.set(eventId, event);
         return {outcome: 'saved', eventId};
       },
+      hasEvent: async eventId => state.events.has(eventId),
       remove: async eventId => void state.events.delete(eventId),
     },
     camera: {requestPermission: async () => 'granted', Viewfinder: () => null},
