@@ -1,8 +1,9 @@
 import {MB} from '@heemfolio/contract';
 import type {Job, QueueItem, RetryState} from '../../types/queue.types';
 
-/** Two fill the link as well as three, and lose less progress when the connection drops. */
-const MAX_CONCURRENT_UPLOADS = 2;
+const MAX_CONCURRENT_UPLOADS = 3;
+/** A large item keeps half the bandwidth, so that it is exposed to outages for less time. */
+const MAX_CONCURRENT_UPLOADS_WITH_LARGE_ITEM = 2;
 /**
  * Only one item above this size uploads at a time: iOS holds each request body in memory, and a
  * dropped connection discards the progress of everything in flight.
@@ -51,9 +52,8 @@ export function hasCapacityFor(
     (sum, {media}) => sum + media.sizeBytes - (bytesSent[media.id] ?? 0),
     0,
   );
-  return (
-    running.length < MAX_CONCURRENT_UPLOADS &&
-    remainingBytes <= OVERLAP_BYTES &&
-    !(isLargeItem(item) && running.some(isLargeItem))
-  );
+  const largeItemCount = [...running, item].filter(isLargeItem).length;
+  const maxUploads =
+    largeItemCount > 0 ? MAX_CONCURRENT_UPLOADS_WITH_LARGE_ITEM : MAX_CONCURRENT_UPLOADS;
+  return running.length < maxUploads && remainingBytes <= OVERLAP_BYTES && largeItemCount <= 1;
 }

@@ -90,12 +90,12 @@ describe('sending', () => {
 });
 
 describe('concurrency', () => {
-  test('two small items upload at once, and the rest stay local', async () => {
+  test('three small items upload at once, and the rest stay local', async () => {
     app.network.injectFault('uploadMedia', 'stalled_request', Infinity);
     const {id} = await createQueuedFile(app, {photos: createPhotos(4)});
     await app.clock.advanceBy(5_000);
     const states = getSending(app, id).items.map(item => item.state);
-    expect(states).toEqual(['uploading', 'uploading', 'local', 'local', 'local']);
+    expect(states).toEqual(['uploading', 'uploading', 'uploading', 'local', 'local']);
   });
 
   test('a large document uploads alone', async () => {
