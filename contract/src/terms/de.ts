@@ -91,7 +91,7 @@ export const de: Terms = {
   },
   otherKind: {
     co_ownership_rules: 'Miteigentumsordnung',
-    meeting_minutes: 'Protokolle der Eigentümerversammlung',
+    meeting_minutes: 'Protokolle der Versammlungen',
     charge_statements: 'Abrechnungen der Nebenkosten',
   },
   rejection: {

@@ -16,7 +16,7 @@ export const it: Terms = {
     inheritance: 'Successione',
     gift: 'Donazione o divisione',
     sale: 'Vendita o acquisto',
-    financing: 'Finanziamento bancario',
+    financing: 'Mutuo bancario',
     tax: 'Fisco o controversia',
   },
   propertyType: {
