@@ -5,12 +5,16 @@ import type {Fixtures, Phone} from '../e2e/support';
 /** Reports that the app shows the state `name` once `landmark` is visible. */
 export type VisitState = (name: string, landmark: Locator) => Promise<void>;
 
-export type FlowFixtures = Pick<Fixtures, 'newAccount' | 'newFile' | 'openPhone' | 'mail'>;
+type FlowFixtures = Pick<Fixtures, 'newAccount' | 'newFile' | 'openPhone' | 'mail'>;
 
 /** Walks through related screens in English, and calls `visitState` in each state. */
 export type Flow = (fixtures: FlowFixtures, visitState: VisitState) => Promise<void>;
 
 export const NEVER_ANSWERS = {delayMs: 3_600_000};
+
+export function createOwnerAndExpert(newAccount: Fixtures['newAccount']) {
+  return Promise.all([newAccount('owner'), newAccount('expert', {name: 'Sample Expert'})]);
+}
 
 function getSkeleton({page}: Phone): Locator {
   return page.getByRole('progressbar', {name: 'Loading'});

@@ -5,16 +5,14 @@ import {drawnPdf, sampleRooms, weekdayAhead} from '../../e2e/support';
 import {
   closeDialog,
   createDialogVisitor,
+  createOwnerAndExpert,
   NEVER_ANSWERS,
   visitQueryStates,
   type Flow,
 } from '../flow';
 
 export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitState) => {
-  const [owner, expert] = await Promise.all([
-    newAccount('owner'),
-    newAccount('expert', {name: 'Sample Expert'}),
-  ]);
+  const [owner, expert] = await createOwnerAndExpert(newAccount);
   const phone = await openPhone(owner, {conditions: {faults: {listFiles: NEVER_ANSWERS}}});
   const visitDialog = createDialogVisitor(phone, visitState);
   await visitQueryStates(phone, visitState, {
