@@ -205,3 +205,13 @@ describe('after a colleague takes the file over, the visiting expert is notified
     expect(await drainExpertKinds()).toEqual(['visit_removed']);
   });
 });
+
+test('a deletion request for a draft notifies no expert', async () => {
+  owner = await server.signInOwner();
+  const draft = await fileIn('draft', {owner});
+  await drainNotifications(expert);
+
+  await owner.call('requestDeletion', {params: draft});
+
+  expect(await drainNotifications(expert)).toEqual([]);
+});

@@ -51,7 +51,13 @@ export interface FileEvent extends Omit<Notice, 'kind' | 'fileNumber' | 'day'> {
 /** The file's owner and every expert. */
 function findCandidates(tx: Transaction, fileId: string) {
   return tx
-    .select({id: users.id, role: users.role, assigneeId: files.assigneeId, eraseAt: files.eraseAt})
+    .select({
+      id: users.id,
+      role: users.role,
+      assigneeId: files.assigneeId,
+      submittedAt: files.submittedAt,
+      eraseAt: files.eraseAt,
+    })
     .from(files)
     .innerJoin(users, or(eq(users.id, files.ownerId), eq(users.role, 'expert')))
     .where(and(eq(files.id, fileId), isNull(users.deletedAt)));
@@ -64,10 +70,15 @@ async function buildNotices(
   const audiences: Audiences = EVENTS[eventKind];
   const candidates = await findCandidates(tx, fileId);
   const assignee = candidates.find(user => user.id === user.assigneeId && user.role === 'expert');
+  // A submission is announced before `submittedAt` is written.
+  const isSubmitted = eventKind === 'received' || candidates.some(row => row.submittedAt !== null);
 
   function getNoticeKind(userId: string, role: Role): NoticeKind | undefined {
     if (role === 'owner') {
       return audiences.owner;
+    }
+    if (!isSubmitted) {
+      return undefined;
     }
     if (userId === visitorId) {
       return audiences.visitor ?? audiences.experts;
