@@ -4,8 +4,10 @@ import http from 'node:http';
 import {json} from 'node:stream/consumers';
 import {DAY_MS} from '@heemfolio/contract';
 import {sql} from 'drizzle-orm';
-import {afterEach, beforeEach, describe, expect, test} from 'vitest';
+import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {dropDatabase} from '../../dev/server/database';
+import {QUERY_TIMEOUT_MS} from '../../server/src/database/connect';
+import {isOutage} from '../../server/src/http/outage';
 import {fileIn, pdf, saveDraft} from './fileFixtures';
 import {startDatabaseProxy, type DatabaseProxy} from './support/databaseProxy';
 import {copyDatabase} from './support/databases';
@@ -98,6 +100,50 @@ describe('a database outage', () => {
 
     await expect.poll(() => server.query('select id from files'), POLL_OPTIONS).toEqual([]);
   });
+});
+
+describe('an unresponsive database', () => {
+  beforeEach(() => void vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']}));
+  afterEach(() => {
+    vi.useRealTimers();
+    proxy.startOutage();
+  });
+
+  test('returns 503 after the query timeout', async () => {
+    proxy.freezeConnections();
+    const request = http.get(`${server.url}/health`);
+    const responseEvent = once(request, 'response');
+    await once(server.listener, 'request');
+
+    await vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS);
+
+    const [response] = await responseEvent;
+    expect(await json(response)).toMatchObject({status: 503, code: 'unavailable'});
+  });
+
+  test('does not return a timed-out transaction to the pool', async () => {
+    const {db} = server.context;
+    const removal = once(db.$client, 'remove');
+
+    const transaction = db.transaction(tx => {
+      proxy.freezeConnections();
+      return Promise.all([
+        tx.execute(sql`select 1`),
+        vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS),
+      ]);
+    });
+
+    await expect(transaction).rejects.toSatisfy(isOutage);
+    await expect(removal).resolves.toHaveLength(1);
+  });
+});
+
+test('PostgreSQL cancels a statement after the query timeout', async () => {
+  const rows = await server.query(
+    "select setting::int from pg_settings where name = 'statement_timeout'",
+  );
+
+  expect(rows).toEqual([{setting: QUERY_TIMEOUT_MS}]);
 });
 
 describe('a graceful shutdown', () => {

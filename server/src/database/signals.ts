@@ -33,7 +33,13 @@ export async function openSignals(databaseUrl: string, logger: Logger): Promise<
       events.emit(payload.slice(0, gap), payload.slice(gap + 1));
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    try {
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      // A standby accepts connections but rejects LISTEN, so each retry would leak a connection.
+      await client.end();
+      throw error;
+    }
     client.once('end', listenLater);
   }
 

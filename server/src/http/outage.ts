@@ -11,7 +11,7 @@ const TRANSIENT_SQL_STATES = /^((08|40|53|57)[0-9A-Z]{3}|25006|55000)$/;
 
 /** pg gives these errors no code. */
 const CONNECTION_ERROR_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 function isS3Outage({name, $metadata}: Partial<S3ServiceException>): boolean {
   return name === 'TimeoutError' || ($metadata?.httpStatusCode ?? 0) >= 500;

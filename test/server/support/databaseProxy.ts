@@ -35,6 +35,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
   return {
     url: Object.assign(new URL(databaseUrl), {host: address, search: ''}).href,
     startOutage,
+    /** Stops forwarding on the open connections without closing them. */
+    freezeConnections() {
+      sockets.forEach(socket => socket.pause());
+    },
     endOutage() {
       isOffline = false;
     },
