@@ -105,6 +105,18 @@ test('a rolled-back transaction sends no mail', async () => {
   expect(getDeliveredTitles()).toEqual([]);
 });
 
+test.each([
+  ['5.1.1 User unknown', 422],
+  ['5.7.1 Relay access denied', 503],
+])('a sign-in code rejected with "550 %s" returns %i', async (replyText, expectedStatus) => {
+  const email = 'rejected@example.com';
+  smtp.rejectRecipient(email, replyText);
+
+  const response = await server.anonymous.send('requestCode', {body: {email}});
+
+  expect(response.status).toBe(expectedStatus);
+});
+
 describe('during an SMTP outage', () => {
   test('a sign-in code request fails with 503', async () => {
     smtp.setMode('unavailable');

@@ -126,6 +126,14 @@ describe('a sign-in code', () => {
 
     expect([status, headers.get('Retry-After')]).toEqual([503, '2']);
   });
+
+  test('stays valid when a newer code cannot be mailed', async () => {
+    const code = await requestSignInCode(server, email);
+    vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Error('SMTP is unavailable'));
+    await sendCodeRequest(email);
+
+    expect((await verifyCode(email, code)).status).toBe(200);
+  });
 });
 
 describe('the rate limit per e-mail address', () => {
@@ -143,6 +151,14 @@ describe('the rate limit per e-mail address', () => {
     await runConcurrently(6, () => sendCodeRequest(email));
 
     expect((await sendCodeRequest(generateEmail())).status).toBe(204);
+  });
+
+  test('does not count a code that could not be mailed', async () => {
+    await runConcurrently(4, () => sendCodeRequest(email));
+    vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Error('SMTP is unavailable'));
+    await sendCodeRequest(email);
+
+    expect((await sendCodeRequest(email)).status).toBe(204);
   });
 
   test('is reset by a successful sign-in', async () => {

@@ -11,6 +11,7 @@ type SmtpMode = 'available' | 'unavailable' | 'unresponsive';
 /** A real SMTP listener on loopback that can simulate outages. */
 export async function startSmtpFixture() {
   const messages: {recipient: string; mail: ParsedMail}[] = [];
+  const rejections = new Map<string, string>();
   let mode: SmtpMode = 'available';
 
   const listener = new SMTPServer({
@@ -23,6 +24,10 @@ export async function startSmtpFixture() {
       } else if (mode === 'unavailable') {
         callback(Object.assign(new Error('Service not available'), {responseCode: 421}));
       }
+    },
+    onRcptTo({address}, _session, callback) {
+      const replyText = rejections.get(address);
+      callback(replyText ? Object.assign(new Error(replyText), {responseCode: 550}) : undefined);
     },
     async onData(stream, {envelope}, callback) {
       messages.push({recipient: envelope.rcptTo[0].address, mail: await simpleParser(stream)});
@@ -39,6 +44,7 @@ export async function startSmtpFixture() {
     setMode(nextMode: SmtpMode) {
       mode = nextMode;
     },
+    rejectRecipient: (email: string, replyText: string) => rejections.set(email, replyText),
     getMails: (email: string) =>
       messages.filter(({recipient}) => recipient === email).map(({mail}) => mail),
     createMailer: (smtpUrl = url) =>

@@ -47,6 +47,14 @@ export async function countAgainst(context: Context, name: LimitName, who: strin
   }
 }
 
+export async function decrementCount(
+  context: Context,
+  name: LimitName,
+  key: string,
+): Promise<void> {
+  await limiter(context, name).reward(keyedHash(context.settings, 'limit', key));
+}
+
 export async function resetCount(context: Context, name: LimitName, who: string): Promise<void> {
   await limiter(context, name).delete(keyedHash(context.settings, 'limit', who));
 }

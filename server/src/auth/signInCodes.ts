@@ -6,7 +6,7 @@ import type {Context} from '../context';
 import {sendSignInCode} from '../mail/signInMail';
 import {isSameHash, keyedHash} from './keyedHash';
 import {startSession} from './sessions';
-import {countAgainst, resetCount} from './rateLimits';
+import {countAgainst, decrementCount, resetCount} from './rateLimits';
 import {signInCodes} from './tables';
 
 const EMAIL_LIMITS = ['codesByEmail', 'dailyCodesByEmail'] as const;
@@ -24,6 +24,13 @@ export async function mailCode(context: Context, email: string, language: Langua
     await countAgainst(context, limit, email);
   }
   const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
+  try {
+    await sendSignInCode(context, {email, language, code});
+  } catch (error) {
+    // An unsent code is not stored, so it cannot be guessed and need not count against the limits.
+    await Promise.all(EMAIL_LIMITS.map(limit => decrementCount(context, limit, email)));
+    throw error;
+  }
   const row = {
     ...hashesOf(context, email, code),
     language,
@@ -34,7 +41,6 @@ export async function mailCode(context: Context, email: string, language: Langua
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({target: signInCodes.emailHash, set: row});
-  await sendSignInCode(context, {email, language, code});
 }
 
 export async function signInWithCode(

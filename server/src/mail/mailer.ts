@@ -8,7 +8,10 @@ export interface Mail {
   calendar?: {method: string; content: string};
 }
 
+/** The mail server reported that the mailbox or the domain of `Mail.to` does not exist. */
+export class UnknownRecipientError extends Error {}
+
 export interface Mailer {
-  /** Resolves once the mail server has taken the mail. */
+  /** Resolves once the mail server has taken the mail. May reject with `UnknownRecipientError`. */
   send(mail: Mail): Promise<void>;
 }

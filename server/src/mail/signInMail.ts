@@ -1,6 +1,7 @@
 import {LIMITS, Refusal, type Language} from '@heemfolio/contract';
 import type {Context} from '../context';
 import {TEXTS, fill} from '../texts/texts';
+import {UnknownRecipientError} from './mailer';
 import {renderMailBodies} from './template';
 
 /** Skips the outbox, so that a code is never stored in the clear and its asker hears of a failure. */
@@ -20,6 +21,9 @@ export async function sendSignInCode(
   try {
     await mailer.send({to: email, subject: signIn.title, ...bodies});
   } catch (err) {
+    if (err instanceof UnknownRecipientError) {
+      throw new Refusal('validation_failed', {fields: [{path: 'email', code: 'email_format'}]});
+    }
     logger.error({err}, 'Could not mail a sign-in code');
     throw new Refusal('unavailable');
   }

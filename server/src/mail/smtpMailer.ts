@@ -1,14 +1,23 @@
 import {createTransport} from 'nodemailer';
-import type {Mailer} from './mailer';
+import {UnknownRecipientError, type Mailer} from './mailer';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const CONNECT_TIMEOUT_MS = 10_000;
 const SILENCE_TIMEOUT_MS = 20_000;
+/** The enhanced status codes for a bad destination mailbox, domain or syntax (RFC 3463, RFC 7505). */
+const UNKNOWN_RECIPIENT_REPLY = /^5\d\d[ -]5\.1\.(1|2|3|10)\b/;
 
 export interface SmtpMailer extends Mailer {
   /** Connects and signs in without sending anything. */
   verify(): Promise<void>;
   close(): void;
+}
+
+function rethrowSendError(cause: Error & {command?: string; response?: string}): never {
+  if (cause.command === 'RCPT TO' && UNKNOWN_RECIPIENT_REPLY.test(cause.response ?? '')) {
+    throw new UnknownRecipientError('The SMTP server rejected the recipient', {cause});
+  }
+  throw cause;
 }
 
 export function createSmtpMailer(settings: {smtpUrl: string; mailFrom: string}): SmtpMailer {
@@ -26,12 +35,14 @@ export function createSmtpMailer(settings: {smtpUrl: string; mailFrom: string}):
 
   return {
     async send({calendar, ...mail}) {
-      await transport.sendMail({
-        ...mail,
-        from: settings.mailFrom,
-        headers: {'Auto-Submitted': 'auto-generated'},
-        icalEvent: calendar && {...calendar, filename: 'visit.ics'},
-      });
+      await transport
+        .sendMail({
+          ...mail,
+          from: settings.mailFrom,
+          headers: {'Auto-Submitted': 'auto-generated'},
+          icalEvent: calendar && {...calendar, filename: 'visit.ics'},
+        })
+        .catch(rethrowSendError);
     },
     async verify() {
       await transport.verify();
