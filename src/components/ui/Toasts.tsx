@@ -14,7 +14,7 @@ function renderToast({type, text1, isVisible}: ToastConfigParams<unknown>) {
       <View className={`${COLUMN} pointer-events-none`}>
         <View
           role="alert"
-          className="flex-row items-center gap-3 rounded-row bg-navy-deep px-4 py-3.5"
+          className="flex-row items-center gap-3 rounded-row border-2 border-white bg-navy-deep px-4 py-3.5"
           style={{boxShadow: shadows.raised}}>
           <Icon
             name={ICONS[type as keyof typeof ICONS]}
