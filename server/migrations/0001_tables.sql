@@ -133,6 +133,7 @@ CREATE TABLE "files" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
 	"consent_at" timestamp (3) with time zone,
+	"declined_proposal_at" timestamp (3) with time zone,
 	"purge_at" timestamp (3) with time zone,
 	"erase_at" timestamp (3) with time zone,
 	"erasure_warned_at" timestamp (3) with time zone,
