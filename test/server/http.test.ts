@@ -5,7 +5,7 @@ import {json} from 'node:stream/consumers';
 import {CALLS, LIMITS, MB, type CallDefinition, type CallName} from '@heemfolio/contract';
 import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {CALL_CASES, buildCallInput} from './callCases';
-import {fileIn} from './fileFixtures';
+import {fileIn, pdf, saveDraft} from './fileFixtures';
 import {startTestServer, type SignedIn, type TestServer} from './support/testServer';
 
 const ALL_CALLS = Object.entries(CALLS) as [CallName, CallDefinition][];
@@ -51,6 +51,18 @@ function* replaceEachField(value: any, replacement: unknown): Iterable<any> {
     for (const fieldValue of [replacement, ...replaceEachField(value[key], replacement)]) {
       yield Object.assign(structuredClone(value), {[key]: fieldValue});
     }
+  }
+}
+
+/** Yields the name and schema of each property, at any depth of `jsonSchema`, that is not required. */
+function* findOptionalFields(jsonSchema: any): Iterable<[string, unknown]> {
+  if (jsonSchema === null || typeof jsonSchema !== 'object') {
+    return;
+  }
+  const {properties = {}, required = []} = jsonSchema;
+  yield* Object.entries(properties).filter(([name]) => !required.includes(name));
+  for (const child of Object.values(jsonSchema)) {
+    yield* findOptionalFields(child);
   }
 }
 
@@ -119,6 +131,35 @@ describe('invalid input', () => {
     const [[response]] = await Promise.all([once(request, 'response'), once(request, 'finish')]);
 
     expect(await json(response)).toMatchObject({code: 'unauthenticated'});
+  });
+});
+
+describe('an optional input', () => {
+  test('may be an empty query parameter', async () => {
+    expect((await owner.request('/files?status=&cursor=')).status).toBe(200);
+  });
+
+  test('may be an empty multipart field', async () => {
+    const draft = await saveDraft(owner);
+    const body = {id: randomUUID(), docType: 'other', roomId: '', documentId: '', sha256: ''};
+
+    const {status} = await owner.send('uploadMedia', {params: {id: draft.id}, body, file: pdf()});
+
+    expect(status).toBe(200);
+  });
+
+  test('may be null in every JSON body', async () => {
+    const {body} = await server.anonymous.request('/openapi.json');
+    const bodySchemas = Object.values<object>(body.paths)
+      .flatMap(Object.values)
+      .map(operation => operation.requestBody?.content['application/json']);
+
+    const optionalFields = [...findOptionalFields(bodySchemas)];
+
+    expect(optionalFields).not.toEqual([]);
+    for (const [name, schema] of optionalFields) {
+      expect(JSON.stringify(schema), name).toContain('"null"');
+    }
   });
 });
 

@@ -1,7 +1,15 @@
 import {z} from 'zod';
 import {LANGUAGES, ROLES} from '../enums';
 import {LIMITS} from '../limits';
-import {emailSchema, idSchema, nameSchema, phoneSchema, requiredTextSchema} from './primitives';
+import {
+  emailSchema,
+  flagSchema,
+  idSchema,
+  makeOptional,
+  nameSchema,
+  phoneSchema,
+  requiredTextSchema,
+} from './primitives';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -15,7 +23,11 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const accountChangesSchema = z
-  .object({name: nameSchema.nullable(), phone: phoneSchema.nullable(), language: z.enum(LANGUAGES)})
+  .object({
+    name: nameSchema.nullable(),
+    phone: phoneSchema.nullable(),
+    language: makeOptional(z.enum(LANGUAGES)),
+  })
   .partial();
 
 export const sessionSchema = z.object({
@@ -32,12 +44,12 @@ export const signInCodeSchema = z
 
 export const codeRequestSchema = z.object({
   email: emailSchema,
-  language: z.enum(LANGUAGES).optional(),
+  language: makeOptional(z.enum(LANGUAGES)),
 });
 export const codeAnswerSchema = z.object({email: emailSchema, code: signInCodeSchema});
 
 export const refreshSchema = z.object({refreshToken: requiredTextSchema(512)});
-export const signOutSchema = refreshSchema.extend({everywhere: z.boolean().default(false)});
+export const signOutSchema = refreshSchema.extend({everywhere: flagSchema});
 
 export const passkeyPurposeSchema = z.object({purpose: z.enum(['register', 'authenticate'])});
 

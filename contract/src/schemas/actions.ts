@@ -2,7 +2,15 @@ import {z} from 'zod';
 import {DOC_TYPES, OTHER_KINDS, REJECTION_REASONS} from '../enums';
 import {LIMITS} from '../limits';
 import {slotListSchema} from './fileContent';
-import {idSchema, instantSchema, orNull, requiredTextSchema, textSchema} from './primitives';
+import {
+  flagSchema,
+  idSchema,
+  instantSchema,
+  makeOptional,
+  orNull,
+  requiredTextSchema,
+  textSchema,
+} from './primitives';
 
 export const newFileSchema = z.object({id: idSchema});
 export const consentSchema = z.object({consent: z.literal(true, 'consent_required')});
@@ -12,7 +20,7 @@ export const newSlotsSchema = z.object({
 });
 
 /** A stale `expectedVersion` is refused. */
-export const versionedSchema = z.object({expectedVersion: z.int().optional()});
+export const versionedSchema = z.object({expectedVersion: makeOptional(z.int())});
 
 /** An `id` already seen in this file changes nothing. */
 const repeatableSchema = versionedSchema.extend({id: idSchema});
@@ -20,7 +28,7 @@ const repeatableSchema = versionedSchema.extend({id: idSchema});
 const noteSchema = orNull(textSchema(LIMITS.noteLength));
 
 export const statusChangeSchema = versionedSchema.extend({
-  id: idSchema.optional(),
+  id: makeOptional(idSchema),
   status: z.enum(['in_progress', 'closed']),
   note: noteSchema,
 });
@@ -48,7 +56,7 @@ export const writingSchema = z.object({
 export const bookingSchema = repeatableSchema.extend({
   startsAt: instantSchema,
   durationMin: z.int().min(LIMITS.visitMinutes.min).max(LIMITS.visitMinutes.max),
-  proposal: z.boolean().default(false),
+  proposal: flagSchema,
 });
 
 /** `appointmentId` names the confirmed visit or the proposal. */

@@ -15,8 +15,10 @@ import {
 import {LIMITS} from '../limits';
 import {
   daySchema,
+  flagSchema,
   idSchema,
   instantSchema,
+  makeOptional,
   nameSchema,
   orNull,
   phoneSchema,
@@ -43,13 +45,13 @@ function distinctList<Item extends z.ZodType>(
 /** The heading decides the cardinal; a cardinal alone is a choice made by hand. */
 const orientationInputSchema = z
   .object({
-    id: idSchema.optional(),
+    id: makeOptional(idSchema),
     element: z.enum(ELEMENTS),
     present: z.boolean(),
     headingDeg: orNull(z.number().min(0).lt(360)),
     cardinal: orNull(z.enum(CARDINALS)),
     accuracy: orNull(z.enum(ACCURACIES)),
-    manual: z.boolean().default(false),
+    manual: flagSchema,
     capturedAt: orNull(instantSchema),
   })
   .refine(side => !side.present || side.headingDeg !== null || side.cardinal !== null, {

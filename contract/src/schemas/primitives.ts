@@ -33,6 +33,17 @@ export function orNull<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null);
 }
 
+/** May be omitted or null in a request, and is undefined afterwards in both cases. */
+export function makeOptional<Schema extends z.ZodType>(schema: Schema) {
+  return schema
+    .nullable()
+    .transform(value => value ?? undefined)
+    .optional();
+}
+
+/** False when omitted or null. */
+export const flagSchema = z.boolean().nullable().transform(Boolean).default(false);
+
 export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({items: z.array(item), nextCursor: z.string().nullable()});
 }

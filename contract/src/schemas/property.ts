@@ -5,7 +5,7 @@ import {isInLuxembourg} from '../geo';
 import {LIMITS} from '../limits';
 import {luxembourgYear} from '../time';
 import {addressSchema} from './address';
-import {nameSchema, orNull, requiredTextSchema, textSchema} from './primitives';
+import {flagSchema, nameSchema, orNull, requiredTextSchema, textSchema} from './primitives';
 
 function numberWithin(range: {min: number; max: number}, fault: FaultCode) {
   return z.number().min(range.min, fault).max(range.max, fault);
@@ -38,7 +38,7 @@ const everyProperty = z.object({
   lat: z.number(),
   lon: z.number(),
   cadastralReference: orNull(propertyFields.cadastralReference),
-  areaApproximate: z.boolean().default(false),
+  areaApproximate: flagSchema,
 });
 
 const land = everyProperty.extend({type: z.literal('land'), landArea: propertyFields.landArea});
@@ -48,7 +48,7 @@ const building = everyProperty.extend({
   floorArea: propertyFields.floorArea,
   landArea: orNull(propertyFields.landArea),
   yearBuilt: propertyFields.yearBuilt,
-  yearApproximate: z.boolean().default(false),
+  yearApproximate: flagSchema,
   condition: z.enum(CONDITIONS),
   energyClass: z.enum(ENERGY_CLASSES),
   rooms: propertyFields.rooms,

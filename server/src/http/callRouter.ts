@@ -6,6 +6,7 @@ import {
   type CallName,
 } from '@heemfolio/contract';
 import {Router, type Request, type RequestHandler, type Response} from 'express';
+import type {z} from 'zod';
 import {JsonText, type Authenticate, type Handlers, type Viewer} from './handlers';
 import {pathParamsSchema} from './pathParams';
 import {readJson} from './readJson';
@@ -13,6 +14,16 @@ import {readJson} from './readJson';
 function sendAnswer(res: Response, answer: unknown): void {
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.end(answer instanceof JsonText ? answer.text : JSON.stringify(answer));
+}
+
+/** An optional parameter with an empty value, as in `?status=&cursor=`, counts as omitted. */
+function parseQuery(schema: z.ZodObject, req: Request): object {
+  const isOptional = (name: string) => schema.shape[name]?.safeParse(undefined).success;
+  const {query} = req;
+  const names = Object.keys(schema.shape).filter(
+    name => name in query && !(query[name] === '' && isOptional(name)),
+  );
+  return parseOrRefuse(schema, Object.fromEntries(names.map(name => [name, query[name]])));
 }
 
 function serve(
@@ -34,7 +45,7 @@ function serve(
   return async (req, res) => {
     const viewer = call.access === 'public' ? undefined : await admit(req);
     const params = parseOrRefuse(paramsSchema, req.params);
-    const query = call.query && parseOrRefuse(call.query, req.query);
+    const query = call.query && parseQuery(call.query, req);
     const body = bodySchema && parseOrRefuse(bodySchema, await readJson(req));
     const answer = await handle({req, res, viewer, params, query, body});
     if (call.answer) {

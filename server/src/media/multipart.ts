@@ -78,8 +78,9 @@ export async function withMultipart<Schema extends z.ZodType, Result>(
     }
     // A field after this point would be ignored silently, even `sha256` or `documentId`.
     parser.on('field', () => parser.destroy(new Refusal('malformed_multipart')));
+    const nonEmptyFields = [...fields].filter(([, value]) => value !== '');
     return await use({
-      fields: parseOrRefuse(schema, Object.fromEntries(fields)),
+      fields: parseOrRefuse(schema, Object.fromEntries(nonEmptyFields)),
       leastBytes: Number(req.headers['content-length'] ?? 0) - ENVELOPE_BYTES,
       content: contentOf(file, parsed),
     });
