@@ -103,6 +103,41 @@ describe('startup on a restored backup', () => {
     expect(await server.query('select id from files')).toEqual([{id: otherFile.id}]);
   });
 
+  test.each([
+    ['a file', 'requestDeletion', 'filePattern'],
+    ['an account', 'deleteAccount', 'accountPattern'],
+  ] as const)(
+    'erases %s whose deletion was requested after the backup, on the original date',
+    async (_title, callName, patternName) => {
+      const otherFile = await fileIn('received', {owner: await server.signInOwner()});
+      const backup = await createBackup();
+      await requestErasure(callName);
+
+      await restartServer(backup.databaseUrl);
+
+      expect(await findMarkerLocations(server, marked[patternName])).toEqual(LEDGER_ONLY);
+      expect(await server.query('select id from files')).toEqual([{id: otherFile.id}]);
+    },
+  );
+
+  test.each(['requestDeletion', 'deleteAccount'] as const)(
+    'hides a file from experts again during the grace period of %s',
+    async callName => {
+      const backup = await createBackup();
+      const owner = await server.signInOwner(marked.owner.user);
+      await owner.call(callName, {params: marked.file});
+      await server.waitForJobs();
+
+      await restartServer(backup.databaseUrl);
+
+      const expert = await server.signInExpert();
+      expect(await expert.call('getFile', {params: marked.file})).toMatchObject({
+        status: 'deletion_requested',
+        property: null,
+      });
+    },
+  );
+
   test('fails rather than serve without reading the ledger', async () => {
     vi.spyOn(server.context.storage, 'list').mockImplementation(() => {
       throw new Error('Simulated storage failure');

@@ -84,7 +84,7 @@ export const COMMANDS: Command[] = [
       console.log(`Files erased:                 ${summary.files}`);
       console.log(`Abandoned drafts erased:      ${summary.drafts}`);
       console.log(`Accounts erased:              ${summary.accounts}`);
-      console.log(`Erased again after a restore: ${summary.restored}`);
+      console.log(`Repeated after a restore:     ${summary.restored}`);
       console.log(`Owners warned:                ${summary.warnings}`);
     },
   },

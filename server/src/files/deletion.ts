@@ -5,6 +5,7 @@ import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
 import {formatSearchVector} from '../inbox/textSearch';
+import {recordDeletionRequest} from '../retention/ledger';
 import {changeFile, recordChange} from './changeFile';
 import type {FileHead} from './findFile';
 import type {Reader} from './readFile';
@@ -15,26 +16,26 @@ async function withdraw(
   tx: Transaction,
   context: Context,
   file: FileHead,
+  requestedAt: Date,
 ): Promise<Partial<FileRow>> {
   const {id, fileNumber} = file;
   await cancelAllVisits(tx, context, id);
   const [dates] = await tx.select({purgeAt: files.purgeAt}).from(files).where(eq(files.id, id));
   return {
-    eraseAt: eraseDateAfterRequest(context.clock.now(), dates?.purgeAt ?? null),
+    eraseAt: eraseDateAfterRequest(requestedAt, dates?.purgeAt ?? null),
     searchTerms: fileNumber === null ? null : formatSearchVector(searchTermsOf({fileNumber})),
   };
 }
 
-/** A deletion request without its mail, for the locked files of an account that is being deleted. */
+/** Applies a deletion request to the locked `file`, without its announcement or ledger entry. */
 export async function markForDeletion(
   tx: Transaction,
   context: Context,
   file: FileHead,
+  requestedAt: Date,
 ): Promise<void> {
-  if (file.status !== 'deletion_requested') {
-    const set = await withdraw(tx, context, file);
-    await recordChange(tx, context, file, {by: 'owner', status: 'deletion_requested', set});
-  }
+  const set = await withdraw(tx, context, file, requestedAt);
+  await recordChange(tx, context, file, {by: 'owner', status: 'deletion_requested', set});
 }
 
 export function requestDeletion(
@@ -44,8 +45,9 @@ export function requestDeletion(
 ): Promise<JsonText> {
   const action = (_tx: Transaction, file: FileHead) =>
     file.status === 'deletion_requested' ? null : 'requestDeletion';
-  return changeFile(context, {viewer, fileId, action}, async (tx, file) => ({
-    set: await withdraw(tx, context, file),
-    announcement: {fileId, kind: 'deletion_requested'},
-  }));
+  return changeFile(context, {viewer, fileId, action}, async (tx, file, now) => {
+    const set = await withdraw(tx, context, file, now);
+    await recordDeletionRequest(tx, context, 'file-request', fileId);
+    return {set, announcement: {fileId, kind: 'deletion_requested'}};
+  });
 }

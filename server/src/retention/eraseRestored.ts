@@ -1,22 +1,70 @@
-import {inArray, lte} from 'drizzle-orm';
+import {and, inArray, isNull, lte, ne} from 'drizzle-orm';
+import {deactivateAccount} from '../accounts/deleteAccount';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
+import {markForDeletion} from '../files/deletion';
 import {files} from '../files/tables';
+import {discardDrafts} from './discardDrafts';
 import {eraseAccounts} from './eraseAccounts';
 import {eraseFiles} from './eraseFiles';
-import {readLedger} from './ledger';
+import {readLedger, withLedgerLock, type LedgerEntry} from './ledger';
 
-/** Erases again what a restored backup brought back, and gives the number of files and accounts. */
-export async function eraseRestored(context: Context): Promise<number> {
-  let total = 0;
-  for await (const {kind, erasedAt, ids} of readLedger(context)) {
-    if (kind === 'files') {
-      // A phone may use an erased file's id for a new one.
-      total += await eraseFiles(context, inArray(files.id, ids), lte(files.createdAt, erasedAt));
-    } else {
-      total += await eraseFiles(context, inArray(files.ownerId, ids));
-      total += await eraseAccounts(context, inArray(users.id, ids));
+/** A phone may use an erased file's id for a new file, which the entry must not match. */
+function matchFiles({ids, occurredAt}: LedgerEntry) {
+  return [inArray(files.id, ids), lte(files.createdAt, occurredAt)] as const;
+}
+
+function replayFileRequest(context: Context, entry: LedgerEntry): Promise<number> {
+  return context.db.transaction(async tx => {
+    const restoredFiles = await tx
+      .select()
+      .from(files)
+      .where(and(...matchFiles(entry), ne(files.status, 'deletion_requested')))
+      .for('update');
+    for (const file of restoredFiles) {
+      await markForDeletion(tx, context, file, entry.occurredAt);
     }
+    return restoredFiles.length;
+  });
+}
+
+async function replayAccountRequest(context: Context, entry: LedgerEntry): Promise<number> {
+  const restoredUsers = await context.db
+    .select({id: users.id})
+    .from(users)
+    .where(and(inArray(users.id, entry.ids), isNull(users.deletedAt)));
+  for (const {id} of restoredUsers) {
+    await context.db.transaction(tx => deactivateAccount(tx, context, id, entry.occurredAt));
   }
-  return total;
+  await discardDrafts(context, inArray(files.ownerId, entry.ids));
+  return restoredUsers.length;
+}
+
+async function replayEntry(context: Context, entry: LedgerEntry): Promise<number> {
+  switch (entry.kind) {
+    case 'files':
+      return eraseFiles(context, ...matchFiles(entry));
+    case 'accounts': {
+      const fileCount = await eraseFiles(context, inArray(files.ownerId, entry.ids));
+      return fileCount + (await eraseAccounts(context, inArray(users.id, entry.ids)));
+    }
+    case 'file-request':
+      return replayFileRequest(context, entry);
+    case 'account-request':
+      return replayAccountRequest(context, entry);
+  }
+}
+
+/**
+ * Repeats the erasures and deletion requests that a restored backup undid, and returns the number
+ * of files and accounts affected.
+ */
+export function eraseRestored(context: Context): Promise<number> {
+  return withLedgerLock(context, async () => {
+    let total = 0;
+    for await (const entry of readLedger(context)) {
+      total += await replayEntry(context, entry);
+    }
+    return total;
+  });
 }

@@ -10,7 +10,7 @@ import {discardDrafts} from './discardDrafts';
 import {eraseAccounts} from './eraseAccounts';
 import {eraseFiles} from './eraseFiles';
 import {eraseRestored} from './eraseRestored';
-import {pruneLedger} from './ledger';
+import {pruneLedger, startLedgerJob, withLedgerLock} from './ledger';
 import {warnOwners} from './warnOwners';
 
 const EVERY_NIGHT = '30 3 * * *';
@@ -63,7 +63,7 @@ export async function purge(context: Context): Promise<PurgeSummary> {
     accounts: await eraseDueAccounts(context, nextRun),
     warnings: await warnOwners(context, now),
   };
-  await pruneLedger(context, now);
+  await withLedgerLock(context, () => pruneLedger(context, now));
   await sweepLooseObjects(context);
   await forgetExpiredSignIns(context.db, now);
   return summary;
@@ -72,6 +72,7 @@ export async function purge(context: Context): Promise<PurgeSummary> {
 /** Also purges at startup and after a database outage, since either can mean a missed run. */
 export async function startRetentionJobs(context: Context): Promise<void> {
   const {jobs, db, logger, signals} = context;
+  await startLedgerJob(context);
   await jobs.work(purgeJob, async () => logger.info(await purge(context), 'Purged'));
   await jobs.schedule(purgeJob, EVERY_NIGHT);
   await jobs.enqueue(db, purgeJob, {});
