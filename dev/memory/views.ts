@@ -74,6 +74,7 @@ export function summaryFor(memory: Memory, viewer: User, file: StoredFile): File
     ...view,
     coverMediaRef: view.fileNumber && coverOf(view.rooms),
     visitAt: view.appointment?.startsAt ?? null,
+    hasProposal: view.proposal !== null,
     news: NEWS_KINDS.filter(kind => unseen.some(news => news.kind === kind)),
   };
   if (viewer.role === 'owner') {
@@ -84,13 +85,14 @@ export function summaryFor(memory: Memory, viewer: User, file: StoredFile): File
       ...shared,
       audience: 'owner',
       documentsToSend: isUnfinished ? awaited.length : 0,
-      hasProposal: view.proposal !== null,
     };
   }
   const summary: ExpertSummary = {
     ...shared,
     audience: 'expert',
     contactName: view.contact?.name ?? null,
+    needsOtherTime:
+      view.declinedProposalAt !== null || view.appointment?.ownerAnswer === 'other_time',
     assignee: assigneeOf(memory, file),
   };
   return isRedacted('expert', view.status) ? redactedSummary(summary) : summary;

@@ -60,6 +60,7 @@ export function visitHandlers(memory: Memory) {
           refuseFaults(visitFaults(visit.startsAt, now()));
           checkTimeIsFree(memory, visit);
           file.view.proposal = visit;
+          file.view.declinedProposalAt = null;
           return {owner: body.proposal ? {kind: 'visit_proposed', visit} : confirm(file, visit)};
         },
       );
@@ -84,6 +85,8 @@ export function visitHandlers(memory: Memory) {
       const changed = changeFile(memory, call, action, file => {
         const visit = standingVisit(file, body.appointmentId);
         visit.ownerAnswer = body.answer;
+        const isDeclinedProposal = isProposal && body.answer === 'other_time';
+        file.view.declinedProposalAt = isDeclinedProposal ? visit.startsAt : null;
         if (body.answer === 'other_time') {
           replaceSlots(file, body.slots);
           file.view.proposal = isProposal ? null : file.view.proposal;

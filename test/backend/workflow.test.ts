@@ -23,6 +23,12 @@ describeBackends(signIn => {
   const getExpertFile = (id: string) =>
     expert.call('getFile', {params: {id}}) as Promise<ExpertFile>;
 
+  async function declineVisit(id: string, appointmentId: string) {
+    const {slots} = await getExpertFile(id);
+    const body = {id: randomUUID(), appointmentId, answer: 'other_time', slots} as const;
+    await owner.call('answerVisit', {params: {id}, body});
+  }
+
   describe('assignment', () => {
     it('assigns a file to the expert who starts it', async () => {
       const {id} = await fileIn('received', {owner});
@@ -84,6 +90,25 @@ describeBackends(signIn => {
       expect(await getSummary(owner, id)).toMatchObject({hasProposal: true, visitAt: null});
     });
 
+    it("is flagged in the expert's inbox", async () => {
+      expect(await getSummary(expert, id)).toMatchObject({
+        hasProposal: true,
+        needsOtherTime: false,
+      });
+    });
+
+    it('leaves its start time in the file when declined', async () => {
+      await declineVisit(id, booking.id);
+      expect(await getExpertFile(id)).toMatchObject({declinedProposalAt: booking.startsAt});
+      expect(await getSummary(expert, id)).toMatchObject({needsOtherTime: true});
+    });
+
+    it('is no longer reported as declined after the next booking', async () => {
+      await declineVisit(id, booking.id);
+      const file = await expert.call('bookVisit', {params: {id}, body: freeHour()});
+      expect(file.declinedProposalAt).toBeNull();
+    });
+
     it('is listed only under state=proposed', async () => {
       expect((await expert.call('listVisits', {query: {state: 'proposed'}})).items).toMatchObject([
         booking,
@@ -101,6 +126,12 @@ describeBackends(signIn => {
       expect(await getSummary(expert, id)).toMatchObject({visitAt: booking.startsAt});
       expect((await expert.call('listVisits', {query: {}})).items).toMatchObject([visit]);
     });
+  });
+
+  it("flags a declined confirmed visit in the expert's inbox", async () => {
+    const {id, appointment} = await fileIn('appointment_confirmed', {owner, expert});
+    await declineVisit(id, appointment!.id);
+    expect(await getSummary(expert, id)).toMatchObject({needsOtherTime: true});
   });
 
   it('changes slots idempotently', async () => {

@@ -24,13 +24,13 @@ const sharedSummarySchema = z.object({
   coverMediaRef: z.string().nullable(),
   /** The start of the confirmed visit that stands. */
   visitAt: z.string().nullable(),
+  hasProposal: z.boolean(),
   news: z.array(z.enum(NEWS_KINDS)),
 });
 
 const ownerSummarySchema = sharedSummarySchema.extend({
   audience: z.literal('owner'),
   documentsToSend: z.number(),
-  hasProposal: z.boolean(),
 });
 export type OwnerSummary = z.infer<typeof ownerSummarySchema>;
 
@@ -40,6 +40,8 @@ const expertSummarySchema = sharedSummarySchema.extend({
   contactName: z.string().nullable(),
   deadline: z.string().nullable(),
   assignee: assigneeSchema.nullable(),
+  /** The owner declined the confirmed visit or the last proposal. */
+  needsOtherTime: z.boolean(),
 });
 export type ExpertSummary = z.infer<typeof expertSummarySchema>;
 

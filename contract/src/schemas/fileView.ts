@@ -52,6 +52,7 @@ export type FileDocument = z.infer<typeof documentSchema>;
 
 const photoSchema = z.object({
   id: z.string(),
+  roomId: z.string(),
   mediaRef: z.string().nullable(),
   state: z.enum(UPLOAD_STATES),
   width: z.number(),
@@ -146,6 +147,8 @@ const sharedFileSchema = z.object({
   appointment: appointmentSchema.nullable(),
   /** A proposed time that awaits the owner's answer. */
   proposal: appointmentSchema.nullable(),
+  /** The start of the proposal that the owner declined, until the next booking or answer. */
+  declinedProposalAt: z.string().nullable(),
   statusEvents: z.array(statusEventSchema),
   messages: z.array(messageSchema),
   report: reportSchema.nullable(),

@@ -77,7 +77,9 @@ export function answerVisit(
     }
 
     const kind = body.answer === 'accepted' ? 'visit_accepted' : 'other_time_asked';
+    const isDeclinedProposal = visit.state === 'proposed' && body.answer === 'other_time';
     return {
+      set: {declinedProposalAt: isDeclinedProposal ? visit.startsAt : null},
       news: 'answer',
       announcement: {kind, fileId, visit: timeOf(visit), visitorId: visit.expertId},
     };

@@ -33,6 +33,7 @@ export function bookVisit(
   const endsAt = new Date(startsAt.getTime() + durationMin * MINUTE_MS);
   const visit = {id, fileId, expertId: viewer.id, startsAt, endsAt, durationMin};
   const action = body.proposal ? 'proposeVisit' : 'confirmVisit';
+  const set = {declinedProposalAt: null};
 
   return changeFile(context, {...body, viewer, fileId, action}, async (tx, file, now) => {
     refuseFaults(visitFaults(startsAt, now));
@@ -41,7 +42,7 @@ export function bookVisit(
     if (body.proposal) {
       await withdrawProposal(tx, fileId);
       await holdTime(tx, {...visit, state: 'proposed'});
-      return {announcement: {kind: 'visit_proposed', fileId, visit: timeOf(visit)}};
+      return {set, announcement: {kind: 'visit_proposed', fileId, visit: timeOf(visit)}};
     }
     const deletedRows = await tx
       .delete(appointments)
@@ -49,6 +50,6 @@ export function bookVisit(
       .returning();
     await holdTime(tx, {...visit, state: 'confirmed', remindAt: reminderTimeFor(startsAt, now)});
     await notifyDisplacedExpert(tx, context, deletedRows, viewer.id);
-    return {announcement: calendarEvent(confirmationKind(deletedRows, visit), file, visit)};
+    return {set, announcement: calendarEvent(confirmationKind(deletedRows, visit), file, visit)};
   });
 }

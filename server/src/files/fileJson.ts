@@ -70,7 +70,7 @@ const contactJson = jsonRow<Contact>(
 
 const photosJson = jsonRows<Photo>(
   {
-    ...pick(photos, 'id', 'mediaRef', 'width', 'height', 'caption'),
+    ...pick(photos, 'id', 'roomId', 'mediaRef', 'width', 'height', 'caption'),
     state: sql`case when ${photos.mediaRef} is null then 'local' else 'uploaded' end`,
   },
   sql`${rowsOfFile(photos)} and ${photos.roomId} = ${rooms.id} order by ${photos.position}`,
@@ -116,6 +116,7 @@ const sharedFields: JsonFields<Omit<OwnerFile, 'audience'>> = {
   ),
   appointment: visitJson('confirmed'),
   proposal: visitJson('proposed'),
+  ...pick(files, 'declinedProposalAt'),
   // A status never moves backwards, so its order is the order in time.
   statusEvents: jsonRows<StatusEvent>(
     pick(statusEvents, 'id', 'status', 'at', 'note'),

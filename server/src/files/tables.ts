@@ -82,6 +82,7 @@ export const files = pgTable(
     updatedAt: instant().notNull(),
     submittedAt: instant(),
     consentAt: instant(),
+    declinedProposalAt: instant(),
     purgeAt: instant(),
     /** `purgeAt`, or sooner after a deletion request. */
     eraseAt: instant(),

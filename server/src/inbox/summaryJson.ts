@@ -19,6 +19,7 @@ export function summaryJson(role: Role, readerId: Placeholder): SQL {
       rowsOfFile(properties),
     ),
     visitAt: sql`(${selectAs(pick(appointments, 'startsAt'), visitOfFile('confirmed'))})`,
+    hasProposal: sql`exists(select ${visitOfFile('proposed')})`,
     news: sql`case when ${isUnfinished} then ${unseenNews(role, readerId)} else '{}' end`,
   };
   if (role === 'expert') {
@@ -26,12 +27,13 @@ export function summaryJson(role: Role, readerId: Placeholder): SQL {
       ...shared,
       ...pick(files, 'reason', 'contactName', 'deadline'),
       assignee: assigneeJson,
+      needsOtherTime: sql`(${files.declinedProposalAt} is not null
+        or exists(select ${visitOfFile('confirmed')} and ${appointments.ownerAnswer} = 'other_time'))`,
     });
   }
   return jsonRow<OwnerSummary>({
     ...shared,
     documentsToSend: sql`(select count(*) ${rowsOfFile(documents)} and ${isUnfinished}
       and ${documents.state} in ('pending_later', 'requested'))`,
-    hasProposal: sql`exists(select ${visitOfFile('proposed')})`,
   });
 }
