@@ -37,3 +37,23 @@ it('keeps Next disabled while a picture is processed, also after the step was le
   await act(async () => rejectResize(new Error('Cannot decode')));
   expect(screen.getByLabelText('Next')).toBeEnabled();
 });
+
+it('advances by one step when Next is tapped twice', async () => {
+  const {draftId} = await renderApp('owner', 'orientation');
+  await openRoute('Wizard', {draftId});
+
+  fireEvent.press(screen.getByLabelText('Next'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Next')));
+
+  expect(screen.getByText('Step 4 of 7')).toBeOnTheScreen();
+});
+
+it('adds one room when a suggestion is tapped twice', async () => {
+  const {draftId} = await renderApp('owner', 'photos');
+  await openRoute('Wizard', {draftId});
+
+  fireEvent.press(screen.getByLabelText('Add: Bedroom'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Add: Bedroom')));
+
+  expect(screen.getAllByLabelText(/^Options: Bedroom/).length).toBe(1);
+});

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {shadows} from '../../theme/tokens';
 import type {MediaSource} from '../../types/media.types';
 import {MediaImage} from '../media/MediaImage';
@@ -28,17 +29,20 @@ export function FileCard({
   onPress,
   children,
 }: FileCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       onPress={() => onPress()}
       className="gap-3 rounded-row bg-white p-3.5"
       style={{boxShadow: shadows.card}}>
       <View className="flex-row items-center gap-3">
-        <MediaImage
-          source={cover}
-          placeholderIcon="home-outline"
-          className="h-[68px] w-[68px] rounded-thumb"
-        />
+        {!isLargeText && (
+          <MediaImage
+            source={cover}
+            placeholderIcon="home-outline"
+            className="h-[68px] w-[68px] rounded-thumb"
+          />
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
             <Text variant="overline" className="shrink">

@@ -2,6 +2,7 @@ import type {OrientationElement} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {colors} from '../../theme/tokens';
 import {Text} from '../ui/Text';
 
@@ -14,8 +15,9 @@ const ARROW_PATH = 'M67 31H76V25L87 35L76 45V39H67Z';
 /** A person with their back to the house, or to the street, holds the phone in front of them. */
 export function StanceGuide({place}: {place: OrientationElement | 'land'}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={isLargeText ? 'items-start gap-3' : 'flex-row items-center gap-3'}>
       <View aria-hidden className="overflow-hidden rounded-row bg-teal-wash">
         <Svg width={92} height={64} viewBox="0 0 92 64">
           <Rect y={56} width={92} height={8} fill={colors.teal} fillOpacity={0.25} />
@@ -36,7 +38,7 @@ export function StanceGuide({place}: {place: OrientationElement | 'land'}) {
           <Path d={ARROW_PATH} fill={colors['gold-dark']} />
         </Svg>
       </View>
-      <View className="flex-1">
+      <View className="max-w-full shrink">
         <Text variant="strong">{t(`orientation.stand.${place}`)}</Text>
         <Text variant="caption">{t('orientation.point')}</Text>
       </View>

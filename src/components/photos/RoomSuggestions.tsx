@@ -2,6 +2,7 @@ import type {PropertyType, RoomType} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useDoubleTapLock} from '../../hooks/useDoubleTapLock';
 import type {RoomDetails} from '../../hooks/useDraftRooms';
 import {roomIcons} from '../../theme/icons';
 import type {DraftRoom} from '../../types/draft.types';
@@ -21,6 +22,7 @@ interface RoomSuggestionsProps {
 export function RoomSuggestions({type, rooms, onAdd}: RoomSuggestionsProps) {
   const {t} = useTranslation();
   const [isNaming, setNaming] = useState(false);
+  const {isLocked, startLock} = useDoubleTapLock();
   const suggestions = suggestedRooms(type, rooms);
   if (suggestions.length === 0) {
     return null;
@@ -30,13 +32,14 @@ export function RoomSuggestions({type, rooms, onAdd}: RoomSuggestionsProps) {
     if (roomType === 'other') {
       setNaming(true);
     } else {
+      startLock();
       onAdd({name: freeRoomName(t(`terms.roomType.${roomType}`), rooms), roomType});
     }
   }
 
   return (
     <Field label={t('photos.suggestions')}>
-      <View className="flex-row flex-wrap gap-2">
+      <View pointerEvents={isLocked ? 'none' : 'auto'} className="flex-row flex-wrap gap-2">
         {suggestions.map(roomType => {
           const name = t(`terms.roomType.${roomType}`);
           const spokenLabel = t('photos.addNamed', {name});

@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {WizardStep} from '../../types/draft.types';
 import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
 import {StickyFooter} from '../ui/Screen';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
@@ -16,6 +18,8 @@ export const FIXED_CAPTION_MAX_SCALE = 1.4;
 export interface FrameControls {
   /** The step was opened from Review, and leads straight back there. */
   isFromReview: boolean;
+  /** Next was just pressed; the second tap of a double tap would skip an optional step. */
+  isNextLocked: boolean;
   onBack(): void;
   onNext(): void;
   /** Opens a step from Review. */
@@ -58,7 +62,11 @@ function BlockerMessage({message, onPress}: {message: string; onPress?(): void})
 export function WizardFooter({frame, blocker, onBlockerPress, action}: WizardFooterProps) {
   const {t} = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const size = isKeyboardVisible ? 'small' : 'large';
+  const secondaryAction = isKeyboardVisible
+    ? {label: t('common.done'), onPress: Keyboard.dismiss}
+    : {label: t('common.back'), onPress: frame.onBack};
   // Announcing the initial blocker would interrupt the announcement of the step's title.
   const [initialBlocker] = useState(blocker);
   useAnnouncement(blocker === initialBlocker ? undefined : blocker);
@@ -68,22 +76,24 @@ export function WizardFooter({frame, blocker, onBlockerPress, action}: WizardFoo
         {blocker && !isKeyboardVisible ? (
           <BlockerMessage message={blocker} onPress={onBlockerPress} />
         ) : null}
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            label={t(isKeyboardVisible ? 'common.done' : 'common.back')}
-            variant="secondary"
-            size={size}
-            className="grow"
-            onPress={isKeyboardVisible ? Keyboard.dismiss : frame.onBack}
-          />
-          <Button
-            label={t(frame.isFromReview ? 'wizard.toSummary' : 'common.next')}
-            onPress={frame.onNext}
-            {...action}
-            size={size}
-            disabled={Boolean(blocker)}
-            className="grow-[2]"
-          />
+        <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-wrap'}`}>
+          {isLargeText ? (
+            <IconButton
+              {...secondaryAction}
+              icon={isKeyboardVisible ? 'keyboard-close' : 'arrow-left'}
+            />
+          ) : (
+            <Button {...secondaryAction} variant="secondary" size={size} className="grow" />
+          )}
+          <View pointerEvents={frame.isNextLocked ? 'none' : 'auto'} className="shrink grow-[2]">
+            <Button
+              label={t(frame.isFromReview ? 'wizard.toSummary' : 'common.next')}
+              onPress={frame.onNext}
+              {...action}
+              size={size}
+              disabled={Boolean(blocker)}
+            />
+          </View>
         </View>
       </View>
     </StickyFooter>

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {WIZARD_STEPS, type DraftTrouble, type WizardStep} from '../../types/draft.types';
 import {Banner} from '../ui/Banner';
 import {Icon} from '../ui/Icon';
@@ -19,6 +20,7 @@ interface WizardHeaderProps {
 
 export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: WizardHeaderProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isDamageDismissed, setDamageDismissed] = useState(false);
   const position = WIZARD_STEPS.indexOf(step) + 1;
   const progress = t('wizard.progress', {position, total: WIZARD_STEPS.length});
@@ -32,20 +34,22 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
           <Text variant="overline" maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}>
             {progress}
           </Text>
-          <View className="flex-row items-center gap-1">
-            <Icon
-              name={hasSaveFailed ? 'alert-circle-outline' : 'check'}
-              size={14}
-              color={saveColor}
-            />
-            <Text
-              variant="caption"
-              color={saveColor}
-              maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}
-              className="shrink">
-              {t(hasSaveFailed ? 'wizard.notSaved' : 'wizard.saved')}
-            </Text>
-          </View>
+          {(hasSaveFailed || !isLargeText) && (
+            <View className="flex-row items-center gap-1">
+              <Icon
+                name={hasSaveFailed ? 'alert-circle-outline' : 'check'}
+                size={14}
+                color={saveColor}
+              />
+              <Text
+                variant="caption"
+                color={saveColor}
+                maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}
+                className="shrink">
+                {t(hasSaveFailed ? 'wizard.notSaved' : 'wizard.saved')}
+              </Text>
+            </View>
+          )}
         </View>
         {hasSaveFailed && (
           <IconButton icon="refresh" tone="error" label={t('common.retry')} onPress={onRetrySave} />

@@ -13,6 +13,7 @@ import {TextButton} from '../../components/ui/TextButton';
 import {TextField} from '../../components/ui/TextField';
 import {useFaultText} from '../../hooks/useErrorText';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useSession} from '../../hooks/useSession';
 import {useSignIn} from '../../hooks/useSignIn';
 import type {ScreenProps} from '../../navigation/types';
@@ -24,6 +25,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const faultText = useFaultText();
   const {height, fontScale} = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const {hasExpired} = useSession();
   const {sendCode, tryPasskey, errorMessage, supportsPasskeys} = useSignIn();
   const form = useForm({resolver: zodResolver(codeRequestSchema), defaultValues: {email: ''}});
@@ -57,7 +59,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     <Screen>
       <ScreenScroll>
         <BrandBar />
-        {!isKeyboardVisible && (
+        {!isKeyboardVisible && !isLargeText && (
           <Welcome withDrawing={height / fontScale >= MIN_HEIGHT_FOR_DRAWING} />
         )}
         {hasExpired && <Banner tone="info" message={t('auth.expired')} />}
@@ -96,6 +98,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           busy={sendCode.isPending}
           onPress={continueByCode}
         />
+        {isLargeText && <Welcome withDrawing={false} />}
         <View className="mt-2 items-center">
           <Text variant="caption" className="text-center">
             {t('auth.dataUse')}

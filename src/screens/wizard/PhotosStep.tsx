@@ -1,8 +1,9 @@
 import {LIMITS} from '@heemfolio/contract';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import type {MediaTroubleProps} from '../../components/photos/MediaTrouble';
 import {RoomCard} from '../../components/photos/RoomCard';
 import {RoomOverlay, type RoomView} from '../../components/photos/RoomOverlay';
@@ -12,7 +13,7 @@ import {WizardFooter} from '../../components/wizard/WizardFooter';
 import type {StepProps} from '../../components/wizard/WizardFrame';
 import {WizardTitle} from '../../components/wizard/WizardTitle';
 import {useDevice} from '../../hooks/useDevice';
-import {useDraftRooms} from '../../hooks/useDraftRooms';
+import {useDraftRooms, type RoomDetails} from '../../hooks/useDraftRooms';
 import {useDraftSection} from '../../hooks/useDraftSection';
 import {usePhotoIntake} from '../../hooks/usePhotoIntake';
 import type {ScreenProps} from '../../navigation/types';
@@ -33,6 +34,10 @@ export function PhotosStep({draftId, frame}: StepProps) {
   const [overlay, setOverlay] = useState<{roomId: string; view: RoomView} | null>(null);
   const overlaidRoom = rooms.find(room => room.id === overlay?.roomId);
 
+  const listRef = useRef<FlatList<DraftRoom>>(null);
+  const addedRoomIndex = useRef<number | null>(null);
+  const animated = !useReducedMotion();
+
   const isLand = type === 'land';
   const needsPlot = isLand && rooms.length === 0;
   useEffect(() => {
@@ -40,6 +45,19 @@ export function PhotosStep({draftId, frame}: StepProps) {
       edit.add({name: t('terms.roomType.plot'), roomType: 'plot'});
     }
   }, [needsPlot, edit, t]);
+
+  function addRoom(details: RoomDetails) {
+    addedRoomIndex.current = rooms.length;
+    edit.add(details);
+  }
+
+  function scrollToAddedRoom(room: DraftRoom, index: number) {
+    if (index === addedRoomIndex.current) {
+      addedRoomIndex.current = null;
+      // The list records the cell's offset after the card's own layout event.
+      requestAnimationFrame(() => listRef.current?.scrollToItem({item: room, animated}));
+    }
+  }
 
   function showErrors({id}: DraftRoom, errors: MediaTroubleProps) {
     setErrorsByRoom(previous => ({...previous, [id]: errors}));
@@ -76,7 +94,9 @@ export function PhotosStep({draftId, frame}: StepProps) {
       <FlatList
         // Resets the scroll offset when the first room replaces the suggestion tiles.
         key={rooms.length === 0 ? 'empty' : 'filled'}
+        ref={listRef}
         data={rooms}
+        onScrollToIndexFailed={() => listRef.current?.scrollToEnd({animated})}
         initialNumToRender={INITIAL_ROOM_COUNT}
         maxToRenderPerBatch={INITIAL_ROOM_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
@@ -87,22 +107,24 @@ export function PhotosStep({draftId, frame}: StepProps) {
             intro={t(isLand ? 'photos.landIntro' : 'photos.intro')}
           />
         }
-        renderItem={({item: room}) => (
-          <RoomCard
-            room={room}
-            pendingCount={intake.countPendingPhotos(room.id)}
-            errors={errorsByRoom[room.id]}
-            isGalleryLoading={room.id === intake.galleryRoomId}
-            onCamera={() => void openCamera(room)}
-            onGallery={() => void openGallery(room)}
-            onOpen={index => setOverlay({roomId: room.id, view: index})}
-            onOptions={() => setOverlay({roomId: room.id, view: 'options'})}
-            onRemove={isLand && rooms.length === 1 ? undefined : () => edit.remove(room)}
-          />
+        renderItem={({item: room, index}) => (
+          <View onLayout={() => scrollToAddedRoom(room, index)}>
+            <RoomCard
+              room={room}
+              pendingCount={intake.countPendingPhotos(room.id)}
+              errors={errorsByRoom[room.id]}
+              isGalleryLoading={room.id === intake.galleryRoomId}
+              onCamera={() => void openCamera(room)}
+              onGallery={() => void openGallery(room)}
+              onOpen={index => setOverlay({roomId: room.id, view: index})}
+              onOptions={() => setOverlay({roomId: room.id, view: 'options'})}
+              onRemove={isLand && rooms.length === 1 ? undefined : () => edit.remove(room)}
+            />
+          </View>
         )}
         ListFooterComponent={
           rooms.length < LIMITS.rooms ? (
-            <RoomSuggestions type={type} rooms={rooms} onAdd={edit.add} />
+            <RoomSuggestions type={type} rooms={rooms} onAdd={addRoom} />
           ) : null
         }
       />

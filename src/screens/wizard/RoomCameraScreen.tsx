@@ -14,6 +14,7 @@ import type {Shutter} from '../../device/camera';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDevice} from '../../hooks/useDevice';
 import {useDraftRooms} from '../../hooks/useDraftRooms';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useMediaProblemText} from '../../hooks/useMediaProblemText';
 import {usePhotoIntake} from '../../hooks/usePhotoIntake';
 import type {ScreenProps} from '../../navigation/types';
@@ -27,6 +28,7 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
   const {top, bottom} = useSafeAreaInsets();
   const {Viewfinder} = useDevice().camera;
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const problemText = useMediaProblemText();
   const room = useDraftRooms(draftId).rooms.find(each => each.id === roomId);
   const intake = usePhotoIntake(draftId);
@@ -107,9 +109,11 @@ export function RoomCameraScreen({navigation, route}: ScreenProps<'RoomCamera'>)
             />
             {isCapturing && <View className="absolute inset-0 bg-black/50" />}
           </View>
-          <Text color="white" className={`${COLUMN} text-center`}>
-            {isRoomFull ? t('photos.camera.full', {most: LIMITS.photosPerRoom}) : advice}
-          </Text>
+          {(isRoomFull || !isLargeText) && (
+            <Text color="white" className={`${COLUMN} text-center`}>
+              {isRoomFull ? t('photos.camera.full', {most: LIMITS.photosPerRoom}) : advice}
+            </Text>
+          )}
         </>
       )}
       <ShutterBar

@@ -7,6 +7,7 @@ import type {FrameControls} from '../../components/wizard/WizardFooter';
 import type {StepProps} from '../../components/wizard/WizardFrame';
 import {WizardHeader} from '../../components/wizard/WizardHeader';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useDoubleTapLock} from '../../hooks/useDoubleTapLock';
 import {useDraftTrouble} from '../../hooks/useDraft';
 import {useDraftActions} from '../../hooks/useDraftActions';
 import {useDraftSection} from '../../hooks/useDraftSection';
@@ -43,9 +44,10 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>) {
   const [step, setStep] = useDraftSection(draftId, 'step');
   const [isFromReview, setFromReview] = useState(false);
   const [isDeleting, setDeleting] = useState(false);
+  const {isLocked: isNextLocked, startLock} = useDoubleTapLock();
 
-  function move(by: -1 | 1) {
-    const next = isFromReview ? 'review' : WIZARD_STEPS[WIZARD_STEPS.indexOf(step) + by];
+  function moveStep(offset: -1 | 1) {
+    const next = isFromReview ? 'review' : WIZARD_STEPS[WIZARD_STEPS.indexOf(step) + offset];
     setFromReview(false);
     if (next) {
       setStep(next);
@@ -65,8 +67,12 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>) {
 
   const frame: FrameControls = {
     isFromReview,
-    onBack: () => move(-1),
-    onNext: () => move(1),
+    isNextLocked,
+    onBack: () => moveStep(-1),
+    onNext() {
+      startLock();
+      moveStep(1);
+    },
     onEdit(edited) {
       setFromReview(true);
       setStep(edited);
