@@ -4,7 +4,7 @@ import {describe, expect, test} from 'vitest';
 import type {PropertyForm} from '../types/draft.types';
 import {selectAddress, typingByHand} from './addressForm';
 import {blankSections} from './blankSections';
-import {propertyFaults, propertyOf} from './propertyForm';
+import {getFaultLabelKey, isLandAreaLikelyInAres, propertyFaults, propertyOf} from './propertyForm';
 
 const EMPTY_FORM = blankSections({name: '', phone: null}).property;
 const HOUSE_FORM: PropertyForm = {
@@ -94,4 +94,22 @@ describe('switching from search to manual entry', () => {
       position,
     });
   });
+});
+
+test.each([
+  ['6,25', 'squareMetres', true],
+  ['6,25', 'ares', false],
+  ['6 a 25 ca', 'squareMetres', false],
+  ['625', 'squareMetres', false],
+  ['', 'squareMetres', false],
+] as const)('isLandAreaLikelyInAres for "%s" in %s is %s', (landArea, landUnit, expected) => {
+  expect(isLandAreaLikelyInAres({...HOUSE_FORM, landArea, landUnit})).toBe(expected);
+});
+
+test.each([
+  [true, 'property.postcode'],
+  [false, 'terms.field.address'],
+])('with isAddressTyped=%s a missing postcode is labelled %s', (isAddressTyped, expected) => {
+  const fault = {path: 'postcode', code: 'required'} as const;
+  expect(getFaultLabelKey(fault, {...HOUSE_FORM, isAddressTyped})).toBe(expected);
 });

@@ -18,6 +18,8 @@ type TypedField = keyof typeof propertyFields;
 type DetailField = Exclude<TypedField, AddressField> | 'condition' | 'energyClass';
 type Need = 'required' | 'optional';
 
+const MIN_USUAL_LAND_AREA = 50;
+
 const ADDRESS_FIELDS = ['addressLine', 'postcode', 'locality'] as const;
 type AddressField = (typeof ADDRESS_FIELDS)[number];
 
@@ -100,12 +102,23 @@ export function propertyFaults(form: PropertyForm): Fault[] {
   return Object.entries(codes).flatMap(([path, code]) => (code ? [{path, code}] : []));
 }
 
-/** The form's question that a fault belongs to: the address is one, whatever its parts. */
-export function questionOf({path}: Fault): 'propertyType' | 'address' | DetailField {
+/** The label key of the input that shows `fault`. A searched address has one input for all its parts. */
+export function getFaultLabelKey({path}: Fault, {isAddressTyped}: PropertyForm) {
   if (path === 'type') {
-    return 'propertyType';
+    return 'terms.field.propertyType';
   }
-  return ['position', ...ADDRESS_FIELDS].includes(path) ? 'address' : (path as DetailField);
+  const addressField =
+    path === 'position' ? 'locality' : ADDRESS_FIELDS.find(name => name === path);
+  if (addressField) {
+    return isAddressTyped ? (`property.${addressField}` as const) : 'terms.field.address';
+  }
+  return `terms.field.${path as DetailField}` as const;
+}
+
+/** Deeds state land in ares, so a tiny `landArea` in m² usually has the wrong unit. */
+export function isLandAreaLikelyInAres({landArea, landUnit}: PropertyForm): boolean {
+  const squareMetres = landUnit === 'squareMetres' ? parseArea(landArea) : null;
+  return squareMetres !== null && squareMetres > 0 && squareMetres < MIN_USUAL_LAND_AREA;
 }
 
 /** Null while the form has a fault. */

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useDebounced} from '../../hooks/useDebounced';
 import {useFormat} from '../../hooks/useFormat';
 import type {PropertyFormProps} from '../../hooks/usePropertyForm';
-import {detailsOf, understoodValues} from '../../utils/propertyForm';
+import {detailsOf, isLandAreaLikelyInAres, understoodValues} from '../../utils/propertyForm';
+import {Banner} from '../ui/Banner';
 import {Checkbox} from '../ui/Checkbox';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
@@ -11,6 +13,8 @@ import {Touchable} from '../ui/Touchable';
 import {FieldRow} from './FieldRow';
 
 const AREA_LENGTH = 24;
+/** The first digits of any area are a small number, so the unit question waits for a pause. */
+const UNIT_QUESTION_DELAY_MS = 1200;
 
 export function AreaFields({form: {values, change, textField}}: PropertyFormProps) {
   const {t} = useTranslation();
@@ -18,6 +22,7 @@ export function AreaFields({form: {values, change, textField}}: PropertyFormProp
   const details = detailsOf(values.type);
   const understood = understoodValues(values);
   const otherUnit = values.landUnit === 'ares' ? 'squareMetres' : 'ares';
+  const hasPausedTyping = useDebounced(values.landArea, UNIT_QUESTION_DELAY_MS) === values.landArea;
 
   function areaField(name: 'floorArea' | 'landArea') {
     const area = understood[name];
@@ -60,6 +65,12 @@ export function AreaFields({form: {values, change, textField}}: PropertyFormProp
           }
         />
       </FieldRow>
+      {hasPausedTyping && isLandAreaLikelyInAres(values) && (
+        <Banner
+          message={t('property.likelyAres')}
+          action={{label: t('property.useAres'), onPress: () => change({landUnit: 'ares'})}}
+        />
+      )}
       {details.floorArea && values.type !== 'commercial' && (
         <Text variant="caption" className="px-1">
           {t('property.livingArea')}

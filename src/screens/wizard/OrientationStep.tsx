@@ -85,10 +85,12 @@ export function OrientationStep({draftId, frame}: StepProps) {
     <>
       {directionInput}
       <View className="-mt-2 flex-row flex-wrap justify-around gap-x-4">
-        <TextButton
-          label={t('orientation.notPresent')}
-          onPress={() => saveAnswer({present: false})}
-        />
+        {property.type !== 'land' && (
+          <TextButton
+            label={t('orientation.notPresent')}
+            onPress={() => saveAnswer({present: false})}
+          />
+        )}
         {!compass.isMissing && (
           <TextButton
             label={t(isManual ? 'orientation.useCompass' : 'orientation.choose')}

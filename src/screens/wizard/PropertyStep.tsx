@@ -9,24 +9,35 @@ import {AreaFields} from '../../components/property/AreaFields';
 import {BuildingFields} from '../../components/property/BuildingFields';
 import {PropertyTypeChoice} from '../../components/property/PropertyTypeChoice';
 import {TypedAddress} from '../../components/property/TypedAddress';
+import {Text} from '../../components/ui/Text';
 import {TextField} from '../../components/ui/TextField';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {usePropertyForm} from '../../hooks/usePropertyForm';
-import {questionOf} from '../../utils/propertyForm';
+import type {PropertyForm} from '../../types/draft.types';
+import {getFaultLabelKey} from '../../utils/propertyForm';
 
-const MOST_NAMED = 3;
+const MAX_NAMED_FIELDS = 3;
 
 /** Names what is wrong, or else what is missing. */
-function blockerOf(faults: Fault[], t: TFunction): string | undefined {
+function getBlocker(
+  faults: Fault[],
+  values: PropertyForm,
+  maxNameCount: number,
+  t: TFunction,
+): string | undefined {
   const wrong = faults.filter(fault => fault.code !== 'required');
-  const questions = [...new Set((wrong.length > 0 ? wrong : faults).map(questionOf))];
-  const names = questions.slice(0, MOST_NAMED).map(question => t(`terms.field.${question}`));
-  const fields = names.join(', ') + (questions.length > MOST_NAMED ? '…' : '');
+  const labelKeys = [
+    ...new Set((wrong.length > 0 ? wrong : faults).map(fault => getFaultLabelKey(fault, values))),
+  ];
+  const names = labelKeys.slice(0, maxNameCount).map(key => t(key));
+  const fields = names.join(', ') + (labelKeys.length > maxNameCount ? '…' : '');
   return fields && t(wrong.length > 0 ? 'property.toCheck' : 'property.stillNeeded', {fields});
 }
 
 export function PropertyStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const form = usePropertyForm(draftId);
   const {values, faults, change, textField} = form;
 
@@ -41,7 +52,7 @@ export function PropertyStep({draftId, frame}: StepProps) {
     <WizardFrame
       frame={frame}
       title={t('property.title')}
-      blocker={blockerOf(faults, t)}
+      blocker={getBlocker(faults, values, isLargeText ? 1 : MAX_NAMED_FIELDS, t)}
       scrollRef={scroll}>
       <PropertyTypeChoice value={values.type} onChange={type => change({type})} />
       <View className="gap-3" onLayout={event => (addressTop.current = event.nativeEvent.layout.y)}>
@@ -49,6 +60,11 @@ export function PropertyStep({draftId, frame}: StepProps) {
           <TypedAddress form={form} />
         ) : (
           <AddressSearch form={form} onTyping={liftAddress} />
+        )}
+        {values.type === 'land' && (values.isAddressTyped || !values.position) && (
+          <Text variant="caption" className="px-1">
+            {t('property.landAddressHint')}
+          </Text>
         )}
       </View>
       <AreaFields form={form} />
