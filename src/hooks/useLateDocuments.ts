@@ -1,14 +1,12 @@
 import {LIMITS, type OwnerFile} from '@heemfolio/contract';
 import {useState} from 'react';
-import {checklistOf, kindKey, type DocumentKind} from '../utils/documentChecklist';
+import {kindKey, listAddableKinds, type DocumentKind} from '../utils/documentChecklist';
 import {totalBytes} from '../utils/draftMedia';
 import {newId} from '../utils/newId';
 import {useDocumentName} from './useDocumentName';
 import {usePdfIntake} from './usePdfIntake';
 import {useQueue} from './useQueue';
 import {useSending} from './useSending';
-
-const ANY_OTHER: DocumentKind = {docType: 'other', otherKind: null, title: null};
 
 /** The documents that a submitted file still lacks, and the way to scan or import one. */
 export function useLateDocuments(file: OwnerFile) {
@@ -46,6 +44,5 @@ export function useLateDocuments(file: OwnerFile) {
     });
   }
 
-  const expected = checklistOf(file.property?.type ?? null, []).map(({kind}) => kind);
-  return {intake, missing, newlyUploaded, add, kinds: [...expected, ANY_OTHER]};
+  return {intake, missing, newlyUploaded, add, kinds: listAddableKinds(file.property?.type)};
 }

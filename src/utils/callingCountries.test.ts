@@ -1,6 +1,6 @@
 import {LANGUAGES} from '@heemfolio/contract';
 import {expect, test} from 'vitest';
-import {callingCountries, searchCountries} from './callingCountries';
+import {callingCountries, getForeignCountryName, searchCountries} from './callingCountries';
 
 test('each language has its own name for a country', () => {
   const names = LANGUAGES.map(
@@ -28,3 +28,10 @@ test.each([
 ])('"%s" finds %s first', (typed, code) =>
   expect(searchCountries(callingCountries('pt-PT'), typed)[0]?.code).toBe(code),
 );
+
+test.each([
+  ['+16045550123', 'Kanada'],
+  ['+352621123456', undefined],
+])('getForeignCountryName of %s is %s', (e164, expected) => {
+  expect(getForeignCountryName(e164, 'de')).toBe(expected);
+});

@@ -1,4 +1,4 @@
-import {LANGUAGES, plainName} from '@heemfolio/contract';
+import {HOME_COUNTRY, LANGUAGES, plainName, typedPhoneOf} from '@heemfolio/contract';
 import {getCountries, getCountryCallingCode} from 'libphonenumber-js/min';
 import countryNames from '../i18n/countryNames.json';
 
@@ -34,4 +34,12 @@ export function searchCountries(countries: CallingCountry[], typed: string): Cal
     ...ranked.filter(({names}) => ` ${plainName(names.join(' '))}`.includes(` ${query}`)),
   ]);
   return query === '' ? usual : [...matches];
+}
+
+/** The name of the country of `e164`, or undefined for a number in Luxembourg. */
+export function getForeignCountryName(e164: string, languageTag: string): string | undefined {
+  const {country} = typedPhoneOf(e164);
+  return country === HOME_COUNTRY
+    ? undefined
+    : callingCountries(languageTag).find(({code}) => code === country)?.name;
 }

@@ -26,6 +26,13 @@ const EXPECTED: Record<PropertyType, DocumentKind[]> = {
   land: kindsOf('cadastral_extract', 'plans', 'notarial_deed'),
 };
 
+const FREE_FORM_KIND: DocumentKind = {docType: 'other', otherKind: null, title: null};
+
+/** The kinds that can be added to, or requested for, a submitted file. */
+export function listAddableKinds(type: PropertyType = 'house'): DocumentKind[] {
+  return [...EXPECTED[type], FREE_FORM_KIND];
+}
+
 export function kindKey({docType, otherKind, title}: DocumentKind): string {
   return [docType, otherKind, title].join('/');
 }

@@ -1,4 +1,11 @@
-import {HALF_DAY_HOURS, MINUTE_MS, luxembourgTime, type Half, type Slot} from '@heemfolio/contract';
+import {
+  HALF_DAY_HOURS,
+  MINUTE_MS,
+  luxembourgDay,
+  luxembourgTime,
+  type Half,
+  type Slot,
+} from '@heemfolio/contract';
 
 interface Span {
   startsAt: string;
@@ -36,4 +43,14 @@ export function startTimes(half: Half | null): string[] {
 
 export function isWithinSlots(slots: readonly Slot[], day: string, time: string): boolean {
   return slots.some(slot => slot.date === day && isWithin(time, HALF_DAY_HOURS[slot.half]));
+}
+
+/** `slots` without the half-day that contains `startsAt`. */
+export function excludeVisitSlot(
+  slots: readonly Slot[],
+  {startsAt}: Pick<Span, 'startsAt'>,
+): Slot[] {
+  return slots.filter(
+    slot => !isWithinSlots([slot], luxembourgDay(startsAt), luxembourgTime(startsAt)),
+  );
 }

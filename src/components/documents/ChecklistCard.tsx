@@ -14,6 +14,7 @@ import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {CardButton} from '../wizard/CardButton';
 import {FoldingCard} from '../wizard/FoldingCard';
+import {DocumentOrigin} from './DocumentOrigin';
 
 interface ChecklistCardProps {
   entry: ChecklistEntry;
@@ -40,11 +41,6 @@ export function ChecklistCard({
   const format = useFormat();
   const {kind, documents} = entry;
   const name = useDocumentName()(kind);
-  const topic = kind.otherKind ?? kind.docType;
-  // Most of these documents are issued in French, whatever language the owner speaks.
-  const frenchName = kind.otherKind
-    ? t(`terms.otherKind.${kind.otherKind}`, {lng: 'fr'})
-    : t(`terms.docType.${kind.docType}`, {lng: 'fr'});
   const pdfs = documents.flatMap(document => document.pdf ?? []);
   const promised = documents.find(document => !document.pdf);
 
@@ -105,14 +101,7 @@ export function ChecklistCard({
         />
       ) : (
         <>
-          {topic !== 'other' && (
-            <View className="gap-1">
-              <Text>{t(`documents.where.${topic}`)}</Text>
-              {frenchName !== name && (
-                <Text variant="caption">{t('documents.frenchName', {name: frenchName})}</Text>
-              )}
-            </View>
-          )}
+          <DocumentOrigin kind={kind} />
           <View className="flex-row flex-wrap gap-1.5">
             <CardButton
               label={t('documents.source.scan.short')}

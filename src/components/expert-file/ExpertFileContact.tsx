@@ -2,6 +2,7 @@ import type {Channel, Contact, ExpertFile} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {LANGUAGE_NAMES} from '../../i18n';
+import {getForeignCountryName} from '../../utils/callingCountries';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
 import {IconButton} from '../ui/IconButton';
@@ -21,7 +22,7 @@ interface ExpertFileContactProps {
 }
 
 export function ExpertFileContact({file, contact, onReach, onOpenThread}: ExpertFileContactProps) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const format = useFormat();
   const {owner} = file;
   const {keyHolder} = contact;
@@ -49,7 +50,10 @@ export function ExpertFileContact({file, contact, onReach, onOpenThread}: Expert
               t(`expert.contact.prefers.${contact.channel}`),
               owner && LANGUAGE_NAMES[owner.language],
             ),
-            format.phone(contact.phone),
+            format.facts(
+              format.phone(contact.phone),
+              getForeignCountryName(contact.phone, i18n.language),
+            ),
           ].join('\n')}
           actions={
             <>

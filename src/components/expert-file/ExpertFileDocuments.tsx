@@ -1,15 +1,10 @@
-import {
-  DOC_TYPES,
-  OTHER_KINDS,
-  isAllowed,
-  type ExpertFile,
-  type FileDocument,
-} from '@heemfolio/contract';
+import {isAllowed, type ExpertFile, type FileDocument} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocumentName} from '../../hooks/useDocumentName';
-import type {DocumentRequest, ExpertActions} from '../../hooks/useExpertActions';
+import type {ExpertActions} from '../../hooks/useExpertActions';
 import {useFormat} from '../../hooks/useFormat';
+import {listAddableKinds} from '../../utils/documentChecklist';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
@@ -24,10 +19,6 @@ const STANDINGS = {
   requested: {icon: 'file-send-outline', tone: 'waiting'},
   later: {icon: 'clock-outline', tone: 'waiting'},
 } as const;
-
-const REQUESTABLE = DOC_TYPES.flatMap((docType): Omit<DocumentRequest, 'note'>[] =>
-  (docType === 'other' ? [...OTHER_KINDS, null] : [null]).map(otherKind => ({docType, otherKind})),
-);
 
 function standingOf({verdict, state}: FileDocument): keyof typeof STANDINGS {
   const awaited = state === 'requested' ? 'requested' : 'later';
@@ -45,6 +36,7 @@ export function ExpertFileDocuments({file, actions, onOpen}: ExpertFileDocuments
   const format = useFormat();
   const nameOf = useDocumentName();
   const [isRequesting, setRequesting] = useState(false);
+  const kinds = listAddableKinds(file.property?.type);
 
   function describe(document: FileDocument): string {
     const {state, pages, rejectionReason, note} = document;
@@ -85,10 +77,10 @@ export function ExpertFileDocuments({file, actions, onOpen}: ExpertFileDocuments
         <Sheet title={t('expert.action.requestDocument')} onClose={() => setRequesting(false)}>
           <OwnerRequestForm
             choiceLabel={t('expert.documents.which')}
-            options={REQUESTABLE.map(value => ({value, label: nameOf(value)}))}
+            options={kinds.map(value => ({value, label: nameOf(value)}))}
             busy={actions.isBusy}
-            onSend={async (kind, note) =>
-              (await actions.requestDocument({...kind, note})) && setRequesting(false)
+            onSend={async ({docType, otherKind}, note) =>
+              (await actions.requestDocument({docType, otherKind, note})) && setRequesting(false)
             }
           />
         </Sheet>

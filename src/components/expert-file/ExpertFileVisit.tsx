@@ -12,6 +12,7 @@ import type {ExpertActions} from '../../hooks/useExpertActions';
 import {useFormat} from '../../hooks/useFormat';
 import {visitHours} from '../../utils/visitTimes';
 import {Badge} from '../ui/Badge';
+import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
@@ -93,6 +94,12 @@ function Availability({file}: {file: ExpertFile}) {
   const slots = file.slots.filter(slot => !isSlotOver(slot, Date.now()));
   return (
     <Card title={t('expert.visit.availability')}>
+      {file.declinedProposalAt && (
+        <Banner
+          icon="calendar-alert"
+          message={t('expert.visit.declined', {time: format.dateTime(file.declinedProposalAt)})}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         {slots.length === 0 && <Text className="shrink">{t('expert.visit.noSlots')}</Text>}
         {slots.map(slot => (
@@ -104,9 +111,10 @@ function Availability({file}: {file: ExpertFile}) {
 }
 
 export function ExpertFileVisit(props: ExpertFileVisitProps) {
-  const {appointment, proposal, status} = props.file;
+  const {appointment, proposal, declinedProposalAt, status} = props.file;
   const needsTime =
-    awaitsReport(status) && (!appointment || appointment.ownerAnswer === 'other_time');
+    awaitsReport(status) &&
+    (!appointment || appointment.ownerAnswer === 'other_time' || declinedProposalAt !== null);
   return (
     <>
       {appointment && (

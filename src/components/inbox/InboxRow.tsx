@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {DeadlineBadge} from '../expert-file/DeadlineBadge';
 import {FileCard} from '../file/FileCard';
-import {FileStatusBadge} from '../file/FileStatusBadge';
 import {Badge} from '../ui/Badge';
+import {InboxStatusBadge} from './InboxStatusBadge';
 
 interface InboxRowProps {
   file: ExpertSummary;
@@ -22,7 +22,7 @@ function getVisibleNews({news, status}: ExpertSummary): ExpertSummary['news'] {
 export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {property, assignee, status, visitAt, coverMediaRef} = file;
+  const {property, assignee, status, coverMediaRef} = file;
   const area = property?.floorArea ?? property?.landArea;
   const facts = property && [
     format.facts(property.locality, file.contactName),
@@ -43,15 +43,7 @@ export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRo
       onPress={() => onOpen(file.id)}
       badges={
         <>
-          {status === 'appointment_confirmed' && visitAt ? (
-            <Badge
-              tone="success"
-              icon="calendar-check"
-              label={t('expert.inbox.visit', {day: format.date(visitAt, 'short')})}
-            />
-          ) : (
-            <FileStatusBadge status={status} hasVisit={false} />
-          )}
+          <InboxStatusBadge file={file} />
           {getVisibleNews(file).map(kind => (
             <Badge key={kind} tone="navy" label={t(`expert.news.${kind}`)} />
           ))}

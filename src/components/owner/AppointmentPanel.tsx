@@ -89,11 +89,7 @@ export function AppointmentPanel({
         />
       )}
       {isChoosing && (
-        <NewSlotsSheet
-          file={file}
-          appointmentId={appointmentId}
-          onClose={() => setChoosing(false)}
-        />
+        <NewSlotsSheet file={file} declinedVisit={appointment} onClose={() => setChoosing(false)} />
       )}
     </LeadPanel>
   );

@@ -1,13 +1,17 @@
 import type {FileDocument} from '@heemfolio/contract';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {documentIcons} from '../../theme/icons';
+import {DocumentOrigin} from '../documents/DocumentOrigin';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
+import {Sheet} from '../ui/Sheet';
 import {Text} from '../ui/Text';
+import {TextButton} from '../ui/TextButton';
 
 interface MissingDocumentsProps {
   documents: FileDocument[];
@@ -18,6 +22,14 @@ export function MissingDocuments({documents, onAdd}: MissingDocumentsProps) {
   const {t} = useTranslation();
   const documentName = useDocumentName();
   const action = t('owner.documents.addNow');
+  const [isOriginSheetOpen, setOriginSheetOpen] = useState(false);
+  const requestedFirst = [
+    ...documents.filter(({state}) => state === 'requested'),
+    ...documents.filter(({state}) => state !== 'requested'),
+  ];
+  const standardDocuments = documents.filter(
+    ({docType, otherKind}) => docType !== 'other' || otherKind,
+  );
 
   function whyMissing({state, rejectionReason}: FileDocument): string {
     if (rejectionReason) {
@@ -29,7 +41,7 @@ export function MissingDocuments({documents, onAdd}: MissingDocumentsProps) {
   return (
     <Card rows title={t('owner.documents.title')}>
       <Divided>
-        {documents.map(document => (
+        {requestedFirst.map(document => (
           <View key={document.id}>
             <ListRow
               icon={documentIcons[document.docType]}
@@ -54,6 +66,23 @@ export function MissingDocuments({documents, onAdd}: MissingDocumentsProps) {
           </View>
         ))}
       </Divided>
+      {standardDocuments.length > 0 && (
+        <TextButton
+          label={t('owner.documents.whereToGet')}
+          className="self-start"
+          onPress={() => setOriginSheetOpen(true)}
+        />
+      )}
+      {isOriginSheetOpen && (
+        <Sheet title={t('owner.documents.whereToGet')} onClose={() => setOriginSheetOpen(false)}>
+          {standardDocuments.map(document => (
+            <View key={document.id}>
+              <Text variant="strong">{documentName(document)}</Text>
+              <DocumentOrigin kind={document} />
+            </View>
+          ))}
+        </Sheet>
+      )}
     </Card>
   );
 }

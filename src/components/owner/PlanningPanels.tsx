@@ -57,7 +57,7 @@ export function PlanningPanels({file, now, onChooseSlots}: PlanningPanelsProps) 
     );
   }
 
-  if (appointment?.ownerAnswer === 'other_time') {
+  if (appointment ? appointment.ownerAnswer === 'other_time' : file.declinedProposalAt !== null) {
     return (
       <LeadPanel
         overline={t('owner.visit.overline')}

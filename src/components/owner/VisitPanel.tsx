@@ -11,13 +11,18 @@ export function VisitPanel({file, visit}: {file: OwnerFile; visit: Appointment})
   const {t} = useTranslation();
   const {links} = useDevice();
   const calendar = useVisitCalendar(file, visit);
+  const keyHolder = file.contact?.keyHolder;
   return (
     <>
       <AppointmentPanel
         file={file}
         appointment={visit}
         overline={t('owner.visit.overline')}
-        acceptLabel={t('owner.visit.attend')}
+        acceptLabel={
+          keyHolder
+            ? t('owner.visit.keyHolderAttends', {name: keyHolder.name})
+            : t('owner.visit.attend')
+        }
         secondAction={
           <Button
             {...PANEL_ACTION}

@@ -19,8 +19,10 @@ export function VisitsOfDay({day, visits}: {day: string; visits: Visit[]}) {
       {booked.length === 0 && <Text>{t('expert.booking.dayFree')}</Text>}
       {booked.map(visit => (
         <View key={visit.fileId} accessible className="flex-row flex-wrap gap-x-2">
-          <Text variant="strong">{visitHours(visit)}</Text>
-          <Text className="shrink">{`${visit.addressLine}, ${visit.locality}`}</Text>
+          <Text variant="strong" className="min-w-[104px]">
+            {visitHours(visit)}
+          </Text>
+          <Text className="shrink grow basis-[140px]">{`${visit.addressLine}, ${visit.locality}`}</Text>
         </View>
       ))}
     </View>

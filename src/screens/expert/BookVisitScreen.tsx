@@ -9,6 +9,7 @@ import {Screen, ScreenScroll, StickyFooter} from '../../components/ui/Screen';
 import {StaleNotice} from '../../components/ui/StaleNotice';
 import {Text} from '../../components/ui/Text';
 import {VisitsOfDay} from '../../components/visits/VisitsOfDay';
+import {VisitAnswerBadge} from '../../components/visits/VisitAnswerBadge';
 import {VisitTimePicker} from '../../components/visits/VisitTimePicker';
 import {VisitWeekPicker} from '../../components/visits/VisitWeekPicker';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -18,6 +19,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useOtherVisits} from '../../hooks/useOtherVisits';
 import {useVisitChoice} from '../../hooks/useVisitChoice';
 import type {ScreenProps} from '../../navigation/types';
+import {showToast} from '../../utils/showToast';
 
 const DURATIONS = [30, 60, 90, 120, 180];
 
@@ -34,6 +36,7 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
 
   async function submitBooking({proposal}: {proposal: boolean}) {
     if (span && (await actions.bookVisit({...span, proposal}))) {
+      showToast('success', t(proposal ? 'expert.booking.proposed' : 'expert.booking.confirmed'));
       onDone();
     }
   }
@@ -47,6 +50,14 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
       />
       <ScreenScroll>
         <StaleNotice query={otherVisits} />
+        {file.appointment && (
+          <View className="gap-1.5">
+            <Text variant="strong">
+              {t('expert.booking.current', {time: format.dateTime(file.appointment.startsAt)})}
+            </Text>
+            <VisitAnswerBadge answer={file.appointment.ownerAnswer} />
+          </View>
+        )}
         <ChipChoice
           label={t('expert.visit.availability')}
           hint={slots.length === 0 ? t('expert.visit.noSlots') : undefined}

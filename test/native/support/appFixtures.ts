@@ -31,7 +31,15 @@ const localPhoto = {
 };
 
 export const fileId = crypto.randomUUID();
-const content = sampleContent({rooms: sampleRooms({kitchen: 1})});
+const content = sampleContent({
+  rooms: sampleRooms({kitchen: 1}),
+  contact: {
+    name: 'Sample Owner',
+    phone: '+352621123456',
+    channel: 'phone',
+    keyHolder: {name: 'Sample Neighbour', phone: '+352621123457'},
+  },
+});
 export const [room] = content.rooms;
 export const [document] = content.documents;
 
@@ -45,7 +53,7 @@ export const backend = createMemoryBackend({
 
 // One session per role, shared by all tests, because the backend rate-limits sign-in codes.
 const connection = {backend, files, readMail: mailbox.readMail, toJpeg: async () => JPEG_BYTES};
-const clients = {
+export const clients = {
   owner: signIn(connection, SAMPLE_ACCOUNTS.owner.email),
   expert: signIn(connection, SAMPLE_ACCOUNTS.expert.email),
 };
