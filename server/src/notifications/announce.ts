@@ -1,8 +1,10 @@
 import {luxembourgDay, type Role} from '@heemfolio/contract';
-import {and, eq, isNull, or} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
+import {pick, selectAs} from '../files/json';
+import {statement} from '../files/statement';
 import {files} from '../files/tables';
 import {queueMails} from '../mail/outbox';
 import type {Notice, NoticeKind} from '../texts/notice';
@@ -48,27 +50,29 @@ export interface FileEvent extends Omit<Notice, 'kind' | 'fileNumber' | 'day'> {
   visitorId?: string;
 }
 
-/** The file's owner and every expert. */
-function findCandidates(tx: Transaction, fileId: string) {
-  return tx
-    .select({
-      id: users.id,
-      role: users.role,
-      assigneeId: files.assigneeId,
-      submittedAt: files.submittedAt,
-      eraseAt: files.eraseAt,
-    })
-    .from(files)
-    .innerJoin(users, or(eq(users.id, files.ownerId), eq(users.role, 'expert')))
-    .where(and(eq(files.id, fileId), isNull(users.deletedAt)));
+interface Candidate {
+  id: string;
+  role: Role;
+  assigneeId: string | null;
+  submittedAt: string | null;
+  eraseAt: string | null;
 }
+
+/** The file's owner and every expert. */
+const findCandidates = statement<{fileId: string}, Candidate>('find_candidates', () =>
+  selectAs(
+    {...pick(users, 'id', 'role'), ...pick(files, 'assigneeId', 'submittedAt', 'eraseAt')},
+    sql`from ${files} join ${users} on ${users.id} = ${files.ownerId} or ${users.role} = 'expert'
+      where ${files.id} = ${sql.placeholder('fileId')} and ${users.deletedAt} is null`,
+  ),
+);
 
 async function buildNotices(
   tx: Transaction,
   {kind: eventKind, fileId, visitorId, ...details}: FileEvent,
 ): Promise<Push[]> {
   const audiences: Audiences = EVENTS[eventKind];
-  const candidates = await findCandidates(tx, fileId);
+  const candidates = await findCandidates(tx, {fileId});
   const assignee = candidates.find(user => user.id === user.assigneeId && user.role === 'expert');
   // A submission is announced before `submittedAt` is written.
   const isSubmitted = eventKind === 'received' || candidates.some(row => row.submittedAt !== null);

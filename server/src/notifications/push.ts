@@ -1,12 +1,16 @@
-import {eq, inArray} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {sessions} from '../auth/tables';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
+import {statement} from '../files/statement';
 import type {Notice} from '../texts/notice';
 import {devices, notifications} from './tables';
 
-/** Its detail is the id of a user who has something to collect. */
+/** Its detail is a comma-separated list of the ids of users with new notifications. */
 export const PUSH_SIGNAL = 'push';
+
+/** A NOTIFY payload is limited to 8,000 bytes. */
+const MAX_IDS_PER_SIGNAL = 200;
 
 export interface Push {
   userId: string;
@@ -17,30 +21,35 @@ export interface Push {
 /** All that the server knows of how a push travels. */
 type PushSender = (tx: Transaction, context: Context, pushes: Push[]) => Promise<void>;
 
-/** Leaves a row for each signed-in device, and wakes those that are waiting once `tx` commits. */
-export const sendPushes: PushSender = async (tx, {clock, signals}, pushes) => {
-  const userIds = pushes.map(push => push.userId);
-  const signedIn = await tx
-    .select({sessionId: devices.sessionId, userId: sessions.userId})
-    .from(devices)
-    .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-    .where(inArray(sessions.userId, userIds))
-    // Passes over a device that is signing out at this moment.
-    .for('key share', {of: devices, skipLocked: true});
-  if (signedIn.length === 0) {
-    return;
-  }
+/** Returns the users with at least one device. SKIP LOCKED omits a device that is signing out. */
+const insertNotifications = statement<{pushesJson: string; at: Date}, {userId: string}>(
+  'insert_notifications',
+  () => sql`
+    with recipients as (
+      select device.session_id, push.*
+      from jsonb_to_recordset(${sql.placeholder('pushesJson')})
+        as push("userId" uuid, "fileId" uuid, notice jsonb)
+      cross join lateral (
+        select ${devices.sessionId} from ${devices}
+        join ${sessions} on ${sessions.id} = ${devices.sessionId}
+        where ${sessions.userId} = push."userId"
+        for key share of ${devices} skip locked
+      ) device
+    ), inserted as (
+      insert into ${notifications} (session_id, file_id, notice, at)
+      select session_id, "fileId", notice, ${sql.placeholder('at')} from recipients
+    )
+    select distinct "userId" from recipients`,
+);
 
-  await tx
-    .insert(notifications)
-    .values(
-      pushes.flatMap(({userId, ...push}) =>
-        signedIn
-          .filter(device => device.userId === userId)
-          .map(({sessionId}) => ({...push, sessionId, at: clock.now()})),
-      ),
-    );
-  for (const userId of new Set(signedIn.map(device => device.userId))) {
-    await signals.send(tx, PUSH_SIGNAL, userId);
+/** Inserts a row for each signed-in device, and signals its long poll once `tx` commits. */
+export const sendPushes: PushSender = async (tx, {clock, signals}, pushes) => {
+  const recipients = await insertNotifications(tx, {
+    pushesJson: JSON.stringify(pushes),
+    at: clock.now(),
+  });
+  const userIds = recipients.map(({userId}) => userId);
+  while (userIds.length > 0) {
+    await signals.send(tx, PUSH_SIGNAL, userIds.splice(0, MAX_IDS_PER_SIGNAL).join(','));
   }
 };

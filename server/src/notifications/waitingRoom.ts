@@ -13,7 +13,9 @@ export function createWaitingRoom({signals, stopping}: Pick<Context, 'signals' |
   const wakeEach = (wakers?: Set<() => void>) => wakers?.forEach(wake => wake());
   const wakeEveryone = () => wakersByUser.forEach(wakeEach);
 
-  signals.on(PUSH_SIGNAL, userId => wakeEach(wakersByUser.get(userId)));
+  signals.on(PUSH_SIGNAL, userIds =>
+    userIds.split(',').forEach(userId => wakeEach(wakersByUser.get(userId))),
+  );
   signals.onReconnect(wakeEveryone);
   stopping.addEventListener('abort', wakeEveryone);
 
