@@ -47,6 +47,7 @@ function fillDraft(file: StoredFile, content: FileContent): void {
         ...UNSENT_PHOTO,
         ...heldPhotos.find(({id}) => id === photo.id),
         ...photo,
+        roomId: room.id,
       })),
     }));
   view.documents = documents.map(document => {

@@ -71,7 +71,13 @@ function photoTarget(id: string, roomId: string): Target {
       const place = room && {room, photoCount: room.photos.length, listedRoomId};
       checkPhotoFits(roomId, place);
       const listed = place.room.photos.find(photo => photo.id === id) ?? UNSENT_PHOTO;
-      place.room.photos = withItem(place.room.photos, {...listed, id, mediaRef, state: 'uploaded'});
+      place.room.photos = withItem(place.room.photos, {
+        ...listed,
+        id,
+        roomId,
+        mediaRef,
+        state: 'uploaded',
+      });
     },
   };
 }

@@ -89,7 +89,9 @@ describeBackends(signIn => {
     it('keeps the media of a photo that moves to another room', async () => {
       const {id, rooms} = await fileIn('draft', {owner});
       const otherRoom = {...roomWith(0), photos: rooms[0].photos};
-      expect((await saveFile(id, {rooms: [otherRoom]})).rooms).toEqual([otherRoom]);
+      expect((await saveFile(id, {rooms: [otherRoom]})).rooms[0].photos).toEqual([
+        {...rooms[0].photos[0], roomId: otherRoom.id},
+      ]);
     });
 
     it('deletes unlisted media and frees their quota', async () => {
