@@ -43,6 +43,7 @@ export const FAULT_CODES = [
   'duplicate',
   'control_character',
   'email_format',
+  'email_unknown',
   'code_format',
   'phone_format',
   'postcode_format',

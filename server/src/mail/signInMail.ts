@@ -22,7 +22,7 @@ export async function sendSignInCode(
     await mailer.send({to: email, subject: signIn.title, ...bodies});
   } catch (err) {
     if (err instanceof UnknownRecipientError) {
-      throw new Refusal('validation_failed', {fields: [{path: 'email', code: 'email_format'}]});
+      throw new Refusal('validation_failed', {fields: [{path: 'email', code: 'email_unknown'}]});
     }
     logger.error({err}, 'Could not mail a sign-in code');
     throw new Refusal('unavailable');
