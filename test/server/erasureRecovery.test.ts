@@ -60,6 +60,25 @@ test('startup erases a file that fell due during downtime', async () => {
   expect(await findMarkerLocations(server, marked.filePattern)).toEqual(LEDGER_ONLY);
 });
 
+test('account deletion also withdraws a file whose submission is in progress', async () => {
+  const {owner} = marked;
+  const draft = await fileIn('draft', {owner});
+  let deletion: Promise<void> | undefined;
+  // Runs inside the submission's transaction, which stays open until the account is deactivated.
+  vi.spyOn(server.context.jobs, 'enqueueAll').mockImplementationOnce(async () => {
+    deletion = owner.call('deleteAccount');
+    await expect
+      .poll(() => owner.send('getAccount'), {timeout: 30_000})
+      .toMatchObject({status: 401});
+  });
+
+  await owner.call('submitFile', {params: draft, body: {consent: true}});
+  await deletion;
+
+  const rows = await server.query('select status from files where id = $1', [draft.id]);
+  expect(rows).toEqual([{status: 'deletion_requested'}]);
+});
+
 describe('a purge that fails after removing some media', () => {
   beforeEach(async () => {
     const {storage} = server.context;

@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {Refusal, luxembourgDay} from '@heemfolio/contract';
+import {Refusal, isRedacted, luxembourgDay} from '@heemfolio/contract';
 import type {Context} from '../context';
 import {findFile, type FileHead} from '../files/findFile';
 import {readFile, type Reader} from '../files/readFile';
@@ -16,7 +16,7 @@ export async function findExportableFile(
   fileId: string,
 ): Promise<FileHead> {
   const head = await findFile(db, reader, fileId);
-  if (head.status === 'deletion_requested') {
+  if (isRedacted(reader.role, head.status)) {
     throw new Refusal('status_forbids');
   }
   return head;
