@@ -5,6 +5,7 @@ import {
   decodeFileCursor,
   searchTermsOf,
   searchWords,
+  type FileSummary,
   type InboxCounts,
 } from '@heemfolio/contract';
 import type {Call, Handlers, Memory, StoredFile} from './memory';
@@ -15,6 +16,10 @@ function termsOf({view}: StoredFile): string[] {
   return fileNumber
     ? searchTermsOf({...(status !== 'deletion_requested' && view), fileNumber})
     : [];
+}
+
+function hasUnseenNews({news, status}: FileSummary): boolean {
+  return news.some(kind => kind !== 'file' || status === 'received');
 }
 
 export function listHandlers(memory: Memory) {
@@ -34,12 +39,13 @@ export function listHandlers(memory: Memory) {
     },
 
     listFiles(call) {
-      const {status, q = ''} = call.query;
+      const {status, news, q = ''} = call.query;
       const cursor = decodeFileCursor(call.query.cursor);
       const getSortKey = ({view, createdAt}: StoredFile) =>
         encodeFileCursor((call.viewer.role === 'expert' && view.submittedAt) || createdAt, view.id);
       const found = inScope(call)
         .filter(file => !status || file.view.status === status)
+        .filter(file => !news || hasUnseenNews(summaryFor(memory, call.viewer, file)))
         .filter(file => !cursor || getSortKey(file) < encodeFileCursor(...cursor))
         .filter(file => searchWords(q).every(word => termsOf(file).includes(word)))
         .sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1));

@@ -117,8 +117,15 @@ export function createFileLists({
       ),
 
     /** Only first pages are stored, and no search. */
-    inbox({scope = 'all', status, q}: FileFilter) {
-      const queryKey = [...queryKeys.lists, 'inbox', scope, status ?? 'any', q ?? ''];
+    inbox({scope = 'all', status, news, q}: FileFilter) {
+      const queryKey = [
+        ...queryKeys.lists,
+        'inbox',
+        scope,
+        status ?? 'any',
+        news ?? 'any',
+        q ?? '',
+      ];
       return infiniteQueryOptions({
         queryKey,
         initialPageParam: null as string | null,
@@ -127,7 +134,7 @@ export function createFileLists({
           if (isStored) {
             await showStored(queryKey, firstPageSchema);
           }
-          const query = {scope, status, q: q || undefined, cursor: pageParam ?? undefined};
+          const query = {scope, status, news, q: q || undefined, cursor: pageParam ?? undefined};
           const page = await api.call('listFiles', {query}, {signal});
           if (isStored) {
             void store(queryKey, {pages: [page], pageParams: [null]});

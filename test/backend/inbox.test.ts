@@ -70,6 +70,22 @@ describeBackends(signIn => {
     expect(await listIds(expert, {status: 'received', scope: 'mine'})).toEqual([]);
   });
 
+  it('filters out a new file once the expert has seen it', async () => {
+    const {id} = receivedFiles.at(-1)!;
+    expect(await listIds(expert, {news: 'unseen'})).toContain(id);
+    await expert.call('markFileSeen', {params: {id}});
+    expect(await listIds(expert, {news: 'unseen'})).not.toContain(id);
+  });
+
+  it('lists a started file as unseen only after its owner has written', async () => {
+    const colleague = await signIn('expert');
+    const query = {news: 'unseen', status: 'in_progress'} as const;
+    expect(await listIds(colleague, query)).toEqual([]);
+    const body = {id: randomUUID(), text: 'Ring twice'};
+    await owner.call('sendMessage', {params: {id: startedFile.id}, body});
+    expect(await listIds(colleague, query)).toEqual([startedFile.id]);
+  });
+
   it('summarises a file with its exterior photo as the cover', async () => {
     expect((await expert.call('listFiles', {query: {scope: 'mine'}})).items).toMatchObject([
       {

@@ -56,6 +56,8 @@ export const inboxScopeSchema = z.object({scope: z.enum(['all', 'mine']).default
 
 export const fileListQuerySchema = inboxScopeSchema.extend({
   status: z.enum(STATUSES).optional(),
+  /** `unseen` keeps the files with news for the reader; a colleague's started file is no news. */
+  news: z.literal('unseen').optional(),
   q: textSchema(LIMITS.searchLength).optional(),
   cursor: cursorSchema.optional(),
 });

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  OPEN_STATUSES,
   encodeFileCursor,
   decodeFileCursor,
   redactedSummary,
@@ -8,14 +9,24 @@ import {
   type FileSummary,
   type Role,
 } from '@heemfolio/contract';
-import {and, desc, eq, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, sql} from 'drizzle-orm';
 import type {Context} from '../context';
-import {visibleTo} from '../files/readFile';
+import {unseenNews} from '../files/news';
+import {visibleTo, type Reader} from '../files/readFile';
 import {statement} from '../files/statement';
 import {files} from '../files/tables';
 import type {Call} from '../http/handlers';
 import {summaryJson} from './summaryJson';
 import {matchAllWords} from './textSearch';
+
+/** The status condition keeps closed files, which never have news, out of the scan. */
+function hasUnseenNews({role, id}: Reader) {
+  const ignoredKind = sql`case when ${files.status} <> 'received' then 'file'::news_kind end`;
+  return and(
+    inArray(files.status, OPEN_STATUSES),
+    sql`array_remove(${unseenNews(role, id)}, ${ignoredKind}) <> '{}'`,
+  );
+}
 
 /** Planned afresh each time: the best index depends on how common the searched words are. */
 function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
@@ -32,6 +43,7 @@ function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
         query.scope === 'mine' && viewer.role === 'expert'
           ? eq(files.assigneeId, viewer.id)
           : undefined,
+        query.news && hasUnseenNews(viewer),
         words.length > 0 ? matchAllWords(words) : undefined,
         cursor && sql`(${listedAt}, ${files.id}) < ${cursor}`,
       ),

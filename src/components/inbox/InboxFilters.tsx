@@ -7,6 +7,7 @@ import {Chip} from '../ui/Chip';
 export interface InboxFilter {
   scope: 'all' | 'mine';
   status?: SubmittedStatus;
+  news?: 'unseen';
 }
 
 interface InboxFiltersProps {
@@ -41,6 +42,12 @@ export function InboxFilters({filter, counts, onChange}: InboxFiltersProps) {
             label={t('expert.inbox.mine')}
             selected={isMine}
             onPress={() => onChange({...filter, scope: isMine ? 'all' : 'mine'})}
+          />
+          <Chip
+            role="checkbox"
+            label={t('expert.inbox.unread')}
+            selected={filter.news !== undefined}
+            onPress={() => onChange({...filter, news: filter.news ? undefined : 'unseen'})}
           />
           <View className="h-6 w-px bg-line-strong" />
           <View role="radiogroup" aria-label={t('expert.inbox.status')} className="flex-row gap-2">

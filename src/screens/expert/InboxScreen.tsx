@@ -62,7 +62,7 @@ export function InboxScreen() {
         <Skeleton />
       );
     }
-    return q || filter.status || filter.scope === 'mine' ? (
+    return q || filter.status || filter.news || filter.scope === 'mine' ? (
       <EmptyState
         icon="magnify"
         tone="neutral"
@@ -122,9 +122,15 @@ export function InboxScreen() {
         }
         className={COLUMN}
       />
-      <InboxFilters filter={filter} counts={q ? undefined : counts.data} onChange={setFilter} />
+      <InboxFilters
+        filter={filter}
+        counts={q || filter.news ? undefined : counts.data}
+        onChange={setFilter}
+      />
       <View className={COLUMN}>{files.data && <StaleNotice query={files} />}</View>
       <FlatList
+        // Resets the scroll offset, which would otherwise hide the first rows of a new result.
+        key={JSON.stringify([filter, q])}
         refreshControl={<PullToRefresh {...refresh} />}
         data={files.data}
         keyboardShouldPersistTaps="handled"
