@@ -63,3 +63,11 @@ it('lists a requested document before the postponed ones', async () => {
   const fileDetail = await openRoute('FileDetail', {fileId});
   expect(fileDetail.getAllByLabelText(/^Add now/)[0]).toHaveAccessibleName('Add now: Plans');
 });
+
+it("shows the owner's unanswered message in the expert's file view", async () => {
+  const owner = await clients.owner;
+  await owner.call('sendMessage', {params, body: {id: crypto.randomUUID(), text: 'Ring twice'}});
+  await renderApp('expert');
+  const fileView = await openRoute('ExpertFile', {fileId});
+  expect(fileView.getByText('Ring twice')).toBeOnTheScreen();
+});

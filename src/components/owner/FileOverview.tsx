@@ -10,6 +10,7 @@ import {photosOf} from '../../utils/filePhotos';
 import {openSlots} from '../../utils/slotCalendar';
 import {PdfIntakeSheets} from '../documents/PdfIntakeSheets';
 import {SendingCard} from '../sending/SendingCard';
+import {UnansweredMessage} from '../thread/UnansweredMessage';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
@@ -17,7 +18,6 @@ import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
 import {MenuSheet} from '../ui/MenuSheet';
 import {Erasure} from './Erasure';
-import {ExpertMessage} from './ExpertMessage';
 import {LeadPanel, PANEL_ACTION} from './LeadPanel';
 import {MissingDocuments} from './MissingDocuments';
 import {NewSlotsSheet} from './NewSlotsSheet';
@@ -80,7 +80,7 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
         <PlanningPanels file={file} now={now} onChooseSlots={() => setSheet('slots')} />
       )}
       {may('writeMessage') && lastMessage?.authorRole === 'expert' && (
-        <ExpertMessage message={lastMessage} onOpen={onOpenThread} />
+        <UnansweredMessage message={lastMessage} onOpen={onOpenThread} />
       )}
       {!hasDocumentRequest && timeline}
       {late.newlyUploaded.length > 0 && (

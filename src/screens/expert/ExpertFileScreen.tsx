@@ -21,6 +21,7 @@ import {FileFacts} from '../../components/file/FileFacts';
 import {FileRooms} from '../../components/file/FileRooms';
 import {OrientationSummary} from '../../components/orientation/OrientationSummary';
 import {SendingCard} from '../../components/sending/SendingCard';
+import {UnansweredMessage} from '../../components/thread/UnansweredMessage';
 import {Card} from '../../components/ui/Card';
 import {MenuSheet} from '../../components/ui/MenuSheet';
 import {PullToRefresh} from '../../components/ui/PullToRefresh';
@@ -59,6 +60,9 @@ function OpenFile({file, property, query}: OpenFileProps) {
   const [isPastHero, setPastHero] = useState(false);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
+  const lastMessage = file.messages.at(-1);
+
+  const openThread = () => navigation.navigate('Thread', {fileId});
   const openBooking = () => navigation.navigate('BookVisit', {fileId});
   const openReport = ({mediaRef}: Report) =>
     navigation.navigate('Pdf', {
@@ -93,6 +97,10 @@ function OpenFile({file, property, query}: OpenFileProps) {
             onTakeOver={actions.takeOver}
             onOpenFile={id => navigation.navigate('ExpertFile', {fileId: id}, {pop: true})}
           />
+          {lastMessage?.authorRole === 'owner' &&
+            isAllowed('writeMessage', 'expert', file.status) && (
+              <UnansweredMessage message={lastMessage} onOpen={openThread} />
+            )}
           <SendingCard fileId={fileId} />
           {file.report ? (
             <ExpertFileReport
@@ -109,7 +117,7 @@ function OpenFile({file, property, query}: OpenFileProps) {
               file={file}
               contact={file.contact}
               onReach={reachOut}
-              onOpenThread={() => navigation.navigate('Thread', {fileId})}
+              onOpenThread={openThread}
             />
           )}
           <ExpertFileDocuments
