@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {LocalPhoto} from '../../types/media.types';
 import {MediaImage} from '../media/MediaImage';
 import {Button} from '../ui/Button';
@@ -15,10 +16,11 @@ interface ShutterBarProps {
 
 export function ShutterBar({latest, canShoot, onShoot, onDone}: ShutterBarProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View className={`${COLUMN} flex-row items-center justify-between gap-2 pt-1`}>
       <View className="w-[92px] shrink overflow-hidden">
-        {latest && (
+        {latest && !isLargeText && (
           <MediaImage
             source={{kind: 'local', path: latest.thumbnailPath}}
             className="h-14 w-14 rounded-thumb border-2 border-white"
