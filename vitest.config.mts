@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The default is one on two cores, and many more would exhaust PostgreSQL's 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         extends: true,

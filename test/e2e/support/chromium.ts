@@ -4,6 +4,21 @@ import {SetupProblem} from '../../../dev/server/setupProblem';
 
 const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These start a renderer for every context, which costs about a second of CPU time.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats the entries that affect the tests.
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function chromiumOptions() {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
   const candidates = CHROMIUM_PATH
@@ -20,6 +35,7 @@ export function chromiumOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
