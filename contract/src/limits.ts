@@ -4,7 +4,7 @@ export const LIMITS = {
   floorArea: {min: 10, max: 5_000},
   landArea: {min: 1, max: 10_000_000},
   earliestYearBuilt: 1700,
-  roomCount: {min: 1, max: 200},
+  roomCount: {min: 0, max: 200},
   floor: {min: -5, max: 60},
 
   noteLength: 500,
