@@ -25,17 +25,15 @@ export function requestDocument(
         .set({state: 'requested', note})
         .where(isDocument(fileId, awaited.id));
     } else {
-      await tx
-        .insert(documents)
-        .values({
-          fileId,
-          id,
-          docType,
-          otherKind,
-          note,
-          state: 'requested',
-          position: listed.length,
-        });
+      await tx.insert(documents).values({
+        fileId,
+        id,
+        docType,
+        otherKind,
+        note,
+        state: 'requested',
+        position: listed.length,
+      });
     }
     return {
       news: 'document',
