@@ -30,12 +30,14 @@ function createParser({headers}: IncomingMessage): Busboy {
   }
 }
 
-/** Not `pipeline`, which would destroy the request, and the way back for a refusal with it. */
-function feed(req: IncomingMessage, parser: Busboy): () => void {
-  let bytesLeft = LIMITS.mediaBytes + ENVELOPE_BYTES;
-  function count(chunk: Buffer) {
-    bytesLeft -= chunk.length;
-    if (bytesLeft < 0) {
+/** Not `pipeline`, which would destroy `req` and its socket before the error response is sent. */
+function pipeToParser(req: IncomingMessage, parser: Busboy): () => void {
+  let remainingBytes = LIMITS.mediaBytes + ENVELOPE_BYTES;
+  function countBytes(chunk: Buffer) {
+    remainingBytes -= chunk.length;
+    if (remainingBytes < 0) {
+      // This listener would otherwise keep `req` flowing while the partial object is removed.
+      req.pause();
       parser.destroy(new Refusal('media_too_large'));
     }
   }
@@ -43,9 +45,9 @@ function feed(req: IncomingMessage, parser: Busboy): () => void {
   parser.on('error', fail).on('fieldsLimit', fail).on('filesLimit', fail);
   parser.on('file', (_name, file) => file.on('error', fail));
   finished(req).catch(fail);
-  req.on('data', count).pipe(parser);
+  req.on('data', countBytes).pipe(parser);
   return () => {
-    req.off('data', count).unpipe(parser);
+    req.off('data', countBytes).unpipe(parser);
     parser.destroy();
   };
 }
@@ -69,7 +71,7 @@ export async function withMultipart<Schema extends z.ZodType, Result>(
   const fields = new Map<string, string>();
   parser.on('field', (name, value) => fields.set(name, value));
   const parsed = finished(parser);
-  const stopFeeding = feed(req, parser);
+  const stopParsing = pipeToParser(req, parser);
   try {
     const [name, file] =
       (await Promise.race([once(parser, 'file'), parsed]).catch(refuseMalformed)) ?? [];
@@ -85,6 +87,6 @@ export async function withMultipart<Schema extends z.ZodType, Result>(
       content: contentOf(file, parsed),
     });
   } finally {
-    stopFeeding();
+    stopParsing();
   }
 }
