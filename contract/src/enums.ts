@@ -26,7 +26,6 @@ export const PROPERTY_TYPES = ['apartment', 'house', 'land', 'commercial'] as co
 export type PropertyType = (typeof PROPERTY_TYPES)[number];
 
 export const CONDITIONS = ['new', 'good', 'to_refresh', 'to_renovate'] as const;
-export type Condition = (typeof CONDITIONS)[number];
 
 export const ENERGY_CLASSES = [
   'A+',
@@ -72,7 +71,6 @@ export const DOCUMENT_STATES = ['pending_later', ...UPLOAD_STATES, 'requested'] 
 export type DocumentState = (typeof DOCUMENT_STATES)[number];
 
 export const VERDICTS = ['accepted', 'rejected'] as const;
-export type Verdict = (typeof VERDICTS)[number];
 
 export const REJECTION_REASONS = [
   'unreadable',

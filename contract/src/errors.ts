@@ -77,7 +77,7 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-export interface RefusalDetails {
+interface RefusalDetails {
   fields?: Fault[];
   missingIds?: string[];
   retryAfterSeconds?: number;

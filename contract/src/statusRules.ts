@@ -44,7 +44,6 @@ const RULES = {
 } satisfies Record<string, Rule>;
 
 export type FileAction = keyof typeof RULES;
-export const FILE_ACTIONS = Object.keys(RULES) as FileAction[];
 
 export function isAllowed(action: FileAction, role: Role, status: Status): boolean {
   const rule: Rule = RULES[action];

@@ -9,7 +9,7 @@ export const HALF_DAY_HOURS = {
   pm: {from: '13:00', until: '18:00'},
 } as const;
 
-export function lastSlotDay(now: Instant): string {
+function lastSlotDay(now: Instant): string {
   return addDays(luxembourgDay(now), LIMITS.slotDaysAhead);
 }
 

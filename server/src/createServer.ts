@@ -26,7 +26,7 @@ import {openContext} from './openContext';
 import {eraseRestored} from './retention/eraseRestored';
 import {startRetentionJobs} from './retention/purge';
 
-export interface Server {
+interface Server {
   /** For an entry point that has a listener of its own. */
   app: Express;
   context: Context;

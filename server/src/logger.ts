@@ -10,7 +10,7 @@ interface ErrorOutline {
 }
 
 /** Leaves the message out: those of Drizzle, PostgreSQL and mail servers quote people's data. */
-export function outlineError(error: unknown): ErrorOutline {
+function outlineError(error: unknown): ErrorOutline {
   if (!(error instanceof Error)) {
     return {type: typeof error};
   }

@@ -6,7 +6,7 @@ import {openSignals} from './database/signals';
 import {openJobs} from './jobs/openJobs';
 import {checkMediaKey} from './media/fileKeys';
 
-export interface OpenContext {
+interface OpenContext {
   context: Context;
   /** Announces the stop, lets `drain` and the running jobs finish, then leaves the database. */
   close(drain?: () => unknown): Promise<void>;

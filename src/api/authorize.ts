@@ -15,7 +15,7 @@ interface AuthorizationParts {
   onEnded(): void;
 }
 
-export interface Authorization {
+interface Authorization {
   api: Backend;
   /** From now on nothing is sent, and answers still on their way are dropped. */
   revoke(): void;

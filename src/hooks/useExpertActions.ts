@@ -2,7 +2,7 @@ import type {DocType, ExpertFile, OtherKind, RejectionReason} from '@heemfolio/c
 import {newId} from '../utils/newId';
 import {useFileAction} from './useFileAction';
 
-export interface DocumentRequest {
+interface DocumentRequest {
   docType: DocType;
   otherKind: OtherKind | null;
   note: string | null;

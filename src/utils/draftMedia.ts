@@ -8,7 +8,7 @@ export function totalBytes(media: readonly {sizeBytes: number}[]): number {
   return media.reduce((sum, medium) => sum + medium.sizeBytes, 0);
 }
 
-export function bytesToSend({rooms, documents}: DraftMedia): number {
+function bytesToSend({rooms, documents}: DraftMedia): number {
   return totalBytes([
     ...rooms.flatMap(room => room.photos),
     ...documents.flatMap(({pdf}) => pdf ?? []),

@@ -7,7 +7,7 @@ const POSES = [false, true].flatMap(isMirrored =>
   [0, 90, 180, 270].map(angle => ({isMirrored, angle})),
 );
 
-function sketch(picture: Sharp) {
+function downsampleImage(picture: Sharp) {
   return picture
     .resize(SKETCH_SIDE, SKETCH_SIDE, {fit: 'fill'})
     .flatten()
@@ -19,10 +19,10 @@ function sketch(picture: Sharp) {
 /** Judges a stored photo against its original, which sharp turns upright independently of the app. */
 export async function inspectPhoto(stored: Uint8Array, original: Uint8Array) {
   const {width, height, format, exif, xmp, iptc} = await sharp(stored).metadata();
-  const actual = await sharp(await sketch(sharp(stored)))
+  const actual = await sharp(await downsampleImage(sharp(stored)))
     .raw()
     .toBuffer();
-  const upright = await sketch(sharp(original).autoOrient());
+  const upright = await downsampleImage(sharp(original).autoOrient());
   const [distance, ...others] = await Promise.all(
     POSES.map(async ({isMirrored, angle}) => {
       const posed = await sharp(upright).flop(isMirrored).rotate(angle).raw().toBuffer();

@@ -42,5 +42,3 @@ export function parseOptions(args: string[]) {
   }
   return data;
 }
-
-export type Options = ReturnType<typeof parseOptions>;

@@ -3,7 +3,7 @@ import {expect, type Page} from '@playwright/test';
 
 const LAYOUT_TIMEOUT_MS = 20_000;
 
-export interface Variant {
+interface Variant {
   language: Language;
   width: number;
   textScale: number;
@@ -27,7 +27,7 @@ export async function waitForContent(page: Page): Promise<void> {
 }
 
 /** Waits until fonts and images have loaded and no element has moved for several frames. */
-export async function waitForStableLayout(page: Page): Promise<void> {
+async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async timeoutMs => {
     // A sheet measures itself in several passes, and does not move between them.
     const requiredFrameCount = document.querySelector('[role="dialog"]') ? 8 : 3;

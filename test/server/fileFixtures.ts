@@ -85,7 +85,7 @@ export async function saveDraft(
   return owner.call('saveFile', {params: {id}, body: fileContent(changes, new Date(updatedAt))});
 }
 
-export async function uploadListed(owner: Caller, draft: OwnerFile): Promise<void> {
+async function uploadListed(owner: Caller, draft: OwnerFile): Promise<void> {
   const params = {id: draft.id};
   for (const room of draft.rooms) {
     for (const {id} of room.photos) {

@@ -3,7 +3,7 @@ import {plainName, plainWords} from './words';
 
 type Neighbour = keyof typeof foreign.towns;
 
-export interface ForeignTown {
+interface ForeignTown {
   name: string;
   country: Neighbour;
 }

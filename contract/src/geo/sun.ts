@@ -7,12 +7,12 @@ const EXPOSURE_STEP_MS = 10 * MINUTE_MS;
 const RADIANS = Math.PI / 180;
 
 /** Degrees: clockwise from true north, and above the horizon. */
-export interface SkyPosition {
+interface SkyPosition {
   azimuth: number;
   elevation: number;
 }
 
-export interface SunPath {
+interface SunPath {
   sunrise: Date;
   sunset: Date;
   /** Every 30 minutes from sunrise, and at sunset. */

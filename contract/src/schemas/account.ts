@@ -37,7 +37,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite(code => code.replace(/[\s.-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), 'code_format');

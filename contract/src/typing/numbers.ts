@@ -1,4 +1,4 @@
-export type AreaUnit = 'squareMetres' | 'ares';
+type AreaUnit = 'squareMetres' | 'ares';
 
 const LONGEST_NUMBER = 40;
 const SQUARE_METRES_IN = {hectares: 10_000, ares: 100, squareMetres: 1} as const;

@@ -1,6 +1,6 @@
 import type {Queryable} from '../database/connect';
 
-export interface JobOptions {
+interface JobOptions {
   /** Tries after the first. The delay about doubles each time. */
   retryLimit: number;
   retryDelaySeconds: number;

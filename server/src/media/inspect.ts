@@ -4,7 +4,7 @@ import {checkUploadContent, checkUploadSize, type MediaType} from '@heemfolio/co
 /** Enough for a signature, and for the dimensions of nearly every JPEG. */
 const HEAD_BYTES = 65_536;
 
-export interface Findings {
+interface Findings {
   head: Buffer;
   sizeBytes: number;
   sha256: string;

@@ -8,7 +8,7 @@ import {expectObject, objectKey, removeLooseObjects} from './looseObjects';
 
 export type KeyedFile = Pick<FileHead, 'id' | 'wrappedKey'>;
 
-export interface SealedObject {
+interface SealedObject {
   fileId: string;
   ref: string;
   seal: Buffer;

@@ -1,7 +1,7 @@
 import type {Context} from '../context';
 import {PUSH_SIGNAL} from './push';
 
-export interface Seat {
+interface Seat {
   /** True once there may be news, also if it came since the last call; false when the wait is over. */
   wait(): Promise<boolean>;
   leave(): void;

@@ -19,7 +19,7 @@ const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 const purgeJob = defineJob('purge', {retryLimit: 12, retryDelaySeconds: 5, expireInSeconds: 3_600});
 
-export interface PurgeSummary {
+interface PurgeSummary {
   files: number;
   drafts: number;
   accounts: number;

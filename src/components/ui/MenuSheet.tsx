@@ -4,7 +4,7 @@ import {Divided} from './Divided';
 import {ListRow} from './ListRow';
 import {Sheet, type SheetProps} from './Sheet';
 
-export interface MenuEntry {
+interface MenuEntry {
   icon: IconName;
   title: string;
   subtitle?: string;

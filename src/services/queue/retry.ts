@@ -27,7 +27,7 @@ const TRANSIENT_CAUSES: readonly SendFailure['cause'][] = [
 /** The local photo or PDF is missing, or differs from its recorded size or hash. */
 export class LocalCopyError extends Error {}
 
-export function toSendFailure(error: unknown): SendFailure {
+function toSendFailure(error: unknown): SendFailure {
   if (error instanceof Refusal) {
     return {cause: error.code, fields: error.details.fields};
   }

@@ -11,7 +11,7 @@ const LONG_POLL_INTERVAL_MS = 15_000;
  */
 export type Fault = 'lost_request' | 'lost_reply' | 'stalled_request' | 'stalled_reply' | Refusal;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   name: CallName;
   input: any;
   sentAt: number;
@@ -26,7 +26,7 @@ export function createFakeNetwork(server: Backend, clock: VirtualClock) {
     /** One way. */
     getLatencyMs: (_request: RecordedRequest): number => 50,
     chooseFault: (_request: RecordedRequest): Fault | undefined => undefined,
-    backend: {call: send, upload: send, download: send} as Backend,
+    backend: {call: sendRequest, upload: sendRequest, download: sendRequest} as Backend,
 
     listRequests: (name: CallName) => network.requests.filter(request => request.name === name),
 
@@ -42,7 +42,10 @@ export function createFakeNetwork(server: Backend, clock: VirtualClock) {
     },
   };
 
-  function execute({name, input}: RecordedRequest, {accessToken, file}: Partial<UploadOptions>) {
+  function executeRequest(
+    {name, input}: RecordedRequest,
+    {accessToken, file}: Partial<UploadOptions>,
+  ) {
     // The server's own long poll would wait in real time.
     const serverInput = name === 'listNotifications' ? {query: {wait: 0}} : input;
     return (server.call as any)(name, serverInput, {accessToken, file}).catch((error: unknown) =>
@@ -50,40 +53,40 @@ export function createFakeNetwork(server: Backend, clock: VirtualClock) {
     );
   }
 
-  function send(name: CallName, input: any, options: Partial<UploadOptions> = {}) {
+  function sendRequest(name: CallName, input: any, options: Partial<UploadOptions> = {}) {
     const request = {name, input, sentAt: clock.now(), isPending: true};
     network.requests.push(request);
     const canSend = network.isConnected && !options.signal?.aborted;
     const fault = canSend ? network.chooseFault(request) : 'lost_request';
 
     return new Promise((resolve, reject) => {
-      function reply(result: unknown): void {
+      function sendResponse(result: unknown): void {
         clock.after(network.getLatencyMs(request), () =>
           result instanceof Error ? reject(result) : resolve(result),
         );
       }
 
       // An aborted request still reaches the server, as it can on a real network.
-      async function deliver(): Promise<void> {
-        const result = await execute(request, options);
+      async function deliverRequest(): Promise<void> {
+        const result = await executeRequest(request, options);
         const isLongPolling =
           name === 'listNotifications' &&
           result.items?.length === 0 &&
           clock.now() < request.sentAt + input.query.wait * 1_000;
         if (isLongPolling && request.isPending) {
-          clock.after(LONG_POLL_INTERVAL_MS, deliver);
+          clock.after(LONG_POLL_INTERVAL_MS, deliverRequest);
         } else if (fault !== 'stalled_reply') {
-          reply(fault === 'lost_reply' ? new Unreachable() : result);
+          sendResponse(fault === 'lost_reply' ? new Unreachable() : result);
         }
       }
 
       onAbort(options.signal, () => reject(new Unreachable()));
       if (fault === 'lost_request') {
-        reply(new Unreachable());
+        sendResponse(new Unreachable());
       } else if (fault instanceof Refusal) {
-        reply(fault);
+        sendResponse(fault);
       } else if (fault !== 'stalled_request') {
-        clock.after(network.getLatencyMs(request), deliver);
+        clock.after(network.getLatencyMs(request), deliverRequest);
       }
     }).finally(() => (request.isPending = false));
   }

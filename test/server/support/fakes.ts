@@ -25,4 +25,3 @@ export function createRecordingMailer() {
     },
   };
 }
-export type RecordingMailer = ReturnType<typeof createRecordingMailer>;
