@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useDoubleTapLock} from '../../hooks/useDoubleTapLock';
 import {IconButton} from './IconButton';
 import {COLUMN} from './Screen';
 import {RegisterSheetContext} from './SheetHost';
@@ -24,11 +25,13 @@ export interface SheetProps {
 
 function Backdrop({style}: BottomSheetBackdropProps) {
   const {close} = useBottomSheet();
+  // The second tap of a double tap on the control that opens the sheet lands on the backdrop.
+  const {isLocked} = useDoubleTapLock({isInitiallyLocked: true});
   return (
     <View
       style={style}
       className="bg-navy-deep/50"
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={() => !isLocked}
       onResponderRelease={() => close()}
     />
   );
