@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from './IconButton';
 import {COLUMN} from './Screen';
-import {Text} from './Text';
+import {FIXED_TEXT_MAX_SCALE, Text} from './Text';
 
 interface HeaderProps {
   title: string;
@@ -19,8 +19,16 @@ export function Header({title, overline, onBack, actions}: HeaderProps) {
     <View className={`${COLUMN} min-h-[68px] flex-row items-center gap-3 pb-2 pt-4`}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View className="flex-1">
-        {overline ? <Text variant="overline">{overline}</Text> : null}
-        <Text role="heading" variant={onBack ? 'heading' : 'display'} numberOfLines={2}>
+        {overline ? (
+          <Text variant="overline" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text
+          role="heading"
+          variant={onBack ? 'heading' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
           {title}
         </Text>
       </View>

@@ -18,6 +18,9 @@ const VARIANTS = {
   },
 } as const satisfies Record<string, {classes: string; color: ColorName; mostScale: number}>;
 
+/** Headers and footers do not scroll, so their text scales less than the content. */
+export const FIXED_TEXT_MAX_SCALE = 1.3;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;

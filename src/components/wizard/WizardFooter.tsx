@@ -9,11 +9,8 @@ import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {StickyFooter} from '../ui/Screen';
-import {Text} from '../ui/Text';
+import {FIXED_TEXT_MAX_SCALE, Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-
-/** The header and footer do not scroll, so their captions scale less than the content. */
-export const FIXED_CAPTION_MAX_SCALE = 1.4;
 
 export interface FrameControls {
   /** The step was opened from Review, and leads straight back there. */
@@ -41,7 +38,7 @@ function BlockerMessage({message, onPress}: {message: string; onPress?(): void})
     <Text
       variant={onPress ? 'label' : 'caption'}
       color={onPress ? 'navy' : 'secondary'}
-      maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}
+      maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
       className="shrink text-center">
       {message}
     </Text>

@@ -7,8 +7,7 @@ import {Banner} from '../ui/Banner';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {COLUMN} from '../ui/Screen';
-import {Text} from '../ui/Text';
-import {FIXED_CAPTION_MAX_SCALE} from './WizardFooter';
+import {FIXED_TEXT_MAX_SCALE, Text} from '../ui/Text';
 
 interface WizardHeaderProps {
   step: WizardStep;
@@ -31,7 +30,7 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
       <View className="flex-row items-center gap-3">
         <IconButton icon="close" label={t('wizard.close')} onPress={onClose} />
         <View className="-mr-3 flex-1 gap-0.5">
-          <Text variant="overline" maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}>
+          <Text variant="overline" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
             {progress}
           </Text>
           {(hasSaveFailed || !isLargeText) && (
@@ -44,7 +43,7 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
               <Text
                 variant="caption"
                 color={saveColor}
-                maxFontSizeMultiplier={FIXED_CAPTION_MAX_SCALE}
+                maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
                 className="shrink">
                 {t(hasSaveFailed ? 'wizard.notSaved' : 'wizard.saved')}
               </Text>
