@@ -4,6 +4,9 @@ import {randomBytes} from 'node:crypto';
 import {NativeModules, Platform} from 'react-native';
 import {blobUtilModule} from './fakeDisk';
 
+// On Node 22, Jest's teardown reads React Native's lazy globals, and the preset lacks this one's module.
+jest.mock('react-native/Libraries/Blob/NativeFileReaderModule', () => ({}));
+
 const answering = (answer?: unknown) => jest.fn(async (..._input: any[]): Promise<any> => answer);
 const emitter = {addListener() {}, removeListeners() {}};
 
