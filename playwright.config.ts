@@ -3,9 +3,14 @@ import {chromiumOptions} from './test/e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  // Workers inherit the folder, and runs that share a checkout each keep their own.
+  // Workers inherit the directory, and runs that share a checkout each keep their own.
   outputDir: (process.env.E2E_OUTPUT ??= `test-results/${process.pid}`),
   globalSetup: './test/e2e/support/globalSetup.ts',
+  // Each project has its own workers and servers, so the audited inbox lists no other test's files.
+  projects: [
+    {name: 'audit', testMatch: 'screens.spec.ts'},
+    {name: 'app', testIgnore: 'screens.spec.ts'},
+  ],
   reporter: 'list',
   workers: 2,
   retries: 0,

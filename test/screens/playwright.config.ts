@@ -2,9 +2,10 @@ import {defineConfig} from '@playwright/test';
 import {resolve} from 'node:path';
 import e2eConfig from '../../playwright.config';
 
-export default defineConfig(e2eConfig, {
+export default defineConfig({
+  ...e2eConfig,
   testDir: '.',
-  testMatch: 'capture.ts',
+  projects: [{testMatch: 'capture.ts'}],
   outputDir: resolve(e2eConfig.outputDir!),
   globalSetup: resolve(e2eConfig.globalSetup as string),
   timeout: 0,

@@ -85,7 +85,7 @@ export function InboxScreen() {
         <TextButton label={t('expert.inbox.loadMore')} onPress={loadMore} className="self-center" />
       );
     }
-    return files.hasNextPage ? <Skeleton rows={1} /> : null;
+    return files.isFetchingNextPage ? <Skeleton rows={1} /> : null;
   }
 
   return (
