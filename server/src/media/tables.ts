@@ -63,12 +63,13 @@ export const media = pgTable(
 );
 export type Medium = typeof media.$inferSelect;
 
-function ownMedium(name: string, row: {fileId: PgColumn; mediaRef: PgColumn}) {
+function createMediaForeignKey(name: string, row: {fileId: PgColumn; mediaRef: PgColumn}) {
+  // The default, NO ACTION, costs an extra index lookup for every deleted `media` row.
   return foreignKey({
     name,
     columns: [row.fileId, row.mediaRef],
     foreignColumns: [media.fileId, media.ref],
-  });
+  }).onDelete('restrict');
 }
 
 export const thumbnails = pgTable(
@@ -76,7 +77,7 @@ export const thumbnails = pgTable(
   {...sealedObject(), mediaRef: uuid().notNull()},
   thumbnail => [
     primaryKey({columns: [thumbnail.fileId, thumbnail.mediaRef]}),
-    ownMedium('thumbnails_medium', thumbnail),
+    createMediaForeignKey('thumbnails_medium', thumbnail),
   ],
 );
 
@@ -107,7 +108,7 @@ export const photos = pgTable(
       columns: [photo.fileId, photo.roomId],
       foreignColumns: [rooms.fileId, rooms.id],
     }).onDelete('cascade'),
-    ownMedium('photos_medium', photo),
+    createMediaForeignKey('photos_medium', photo),
   ],
 );
 
@@ -129,7 +130,7 @@ export const documents = pgTable(
   },
   document => [
     primaryKey({columns: [document.fileId, document.id]}),
-    ownMedium('documents_medium', document),
+    createMediaForeignKey('documents_medium', document),
     check(
       'documents_uploaded',
       sql`${document.state} <> 'uploaded' or ${document.mediaRef} is not null`,
@@ -148,7 +149,7 @@ export const reports = pgTable(
     mediaRef: uuid().notNull(),
     uploadedAt: instant().notNull(),
   },
-  report => [ownMedium('reports_medium', report)],
+  report => [createMediaForeignKey('reports_medium', report)],
 );
 
 /** One key wrapped at the first start, which every later start must be able to unwrap. */

@@ -15,13 +15,13 @@ async function removeMedia({storage}: Context, fileIds: string[]): Promise<void>
   await Promise.all(fileIds.map(fileId => limit(() => storage.removeFolder(fileId))));
 }
 
-/** The rows go last, so whatever a crash interrupts is found and finished by the next run. */
-async function eraseBatch(tx: Transaction, context: Context, which: SQL[]): Promise<number> {
+/** `tx` commits after the media is removed, so the next run completes a batch that a crash interrupts. */
+async function eraseBatch(tx: Transaction, context: Context, conditions: SQL[]): Promise<number> {
   const batch = await tx
     .select({id: files.id, status: files.status, fileNumber: files.fileNumber, userId: users.id})
     .from(files)
     .leftJoin(users, and(eq(users.id, files.ownerId), isNull(users.deletedAt)))
-    .where(and(...which))
+    .where(and(...conditions))
     .orderBy(files.eraseAt)
     .limit(BATCH_SIZE)
     .for('update', {of: files});
@@ -31,7 +31,7 @@ async function eraseBatch(tx: Transaction, context: Context, which: SQL[]): Prom
 
   const ids = batch.map(file => file.id);
   await writeLedger(context, 'files', ids);
-  await removeMedia(context, ids);
+  await Promise.all([removeMedia(context, ids), tx.delete(files).where(inArray(files.id, ids))]);
 
   const confirmations = batch
     .filter(file => file.status === 'deletion_requested' && file.userId !== null)
@@ -39,7 +39,6 @@ async function eraseBatch(tx: Transaction, context: Context, which: SQL[]): Prom
   if (confirmations.length > 0) {
     await queueMails(tx, context, confirmations);
   }
-  await tx.delete(files).where(inArray(files.id, ids));
   return ids.length;
 }
 
