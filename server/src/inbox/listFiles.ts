@@ -17,7 +17,7 @@ import {statement} from '../files/statement';
 import {files} from '../files/tables';
 import type {Call} from '../http/handlers';
 import {summaryJson} from './summaryJson';
-import {matchAllWords} from './textSearch';
+import {excludeNewerFiles, matchAllWords} from './textSearch';
 
 /** The status condition keeps closed files, which never have news, out of the scan. */
 function hasUnseenNews({role, id}: Reader) {
@@ -45,6 +45,7 @@ function findPage({db}: Context, {viewer, query}: Call<'listFiles'>) {
           : undefined,
         query.news && hasUnseenNews(viewer),
         words.length > 0 ? matchAllWords(words) : undefined,
+        excludeNewerFiles(query.q ?? ''),
         cursor && sql`(${listedAt}, ${files.id}) < ${cursor}`,
       ),
     )
