@@ -42,3 +42,5 @@ export function parseOptions(args: string[]) {
   }
   return data;
 }
+
+export type Options = ReturnType<typeof parseOptions>;

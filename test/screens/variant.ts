@@ -27,7 +27,7 @@ export async function waitForContent(page: Page): Promise<void> {
 }
 
 /** Waits until fonts and images have loaded and no element has moved for several frames. */
-async function waitForStableLayout(page: Page): Promise<void> {
+export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async timeoutMs => {
     // A sheet measures itself in several passes, and does not move between them.
     const requiredFrameCount = document.querySelector('[role="dialog"]') ? 8 : 3;
