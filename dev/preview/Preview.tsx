@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {App} from '../../App';
 import type {Backend} from '../../src/api/backend';
+import {SAMPLE_ACCOUNTS} from '../samples/accounts';
 import {signIn, type Connection} from '../samples/client';
 import {browserDevice} from './device';
 import {Panel} from './panel/Panel';
@@ -26,6 +27,9 @@ export function Preview({connection, backend, onAdvance}: PreviewProps) {
   async function signInAs(email: string) {
     const {session} = await signIn(connection, email);
     await window.phone.replaceSession(session);
+    if (email === SAMPLE_ACCOUNTS.owner.email) {
+      await window.phone.addSampleDraft();
+    }
     setPanelOpen(false);
   }
 

@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 import type {Backend} from '../../src/api/backend';
 import type {Runtime} from '../../src/runtime/createRuntime';
 import {leaseRuntime} from '../../src/runtime/leaseRuntime';
+import {addSampleDraft} from '../samples/draft';
 import {browserDevice} from './device';
 
 /** Drives the running app from outside its screens. */
@@ -17,6 +18,13 @@ export function createAppControls(backend: Backend) {
       withRuntime(async runtime => {
         await runtime.session.signOut();
         await runtime.session.signIn(session);
+      }),
+    addSampleDraft: () =>
+      withRuntime(async ({session}) => {
+        const {account} = session.store.getState();
+        if (account) {
+          await addSampleDraft(account.drafts);
+        }
       }),
     /** Does not wait for the server, whose calls the panel may be delaying. */
     setLanguage: (language: Language) => withRuntime(runtime => void runtime.setLanguage(language)),

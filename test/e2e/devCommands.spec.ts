@@ -1,4 +1,4 @@
-import {SUBMITTED_STATUSES, TERMS} from '@heemfolio/contract';
+import {STATUSES, TERMS} from '@heemfolio/contract';
 import {test as base, expect, type Page} from '@playwright/test';
 import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
@@ -58,9 +58,9 @@ async function withRunningScript(
 async function expectSampleFiles(page: Page, url: string) {
   await page.goto(url);
   await page.getByRole('button', {name: 'Sign in as Sample Owner'}).click();
-  for (const status of SUBMITTED_STATUSES) {
+  for (const status of STATUSES) {
     await expect(
-      page.getByRole('main').getByText(TERMS.en.status[status], {exact: true}),
+      page.getByRole('main').getByText(TERMS.en.status[status], {exact: true}).first(),
     ).toBeVisible();
   }
   await page.close();
