@@ -7,7 +7,8 @@ import {createInterface} from 'node:readline';
 import {promisify} from 'node:util';
 import {createDatabase, databaseExists, dropDatabase} from '../../dev/server/database';
 import {getDevMediaDirectory} from '../../dev/server/mediaDirectory';
-import {findFreePort, generateDatabaseUrl} from './support/server';
+import {findFreePort} from '../server/support/findFreePort';
+import {generateDatabaseUrl} from './support/server';
 
 const test = base.extend<{databaseUrl: string}>({
   // eslint-disable-next-line no-empty-pattern

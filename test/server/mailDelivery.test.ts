@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {DAY_MS, type OwnerFile} from '@heemfolio/contract';
 import pg from 'pg';
 import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
-import {findFreePort} from '../../bench/support/processes';
+import {findFreePort} from './support/findFreePort';
 import {sendDueReminders} from '../../server/src/appointments/reminders';
 import {dropUndeliverableMail} from '../../server/src/mail/jobs';
 import {queueMail} from '../../server/src/mail/outbox';

@@ -2,7 +2,6 @@ import {fork, type ChildProcess} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {on, once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {connectTo} from '../../../dev/server/connection';
@@ -13,14 +12,7 @@ import {
   withDatabaseName,
 } from '../../../dev/server/database';
 import type {StackOptions} from '../../../dev/server/stack';
-
-export async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+import {findFreePort} from '../../server/support/findFreePort';
 
 async function waitForMessage(child: ChildProcess, expected: string): Promise<void> {
   for await (const [message] of on(child, 'message', {close: ['exit']})) {

@@ -1,12 +1,11 @@
 import {
-  CALLS,
   Refusal,
   type CallAnswer,
-  type CallDefinition,
   type CallInput,
   type CallName,
   type DownloadCallName,
 } from '@heemfolio/contract';
+import {buildPath, buildRequestInit, type RequestInput} from './requestEncoding';
 
 export interface Reply {
   status: number;
@@ -15,12 +14,8 @@ export interface Reply {
   body: any;
 }
 
-export interface LooseInput {
-  params?: Record<string, string>;
-  query?: object;
+export interface LooseInput extends RequestInput {
   body?: any;
-  /** The bytes of an upload. */
-  file?: Uint8Array;
 }
 
 export interface Client {
@@ -32,19 +27,6 @@ export interface Client {
   /** Takes any input and gives any reply. */
   send(name: CallName, input?: LooseInput): Promise<Reply>;
   request(path: string, init?: RequestInit): Promise<Reply>;
-}
-
-function definedEntries(values: object = {}): [string, string][] {
-  return Object.entries(values)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [name, String(value)]);
-}
-
-function multipart(fields: object, file: Uint8Array = new Uint8Array()): FormData {
-  const form = new FormData();
-  definedEntries(fields).forEach(([name, value]) => form.append(name, value));
-  form.append('file', new Blob([new Uint8Array(file)]), 'upload');
-  return form;
 }
 
 export function createClient(
@@ -63,16 +45,8 @@ export function createClient(
     return {status: response.status, headers: response.headers, body};
   };
 
-  const send: Client['send'] = (name, {params = {}, query, body, file} = {}) => {
-    const {method, path, transfer}: CallDefinition = CALLS[name];
-    const search = query ? `?${new URLSearchParams(definedEntries(query))}` : '';
-    return request(path.replace(/:(\w+)/g, (_, param) => String(params[param])) + search, {
-      method: method.toUpperCase(),
-      ...(transfer === 'upload'
-        ? {body: multipart(body, file)}
-        : {body: JSON.stringify(body), headers: {'Content-Type': 'application/json'}}),
-    });
-  };
+  const send: Client['send'] = (name, input) =>
+    request(buildPath(name, input), buildRequestInit(name, input));
 
   return {
     request,
