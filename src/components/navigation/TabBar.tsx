@@ -5,11 +5,10 @@ import type {IconName} from '../../theme/icons';
 import {shadows} from '../../theme/tokens';
 import {Icon} from '../ui/Icon';
 import {IconDisc} from '../ui/IconDisc';
-import {Text} from '../ui/Text';
+import {FIXED_TEXT_MAX_SCALE, Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
 const ITEM = 'flex-1 items-center gap-0.5 px-1';
-const MAX_LABEL_SCALE = 1.3;
 // iOS maps the `tab` role to no trait, so VoiceOver would read a tab as static text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -31,7 +30,7 @@ function TabLabel({label, isActive}: {label: string; isActive: boolean}) {
     <Text
       variant="badge"
       color={isActive ? 'navy' : 'muted'}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
       className="text-center">
       {label}
     </Text>
