@@ -25,8 +25,12 @@ export function slotFaults(slots: readonly Slot[], now: Instant): Fault[] {
   );
 }
 
+export function isVisitUpcoming({startsAt}: {startsAt: Instant}, now: Instant): boolean {
+  return new Date(startsAt) > new Date(now);
+}
+
 export function visitFaults(startsAt: Instant, now: Instant): Fault[] {
-  if (new Date(startsAt) <= new Date(now)) {
+  if (!isVisitUpcoming({startsAt}, now)) {
     return [{path: 'startsAt', code: 'visit_in_past'}];
   }
   const isTooFar = luxembourgDay(startsAt) > addDays(luxembourgDay(now), LIMITS.visitDaysAhead);

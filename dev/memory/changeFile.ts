@@ -21,7 +21,7 @@ export interface FileCall {
 export interface Effects {
   note?: string | null;
   news?: NewsKind;
-  owner?: Notice;
+  owner?: Notice | Notice[];
   expert?: Notice;
 }
 
@@ -54,8 +54,8 @@ export function changeFile(
   }
   memory.stored.set(params.id, file);
   for (const role of ROLES) {
-    if (notices[role]) {
-      tell(memory, file, role, notices[role]);
+    for (const notice of [notices[role] ?? []].flat()) {
+      tell(memory, file, role, notice);
     }
   }
   return file;

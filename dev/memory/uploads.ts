@@ -10,6 +10,7 @@ import {
   freeBytesFor,
   isRedacted,
   isRepeatedUpload,
+  isVisitUpcoming,
   type DocType,
   type FileDocument,
   type MediaFields,
@@ -111,6 +112,11 @@ function reportTarget(fileId: string): Target {
     fill(view, receipt) {
       const kind = view.report ? 'report_replaced' : 'report_ready';
       Object.assign(view, {report: {...receipt, uploadedAt: now()}, proposal: null});
+      const visit = view.appointment;
+      if (visit && isVisitUpcoming(visit, now())) {
+        view.appointment = null;
+        return {owner: [{kind: 'visit_cancelled', visit}, {kind}]};
+      }
       return {owner: {kind}};
     },
   };

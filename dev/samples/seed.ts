@@ -33,7 +33,6 @@ export async function seed(connection: Connection): Promise<void> {
   await makeFile({
     ...people,
     status: 'closed',
-    visitAt: luxembourgInstant(weekdayAhead(1), '08:30'),
     content: {
       reason: 'gift',
       property: PROPERTIES.plot,
@@ -46,7 +45,6 @@ export async function seed(connection: Connection): Promise<void> {
     ...people,
     status: 'report_ready',
     palette: 2,
-    visitAt: luxembourgInstant(weekdayAhead(1), '14:00'),
     content: {
       reason: 'sale',
       property: PROPERTIES.cityFlat,

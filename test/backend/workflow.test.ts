@@ -174,6 +174,39 @@ describeBackends(signIn => {
     });
   });
 
+  describe('a report published before the visit', () => {
+    let id: string;
+    let booking: ReturnType<typeof freeHour>;
+
+    beforeEach(async () => {
+      ({id} = await fileIn('in_progress', {owner, expert}));
+      booking = freeHour();
+      await expert.call('bookVisit', {params: {id}, body: booking});
+      await owner.call('registerDevice', {body: {token: randomUUID()}});
+      await expert.call('uploadReport', {params: {id}, body: {id: randomUUID()}, file: pdf()});
+    });
+
+    it("removes the visit from the file and from the expert's calendar", async () => {
+      expect((await getExpertFile(id)).appointment).toBeNull();
+      expect((await expert.call('listVisits', {query: {}})).items).toEqual([]);
+    });
+
+    it('releases the hour for another file', async () => {
+      const otherFile = await fileIn('in_progress', {owner, expert});
+
+      expect(
+        await expert.call('bookVisit', {params: {id: otherFile.id}, body: booking}),
+      ).toMatchObject({appointment: booking});
+    });
+
+    it('notifies the owner of the cancellation', async () => {
+      expect((await owner.call('listNotifications', {query: {}})).items).toMatchObject([
+        {kind: 'visit_cancelled'},
+        {kind: 'report_ready'},
+      ]);
+    });
+  });
+
   describe('a deletion request', () => {
     const requestDeletion = (id: string) => owner.call('requestDeletion', {params: {id}});
 

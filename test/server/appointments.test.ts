@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS, addDays, visitSchema, type CallInput, type OwnerFile} from '@heemfolio/contract';
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
-import {HOUSE, fileIn} from './fileFixtures';
+import {HOUSE, fileIn, pdf} from './fileFixtures';
 import {startTestServer, type SignedIn, type TestServer} from './support/testServer';
 import {acceptVisit, bookVisit, cancelVisit, proposeVisit, requestOtherTime} from './visitFixtures';
 
@@ -70,6 +70,23 @@ describe('booking', () => {
     await bookVisit(colleague, file, '2031-03-11 14:00');
 
     await expect(cancelVisit(expert, staleVisit)).rejects.toMatchObject(CHANGED_ERROR);
+  });
+
+  test('a report keeps a visit that has started', async () => {
+    const appointment = await bookVisit(expert, file, '2031-03-10 09:00');
+    server.clock.set(appointment.startsAt);
+    await expert.call('uploadReport', {params: file, body: {id: randomUUID()}, file: pdf()});
+
+    expect(await reloadFile()).toMatchObject({appointment});
+  });
+
+  test('a report withdraws a proposal, even one whose time has passed', async () => {
+    await bookVisit(expert, file, '2031-03-10 09:00');
+    const proposal = await proposeVisit(expert, file, '2031-03-11 09:00');
+    server.clock.set(proposal.startsAt);
+    await expert.call('uploadReport', {params: file, body: {id: randomUUID()}, file: pdf()});
+
+    expect(await reloadFile()).toMatchObject({proposal: null});
   });
 
   test('a replayed booking does not undo a later move', async () => {

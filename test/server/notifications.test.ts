@@ -199,6 +199,12 @@ describe('after a colleague takes the file over, the visiting expert is notified
     expect(await drainExpertKinds()).toEqual(['visit_removed']);
   });
 
+  test('when the colleague publishes the report before the visit', async () => {
+    await colleague.call('uploadReport', {params: file, body: {id: randomUUID()}, file: pdf()});
+
+    expect(await drainExpertKinds()).toEqual(['visit_removed']);
+  });
+
   test('when the owner requests deletion', async () => {
     await owner.call('requestDeletion', {params: file});
 

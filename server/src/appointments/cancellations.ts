@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
+import type {FileHead} from '../files/findFile';
 import {files} from '../files/tables';
 import {announce} from '../notifications/announce';
 import {notifyDisplacedExpert} from './notifyDisplacedExpert';
@@ -25,6 +26,22 @@ export async function cancelAllVisits(
   if (upcomingVisit && file) {
     await announce(tx, context, calendarEvent('visit_cancelled', file, upcomingVisit));
     await notifyDisplacedExpert(tx, context, deletedRows, file.assigneeId);
+  }
+}
+
+/** Cancels the confirmed visit on behalf of `expertId`, unless it has already started. */
+export async function cancelUpcomingVisit(
+  tx: Transaction,
+  context: Context,
+  file: FileHead,
+  expertId: string,
+): Promise<void> {
+  const rows = await tx.select().from(appointments).where(eq(appointments.fileId, file.id));
+  const visit = findUpcomingVisit(rows, context.clock.now());
+  if (visit) {
+    await tx.delete(appointments).where(isVisit(visit));
+    await announce(tx, context, calendarEvent('visit_cancelled', file, visit));
+    await notifyDisplacedExpert(tx, context, [visit], expertId);
   }
 }
 

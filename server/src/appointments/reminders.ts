@@ -1,4 +1,4 @@
-import {addDays, luxembourgDay, luxembourgInstant} from '@heemfolio/contract';
+import {addDays, isVisitUpcoming, luxembourgDay, luxembourgInstant} from '@heemfolio/contract';
 import {and, eq, lte} from 'drizzle-orm';
 import type {Context} from '../context';
 import {files} from '../files/tables';
@@ -19,18 +19,13 @@ export function reminderTimeFor(startsAt: Date, now: Date): Date | null {
 
 function remind(context: Context, fileId: string, now: Date): Promise<void> {
   return context.db.transaction(async tx => {
-    const [file] = await tx
-      .select({status: files.status})
-      .from(files)
-      .where(eq(files.id, fileId))
-      .for('no key update');
+    await tx.select({id: files.id}).from(files).where(eq(files.id, fileId)).for('no key update');
     const [visit] = await tx
       .update(appointments)
       .set({remindAt: null})
       .where(and(eq(appointments.fileId, fileId), lte(appointments.remindAt, now)))
       .returning();
-    const isExpected = visit && visit.startsAt > now && visit.ownerAnswer !== 'other_time';
-    if (isExpected && file?.status === 'appointment_confirmed') {
+    if (visit && isVisitUpcoming(visit, now) && visit.ownerAnswer !== 'other_time') {
       await announce(tx, context, {kind: 'visit_reminder', fileId, visit: timeOf(visit)});
     }
   });

@@ -1,4 +1,4 @@
-import {Refusal} from '@heemfolio/contract';
+import {Refusal, isVisitUpcoming} from '@heemfolio/contract';
 import {and, eq, sql} from 'drizzle-orm';
 import type {Transaction} from '../database/connect';
 import type {FileEvent} from '../notifications/announce';
@@ -16,7 +16,7 @@ export function isVisit({fileId, state}: Pick<AppointmentRow, 'fileId' | 'state'
 }
 
 export function findUpcomingVisit(rows: AppointmentRow[], now: Date): AppointmentRow | undefined {
-  return rows.find(row => row.state === 'confirmed' && row.startsAt > now);
+  return rows.find(row => row.state === 'confirmed' && isVisitUpcoming(row, now));
 }
 
 /** Racing bookings would deadlock on the exclusion constraint, so those of one expert take turns. */

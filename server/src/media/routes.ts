@@ -44,7 +44,7 @@ export function mediaRoutes(context: Context) {
 
     uploadReport: ({req, viewer, params}) =>
       withMultipart(req, reportFieldsSchema, multipart => {
-        const target = reportTarget(params.id, context.clock);
+        const target = reportTarget(context, params.id, viewer.id);
         return receiveUpload(context, {...multipart, viewer, fileId: params.id, target});
       }),
 

@@ -8,8 +8,8 @@ import {
   type RoomForPhoto,
 } from '@heemfolio/contract';
 import {eq, sql} from 'drizzle-orm';
-import {withdrawProposal} from '../appointments/cancellations';
-import type {Clock} from '../context';
+import {cancelUpcomingVisit, withdrawProposal} from '../appointments/cancellations';
+import type {Context} from '../context';
 import {pick, selectAs} from '../files/json';
 import {placeholdersFor, statement} from '../files/statement';
 import {rooms} from '../files/tables';
@@ -111,21 +111,22 @@ export function documentTarget(fields: MediaFields, docType: DocType): Target {
   };
 }
 
-export function reportTarget(fileId: string, clock: Clock): Target {
+export function reportTarget(context: Context, fileId: string, expertId: string): Target {
   return {
     kind: 'report',
     targetId: fileId,
-    async findPlace(db) {
+    async findPlace(db, file) {
       const [report] = await db.select().from(reports).where(eq(reports.fileId, fileId));
       return {
         heldRef: report?.mediaRef ?? null,
         async fill(tx, mediaRef) {
-          const set = {mediaRef, uploadedAt: clock.now()};
+          const set = {mediaRef, uploadedAt: context.clock.now()};
           await tx
             .insert(reports)
             .values({fileId, ...set})
             .onConflictDoUpdate({target: reports.fileId, set});
           await withdrawProposal(tx, fileId);
+          await cancelUpcomingVisit(tx, context, file, expertId);
           return {announcement: {fileId, kind: report ? 'report_replaced' : 'report_ready'}};
         },
       };
