@@ -27,6 +27,7 @@ CREATE TABLE "users" (
 	"phone" text,
 	"language" "language" NOT NULL,
 	"role" "role" DEFAULT 'owner' NOT NULL,
+	"expert_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"last_active_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
