@@ -8,7 +8,7 @@ import {createMediaCache} from '../services/mediaCache';
 import {openOfflineCopies} from '../services/offlineCopies';
 import {createOfflineKeeper} from '../services/offlineKeeper';
 import {openPush} from '../services/push';
-import {createQueryClient, refreshQueries} from '../services/queryClient';
+import {createQueryClient, refreshQueries, resetMediaQueries} from '../services/queryClient';
 import {createQueue} from '../services/queue/queue';
 import {isTransient} from '../services/queue/retry';
 import type {Shelf} from '../services/shelf';
@@ -48,11 +48,16 @@ export async function openAccount({
   const {files, notifier} = device;
   const onError = (error: unknown) => device.crashReports.record(error);
   const {t} = i18n;
+  const queries = createQueryClient();
 
   const [drafts, jobs, copies, push] = await Promise.all([
     openDraftStore({shelf: own.within('drafts'), clock, owner: user, onSaveFailed}),
     openJobStore(own.within('outbox')),
-    openOfflineCopies(cache.within('files'), clock),
+    openOfflineCopies({
+      shelf: cache.within('files'),
+      clock,
+      onDrop: (fileId, cause) => resetMediaQueries(queries, fileId, cause),
+    }),
     openPush({
       api,
       notifier,
@@ -64,7 +69,6 @@ export async function openAccount({
       onError,
     }),
   ]);
-  const queries = createQueryClient();
   const calendar = createVisitCalendar(device.calendar, own.records.within('calendar'), t);
   const media = createMediaCache({api, files, copies});
   const reader = createFileReader({api, queries, copies, media, onChange, onError});

@@ -28,7 +28,7 @@ export function createFileReader({
 
   async function dropCopies(fileId: string): Promise<void> {
     await media.halt(fileId);
-    await copies.drop(fileId);
+    await copies.drop(fileId, 'erased');
   }
 
   async function forget(fileId: string): Promise<void> {

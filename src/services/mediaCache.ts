@@ -1,9 +1,13 @@
+import {queryOptions, skipToken} from '@tanstack/react-query';
 import {Unreachable, type Backend} from '../api/backend';
 import type {LocalFiles} from '../device/localFiles';
-import type {RemoteMedia} from '../types/media.types';
+import type {MediaSource, RemoteMedia} from '../types/media.types';
 import type {OfflineCopies} from './offlineCopies';
+import {queryKeys} from './queryClient';
 
 const MAX_CONCURRENT_DOWNLOADS = 4;
+/** Short, because only a new query marks its file as recently used. */
+const QUERY_GC_TIME_MS = 30_000;
 
 const FILE_SUFFIXES: Record<RemoteMedia['kind'], string> = {
   photo: '.jpg',
@@ -75,30 +79,44 @@ export function createMediaCache({api, files, copies}: MediaCacheParts) {
     return `${copies.folderOf(fileId)}/${encodeURIComponent(mediaRef)}${FILE_SUFFIXES[kind]}`;
   }
 
+  /** The local path of `source`. `signal` cancels only a download that has not started. */
+  async function pathOf(source: RemoteMedia, signal?: AbortSignal): Promise<string> {
+    const path = getCachePath(source);
+    const isStored = async () => (await files.sizeOf(path)) !== null;
+    if (await isStored()) {
+      copies.touch(source.fileId);
+      return path;
+    }
+    await takeSlot(source);
+    try {
+      if (signal?.aborted) {
+        throw new Unreachable();
+      }
+      if (!(await isStored())) {
+        await downloadOnce(source, path);
+      }
+      return path;
+    } finally {
+      passSlotOn();
+    }
+  }
+
+  async function locateMedia(source: MediaSource, signal: AbortSignal) {
+    const path = source.kind === 'local' ? source.path : await pathOf(source, signal);
+    return {path, uri: await files.uriOf(path)};
+  }
+
   return {
+    pathOf,
     remove: (source: RemoteMedia) => files.remove(getCachePath(source)),
 
-    /** The medium's local path. The signal only gives up its place in the line. */
-    async pathOf(source: RemoteMedia, signal?: AbortSignal): Promise<string> {
-      const path = getCachePath(source);
-      const isStored = async () => (await files.sizeOf(path)) !== null;
-      if (await isStored()) {
-        copies.touch(source.fileId);
-        return path;
-      }
-      await takeSlot(source);
-      try {
-        if (signal?.aborted) {
-          throw new Unreachable();
-        }
-        if (!(await isStored())) {
-          await downloadOnce(source, path);
-        }
-        return path;
-      } finally {
-        passSlotOn();
-      }
-    },
+    query: (source: MediaSource | null) =>
+      queryOptions({
+        queryKey: [...queryKeys.media, source],
+        queryFn: source ? ({signal}) => locateMedia(source, signal) : skipToken,
+        staleTime: Infinity,
+        gcTime: QUERY_GC_TIME_MS,
+      }),
 
     /** Ends the downloads of one file, or all, so that none is written after its folder is gone. */
     async halt(fileId?: string): Promise<void> {

@@ -24,8 +24,24 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
+/** An `evicted` file can be downloaded again; the server refuses an `erased` one. */
+export type DropCause = 'erased' | 'evicted';
+
+interface OfflineCopiesParts {
+  shelf: Shelf;
+  clock: Clock;
+  maxBytes?: number;
+  /** Called once the media of `fileId` has been deleted. */
+  onDrop(fileId: string, cause: DropCause): void;
+}
+
 /** Keeps account of what the phone holds of each submitted file, so that none of it overstays. */
-export async function openOfflineCopies(shelf: Shelf, clock: Clock, mostBytes = MOST_CACHED_BYTES) {
+export async function openOfflineCopies({
+  shelf,
+  clock,
+  maxBytes = MOST_CACHED_BYTES,
+  onDrop,
+}: OfflineCopiesParts) {
   const entries = new Map(
     await shelf.records.read(INDEX_KEY, z.array(z.tuple([z.string(), entrySchema]))),
   );
@@ -38,9 +54,10 @@ export async function openOfflineCopies(shelf: Shelf, clock: Clock, mostBytes = 
     return entry;
   }
 
-  async function drop(fileId: string): Promise<void> {
+  async function drop(fileId: string, cause: DropCause): Promise<void> {
     if (entries.delete(fileId)) {
       await shelf.within(fileId).clear();
+      onDrop(fileId, cause);
       await saveIndex();
     }
   }
@@ -76,11 +93,11 @@ export async function openOfflineCopies(shelf: Shelf, clock: Clock, mostBytes = 
       const others = [...entries]
         .filter(([id, entry]) => id !== fileId && entry.mediaBytes > 0)
         .sort(([, one], [, other]) => one.usedAt - other.usedAt);
-      let excess = [...entries.values()].reduce((sum, entry) => sum + entry.mediaBytes, -mostBytes);
+      let excess = [...entries.values()].reduce((sum, entry) => sum + entry.mediaBytes, -maxBytes);
       for (const [id, entry] of others) {
         if (excess > 0) {
           excess -= entry.mediaBytes;
-          await drop(id);
+          await drop(id, 'evicted');
         }
       }
       await saveIndex();

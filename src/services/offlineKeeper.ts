@@ -53,7 +53,7 @@ export function createOfflineKeeper({queries, reader, copies, media, clock}: Off
 
   async function keepVisitFiles(visits: Visit[]): Promise<void> {
     const unneededIds = copies.longUnused().filter(id => !visits.some(({fileId}) => fileId === id));
-    await Promise.all(unneededIds.map(reader.dropCopies));
+    await Promise.all(unneededIds.map(id => copies.drop(id, 'evicted')));
 
     const nearVisits = visits.filter(
       ({startsAt}) => Date.parse(startsAt) - clock.now() < MEDIA_AHEAD_MS,

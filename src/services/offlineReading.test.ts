@@ -1,4 +1,5 @@
 import {DAY_MS, MINUTE_MS, Refusal} from '@heemfolio/contract';
+import {QueryObserver} from '@tanstack/react-query';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {createFakeDevice} from '../../test/app/fakeDevice';
 import {createJpegBytes} from '../../test/app/support/draftFixtures';
@@ -12,7 +13,7 @@ import {
 } from '../../test/app/support/scenarios';
 import {startSignedInApp, type TestApp} from '../../test/app/support/testApp';
 import type {RemoteMedia} from '../types/media.types';
-import {openOfflineCopies} from './offlineCopies';
+import {MOST_CACHED_BYTES, openOfflineCopies} from './offlineCopies';
 import {createRecords} from './records';
 import {createShelf} from './shelf';
 
@@ -139,13 +140,43 @@ describe('media downloads', () => {
   test('the least recently used file is evicted when the cache is full', async () => {
     const {storage, files} = createFakeDevice();
     const shelf = createShelf(createRecords(storage), files, 'cache');
-    const copies = await openOfflineCopies(shelf, app.clock, 100);
+    const copies = await openOfflineCopies({shelf, clock: app.clock, maxBytes: 100, onDrop() {}});
     await copies.reserve('first', 40);
     await copies.reserve('second', 40);
     await app.clock.advanceBy(1);
     copies.touch('first');
     await copies.reserve('third', 40);
     expect(copies.fileIds()).toEqual(['first', 'third']);
+  });
+});
+
+describe('a thumbnail on screen', () => {
+  async function observeThumbnail() {
+    const {queries, media} = app.account;
+    const observer = new QueryObserver(queries, media.query(thumbnails[0]!));
+    observer.subscribe(() => {});
+    const getPath = () => observer.getCurrentResult().data?.path;
+    await app.clock.advanceUntil(getPath);
+    return getPath;
+  }
+
+  test('loses its path when the file is erased', async () => {
+    const getPath = await observeThumbnail();
+    app.network.injectFault('getFile', new Refusal('not_found'), Infinity);
+    await openFile();
+    await app.clock.advanceBy(MINUTE_MS);
+    expect(getPath()).toBeUndefined();
+  });
+
+  test('is downloaded again after its eviction', async () => {
+    const otherFileId = (await createReceivedFile(app)).id;
+    const getPath = await observeThumbnail();
+    const thumbnailBytes = app.phone.files.get(getPath()!)!.length;
+    const largeDownload = {length: MOST_CACHED_BYTES - thumbnailBytes + 1} as Uint8Array;
+    vi.spyOn(app.network.backend, 'download').mockResolvedValueOnce(largeDownload);
+    await openMedia({...document, fileId: otherFileId});
+    await app.clock.advanceBy(MINUTE_MS);
+    expect(app.phone.files.has(getPath()!)).toBe(true);
   });
 });
 

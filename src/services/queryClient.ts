@@ -1,4 +1,5 @@
 import {QueryClient} from '@tanstack/react-query';
+import type {DropCause} from './offlineCopies';
 
 const FRESH_MS = 10_000;
 
@@ -31,4 +32,15 @@ export function refreshQueries(queries: QueryClient): Promise<void> {
     predicate: ({queryKey, state}) =>
       queryKey[0] !== queryKeys.media[0] || state.status === 'error',
   });
+}
+
+/** A media query holds a local path, so its result must not outlive the cached media of `fileId`. */
+export function resetMediaQueries(queries: QueryClient, fileId: string, cause: DropCause): void {
+  const queryKey = [...queryKeys.media, {fileId}];
+  for (const query of queries.getQueryCache().findAll({queryKey})) {
+    query.reset();
+  }
+  if (cause === 'evicted') {
+    void queries.refetchQueries({queryKey, type: 'active'});
+  }
 }

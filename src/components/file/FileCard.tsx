@@ -36,11 +36,13 @@ export function FileCard({
       className="gap-3 rounded-row bg-white p-3.5"
       style={{boxShadow: shadows.card}}>
       <View className="flex-row items-center gap-3">
-        <MediaImage
-          source={cover}
-          placeholderIcon="home-outline"
-          className={isLargeText ? 'hidden' : 'h-[68px] w-[68px] rounded-thumb'}
-        />
+        {!isLargeText && (
+          <MediaImage
+            source={cover}
+            placeholderIcon="home-outline"
+            className="h-[68px] w-[68px] rounded-thumb"
+          />
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
             <Text variant="overline" className="shrink">
