@@ -3,6 +3,7 @@ import {DAY_MS} from './time';
 export const RETENTION = {
   fileMonths: 24,
   idleAccountMonths: 24,
+  idleSessionDays: 90,
   warningDays: 30,
   deletionGraceDays: 3,
   serverDraftDays: 30,
@@ -16,6 +17,10 @@ export function addMonths(instant: Date, months: number): Date {
     result.setUTCDate(0);
   }
   return result;
+}
+
+export function addSessionLifetime(lastUsedAt: Date): Date {
+  return new Date(lastUsedAt.getTime() + RETENTION.idleSessionDays * DAY_MS);
 }
 
 export function purgeDateFor(submittedAt: Date): Date {

@@ -23,8 +23,8 @@ import {startMailJobs} from './mail/jobs';
 import {mediaRoutes} from './media/routes';
 import {notificationRoutes} from './notifications/routes';
 import {openContext} from './openContext';
-import {eraseRestored} from './retention/eraseRestored';
 import {startRetentionJobs} from './retention/purge';
+import {replayLedger} from './retention/replayLedger';
 
 interface Server {
   /** For an entry point that has a listener of its own. */
@@ -70,7 +70,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   const {context, close} = await openContext(parts);
   try {
     // Runs first, so that no request or queued mail can expose erased data from a restored backup.
-    await eraseRestored(context);
+    await replayLedger(context);
     const app = await assembleApp(context);
     await startJobs(context);
     let listener: Listener | undefined;

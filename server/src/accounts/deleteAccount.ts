@@ -7,7 +7,7 @@ import {markForDeletion} from '../files/deletion';
 import {files} from '../files/tables';
 import {announce} from '../notifications/announce';
 import {discardDrafts} from '../retention/discardDrafts';
-import {recordDeletionRequest} from '../retention/ledger';
+import {queueLedgerEntry} from '../retention/ledger';
 import {users} from './tables';
 
 /** Marks the submitted files of `ownerId` for deletion, and returns their ids. */
@@ -47,7 +47,7 @@ export async function deactivateAccount(
   const fileIds = await withdrawFiles(tx, context, userId, deletedAt);
   await tx.delete(passkeys).where(eq(passkeys.userId, userId));
   await tx.update(users).set({deletedAt, name: null, phone: null}).where(eq(users.id, userId));
-  await endSessionsOf(tx, userId);
+  await endSessionsOf(tx, context, userId);
   return fileIds;
 }
 
@@ -57,7 +57,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   await context.db.transaction(async tx => {
     const fileIds = await deactivateAccount(tx, context, userId, now);
     await announceWithdrawals(tx, context, fileIds);
-    await recordDeletionRequest(tx, context, 'account-request', userId);
+    await queueLedgerEntry(tx, context, 'account-request', [userId]);
   });
   await discardDrafts(context, eq(files.ownerId, userId));
   // A concurrent submission is a draft to the first step and a submitted file to the second.

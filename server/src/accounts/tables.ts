@@ -15,6 +15,8 @@ export const users = pgTable(
     phone: text(),
     language: languageEnum().notNull(),
     role: roleEnum().notNull().default('owner'),
+    /** The time of the latest `expert add`. Removals before it are not replayed from the ledger. */
+    expertSince: instant(),
     createdAt: instant().notNull().defaultNow(),
     /** The last sign-in or refresh; null for an expert who was added and has yet to sign in. */
     lastActiveAt: instant(),

@@ -48,6 +48,6 @@ export function authRoutes(context: Context, authenticate: Authenticate) {
       return {items: (await passkeysOf(context.db, viewer.id)).map(passkeyView), nextCursor: null};
     },
 
-    removePasskey: ({viewer, params}) => removePasskey(context.db, viewer.id, params.id),
+    removePasskey: ({viewer, params}) => removePasskey(context, viewer.id, params.id),
   } satisfies Partial<Handlers>;
 }

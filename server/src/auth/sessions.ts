@@ -1,19 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS, Refusal, type Session} from '@heemfolio/contract';
-import {and, eq, gt, lt, or} from 'drizzle-orm';
+import {Refusal, addSessionLifetime, type Session} from '@heemfolio/contract';
+import {and, eq, gt, lt, or, type SQL} from 'drizzle-orm';
 import {touchAccount, userView} from '../accounts/profile';
 import type {UserRow} from '../accounts/tables';
 import type {Context} from '../context';
-import type {Queryable} from '../database/connect';
+import type {Queryable, Transaction} from '../database/connect';
+import {queueLedgerEntry} from '../retention/ledger';
 import {signAccessToken} from './accessTokens';
 import {readRefreshToken, signRefreshToken, type RefreshToken} from './refreshTokens';
 import {sessions} from './tables';
-
-const IDLE_LIFETIME_MS = 90 * DAY_MS;
-
-function nextExpiry({clock}: Context): Date {
-  return new Date(clock.now().getTime() + IDLE_LIFETIME_MS);
-}
 
 async function issueTokens(
   context: Context,
@@ -28,8 +23,16 @@ async function issueTokens(
   };
 }
 
-async function endSession({db}: Context, token: RefreshToken): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, token.sessionId));
+async function deleteSessions(tx: Transaction, context: Context, condition: SQL): Promise<void> {
+  const deletedRows = await tx.delete(sessions).where(condition).returning({id: sessions.id});
+  const sessionIds = deletedRows.map(session => session.id);
+  if (sessionIds.length > 0) {
+    await queueLedgerEntry(tx, context, 'sessions', sessionIds);
+  }
+}
+
+function endSession(context: Context, {sessionId}: RefreshToken): Promise<void> {
+  return context.db.transaction(tx => deleteSessions(tx, context, eq(sessions.id, sessionId)));
 }
 
 /**
@@ -44,7 +47,7 @@ async function redeem(context: Context, text: string): Promise<RefreshToken & {u
   const {sessionId, generation, tokenId} = token;
   const [session] = await context.db
     .update(sessions)
-    .set({generation, tokenId, expiresAt: nextExpiry(context)})
+    .set({generation, tokenId, expiresAt: addSessionLifetime(context.clock.now())})
     .where(
       and(
         eq(sessions.id, sessionId),
@@ -66,7 +69,9 @@ export async function startSession(
   user: UserRow,
 ): Promise<Session> {
   const id = randomUUID();
-  await tx.insert(sessions).values({id, userId: user.id, expiresAt: nextExpiry(context)});
+  await tx
+    .insert(sessions)
+    .values({id, userId: user.id, expiresAt: addSessionLifetime(context.clock.now())});
   return issueTokens(context, user, id, 1);
 }
 
@@ -76,8 +81,8 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   return issueTokens(context, user, sessionId, generation + 1);
 }
 
-export async function endSessionsOf(tx: Queryable, userId: string): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.userId, userId));
+export function endSessionsOf(tx: Transaction, context: Context, userId: string): Promise<void> {
+  return deleteSessions(tx, context, eq(sessions.userId, userId));
 }
 
 export async function signOut(context: Context, refreshToken: string): Promise<void> {
@@ -89,5 +94,5 @@ export async function signOut(context: Context, refreshToken: string): Promise<v
 
 export async function signOutEverywhere(context: Context, refreshToken: string): Promise<void> {
   const {userId} = await redeem(context, refreshToken);
-  await endSessionsOf(context.db, userId);
+  await context.db.transaction(tx => endSessionsOf(tx, context, userId));
 }

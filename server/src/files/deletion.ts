@@ -5,7 +5,7 @@ import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {JsonText} from '../http/handlers';
 import {formatSearchVector} from '../inbox/textSearch';
-import {recordDeletionRequest} from '../retention/ledger';
+import {queueLedgerEntry} from '../retention/ledger';
 import {changeFile, recordChange} from './changeFile';
 import type {FileHead} from './findFile';
 import type {Reader} from './readFile';
@@ -47,7 +47,7 @@ export function requestDeletion(
     file.status === 'deletion_requested' ? null : 'requestDeletion';
   return changeFile(context, {viewer, fileId, action}, async (tx, file, now) => {
     const set = await withdraw(tx, context, file, now);
-    await recordDeletionRequest(tx, context, 'file-request', fileId);
+    await queueLedgerEntry(tx, context, 'file-request', [fileId]);
     return {set, announcement: {fileId, kind: 'deletion_requested'}};
   });
 }

@@ -1,24 +1,40 @@
 import {randomUUID} from 'node:crypto';
 import {text} from 'node:stream/consumers';
-import {addMonths, eraseDateAfterRequest, RETENTION} from '@heemfolio/contract';
+import {addMonths, addSessionLifetime, eraseDateAfterRequest, RETENTION} from '@heemfolio/contract';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import {exclusively} from '../database/exclusively';
 import {defineJob} from '../jobs/jobs';
 
-// The ledger lists erased ids and pending deletion requests in the media storage, where a database
-// restore cannot roll them back. An entry's key is `erased/<kind>.<epoch ms>.<uuid>`, and its content
-// is one id per line.
+// The ledger lists erasures, pending deletion requests and revoked access in the media storage,
+// where a database restore cannot roll them back. An entry's key is
+// `erased/<kind>.<epoch ms>.<uuid>`, and its content is one id per line.
 
 const KEY_PREFIX = 'erased';
-const KEY_PATTERN = /\/(files|accounts|file-request|account-request)\.(\d+)\./;
 /** Skips a line truncated by a crash; nothing is erased before its entry is complete. */
 const ID_PATTERN = /^[0-9a-f-]{36}$/gm;
-/** After this period the retention rules erase a restored row without the ledger. */
-const ENTRY_LIFETIME_MONTHS = Math.max(RETENTION.fileMonths, RETENTION.idleAccountMonths);
 
-type RequestKind = 'file-request' | 'account-request';
-type Kind = 'files' | 'accounts' | RequestKind;
+function addRetentionPeriod(occurredAt: Date): Date {
+  return addMonths(occurredAt, Math.max(RETENTION.fileMonths, RETENTION.idleAccountMonths));
+}
+
+function addGracePeriod(occurredAt: Date): Date {
+  return eraseDateAfterRequest(occurredAt, null);
+}
+
+/** Computes when an entry of each kind is no longer needed. */
+const EXPIRY_BY_KIND = {
+  files: addRetentionPeriod,
+  accounts: addRetentionPeriod,
+  'file-request': addGracePeriod,
+  'account-request': addGracePeriod,
+  experts: addRetentionPeriod,
+  passkeys: addRetentionPeriod,
+  sessions: addSessionLifetime,
+};
+type Kind = keyof typeof EXPIRY_BY_KIND;
+
+const KEY_PATTERN = new RegExp(`/(${Object.keys(EXPIRY_BY_KIND).join('|')})\\.(\\d+)\\.`);
 
 export interface LedgerEntry {
   kind: Kind;
@@ -26,9 +42,7 @@ export interface LedgerEntry {
   ids: string[];
 }
 
-const recordRequestJob = defineJob<{kind: RequestKind; id: string; epochMs: number}>(
-  'record-deletion-request',
-);
+const writeEntryJob = defineJob<{kind: Kind; ids: string[]; epochMs: number}>('write-ledger-entry');
 
 async function* listEntries({storage}: Context) {
   for await (const key of storage.list(KEY_PREFIX)) {
@@ -49,19 +63,19 @@ export function writeLedger(
   return storage.write(`${KEY_PREFIX}/${name}`, [Buffer.from(ids.join('\n'))]);
 }
 
-/** A job writes the entry, so a rolled-back request leaves none and a storage outage fails no request. */
-export function recordDeletionRequest(
+/** A job writes the entry, so a rollback of `tx` leaves none and a storage outage fails no request. */
+export function queueLedgerEntry(
   tx: Transaction,
   {jobs, clock}: Context,
-  kind: RequestKind,
-  id: string,
+  kind: Kind,
+  ids: string[],
 ): Promise<void> {
-  return jobs.enqueue(tx, recordRequestJob, {kind, id, epochMs: clock.now().getTime()});
+  return jobs.enqueue(tx, writeEntryJob, {kind, ids, epochMs: clock.now().getTime()});
 }
 
 export function startLedgerJob(context: Context): Promise<void> {
-  return context.jobs.work(recordRequestJob, ({kind, id, epochMs}) =>
-    writeLedger(context, kind, [id], new Date(epochMs)),
+  return context.jobs.work(writeEntryJob, ({kind, ids, epochMs}) =>
+    writeLedger(context, kind, ids, new Date(epochMs)),
   );
 }
 
@@ -83,11 +97,7 @@ export async function* readLedger(context: Context): AsyncIterable<LedgerEntry> 
 /** Call this after erasing what is due at `now`, when those requests have their erasure entries. */
 export async function pruneLedger(context: Context, now: Date): Promise<void> {
   for await (const {key, kind, occurredAt} of listEntries(context)) {
-    const expiresAt =
-      kind === 'files' || kind === 'accounts'
-        ? addMonths(occurredAt, ENTRY_LIFETIME_MONTHS)
-        : eraseDateAfterRequest(occurredAt, null);
-    if (expiresAt <= now) {
+    if (EXPIRY_BY_KIND[kind](occurredAt) <= now) {
       await context.storage.remove(key);
     }
   }

@@ -9,8 +9,8 @@ import {sweepLooseObjects} from '../media/looseObjects';
 import {discardDrafts} from './discardDrafts';
 import {eraseAccounts} from './eraseAccounts';
 import {eraseFiles} from './eraseFiles';
-import {eraseRestored} from './eraseRestored';
 import {pruneLedger, startLedgerJob, withLedgerLock} from './ledger';
+import {replayLedger} from './replayLedger';
 import {warnOwners} from './warnOwners';
 
 const EVERY_NIGHT = '30 3 * * *';
@@ -57,7 +57,7 @@ export async function purge(context: Context): Promise<PurgeSummary> {
   const nextRun = new Date(now.getTime() + LONGEST_DAY_MS);
   const isAbandoned = lte(files.updatedAt, daysBefore(now, RETENTION.serverDraftDays));
   const summary = {
-    restored: await eraseRestored(context),
+    restored: await replayLedger(context),
     files: await eraseDueFiles(context, now, nextRun),
     drafts: await discardDrafts(context, isAbandoned),
     accounts: await eraseDueAccounts(context, nextRun),

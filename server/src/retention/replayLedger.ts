@@ -1,6 +1,8 @@
-import {and, inArray, isNull, lte, ne} from 'drizzle-orm';
+import {and, inArray, isNull, lte, ne, sql} from 'drizzle-orm';
 import {deactivateAccount} from '../accounts/deleteAccount';
+import {demoteExpert} from '../accounts/experts';
 import {users} from '../accounts/tables';
+import {passkeys, sessions} from '../auth/tables';
 import type {Context} from '../context';
 import {markForDeletion} from '../files/deletion';
 import {files} from '../files/tables';
@@ -40,6 +42,21 @@ async function replayAccountRequest(context: Context, entry: LedgerEntry): Promi
   return restoredUsers.length;
 }
 
+async function replayExpertRemoval(context: Context, entry: LedgerEntry): Promise<number> {
+  const condition = sql`${inArray(users.id, entry.ids)} and ${lte(users.expertSince, entry.occurredAt)}`;
+  const expert = await context.db.transaction(tx => demoteExpert(tx, context, condition));
+  return expert ? 1 : 0;
+}
+
+async function deleteRestoredRows(
+  {db}: Context,
+  table: typeof passkeys | typeof sessions,
+  ids: string[],
+): Promise<number> {
+  const {rowCount} = await db.delete(table).where(inArray(table.id, ids));
+  return rowCount ?? 0;
+}
+
 async function replayEntry(context: Context, entry: LedgerEntry): Promise<number> {
   switch (entry.kind) {
     case 'files':
@@ -52,14 +69,20 @@ async function replayEntry(context: Context, entry: LedgerEntry): Promise<number
       return replayFileRequest(context, entry);
     case 'account-request':
       return replayAccountRequest(context, entry);
+    case 'experts':
+      return replayExpertRemoval(context, entry);
+    case 'passkeys':
+      return deleteRestoredRows(context, passkeys, entry.ids);
+    case 'sessions':
+      return deleteRestoredRows(context, sessions, entry.ids);
   }
 }
 
 /**
- * Repeats the erasures and deletion requests that a restored backup undid, and returns the number
- * of files and accounts affected.
+ * Repeats the erasures, deletion requests and revocations that a restored backup undid, and returns
+ * their number.
  */
-export function eraseRestored(context: Context): Promise<number> {
+export function replayLedger(context: Context): Promise<number> {
   return withLedgerLock(context, async () => {
     let total = 0;
     for await (const entry of readLedger(context)) {
