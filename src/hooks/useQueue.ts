@@ -2,7 +2,7 @@ import type {FileContentInput} from '@heemfolio/contract';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LocalPdf} from '../types/media.types';
-import type {DocumentTarget} from '../types/queue.types';
+import type {DocumentTarget, Thread} from '../types/queue.types';
 import {showToast} from '../utils/showToast';
 import {useAccount} from './useRuntime';
 
@@ -16,12 +16,13 @@ export function useQueue() {
         showToast('error', t('sending.notStored'));
       }
     }
-    const {folderOf, retry, replace, takeBack} = queue;
+    const {folderOf, retry, replace, takeBack, dropText} = queue;
     return {
       folderOf,
       retry,
       replace,
       takeBack,
+      dropText,
       drop: (fileId: string, itemId: string) => replace(fileId, itemId, null),
       async submit(draftId: string, content: FileContentInput): Promise<void> {
         await warnUnlessStored(queue.submit(draftId, content));
@@ -31,6 +32,8 @@ export function useQueue() {
         warnUnlessStored(queue.sendDocument(fileId, target, pdf)),
       sendReport: (fileId: string, pdf: LocalPdf, expectedVersion: number) =>
         warnUnlessStored(queue.sendReport(fileId, pdf, expectedVersion)),
+      sendText: (fileId: string, thread: Thread, text: string) =>
+        warnUnlessStored(queue.sendText(fileId, thread, text)),
     };
   }, [queue, askForNotifications, t]);
 }

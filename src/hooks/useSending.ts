@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import {sendingOf} from '../services/queue/sendingOf';
-import type {Sending} from '../types/queue.types';
+import {sendingOf, toSendingText} from '../services/queue/sendingOf';
+import type {Sending, SendingText, Thread} from '../types/queue.types';
 import {useAccount} from './useRuntime';
 
 /** What is on its way to the server for this file, if anything. */
@@ -13,6 +13,14 @@ export function useSending(fileId: string): Sending | undefined {
     const job = state?.jobs[fileId];
     return job && sendingOf(job, state);
   }, [state, fileId]);
+}
+
+/** The queued texts of `thread`, oldest first. */
+export function useSendingTexts(fileId: string, thread: Thread): SendingText[] {
+  const {store} = useAccount().jobs;
+  const texts = useStore(store, ({jobs}) => jobs[fileId]?.texts) ?? [];
+  const isLinkUp = useStore(store, state => state.isLinkUp);
+  return texts.filter(text => text.thread === thread).map(text => toSendingText(text, isLinkUp));
 }
 
 /** Submitted by the owner, and not yet received. */

@@ -1,23 +1,25 @@
-import {useRef, useState} from 'react';
-import {newId} from '../utils/newId';
-import {useFileAction} from './useFileAction';
+import {faultsOf, writingSchema} from '@heemfolio/contract';
+import type {Thread} from '../types/queue.types';
+import {useFaultText} from './useErrorText';
+import {useQueue} from './useQueue';
+import {useUnsentInput} from './useUnsentInput';
 
-/** A text being written. Sending the same words again reuses their id, so a lost reply doubles nothing. */
-export function useWriting(fileId: string, call: 'sendMessage' | 'addPrivateNote') {
-  const {run, isBusy} = useFileAction(fileId);
-  const [text, setText] = useState('');
-  const unconfirmed = useRef<{id: string; text: string}>(null);
+/** The text in the composer of `thread`. It is stored as it is typed, and queued by `send`. */
+export function useWriting(fileId: string, thread: Thread) {
+  const queue = useQueue();
+  const faultText = useFaultText();
+  const [text, setText] = useUnsentInput(fileId, thread);
+  const parsed = writingSchema.shape.text.safeParse(text);
+  const fault = parsed.error && faultsOf(parsed.error).find(({code}) => code !== 'required');
 
-  async function send(): Promise<void> {
-    const body = unconfirmed.current?.text === text ? unconfirmed.current : {id: newId(), text};
-    unconfirmed.current = body;
-    if (await run(api => api.call(call, {params: {id: fileId}, body}))) {
-      unconfirmed.current = null;
-      setText(current => (current === body.text ? '' : current));
+  function send(): void {
+    if (parsed.success) {
+      void queue.sendText(fileId, thread, parsed.data);
+      setText('');
     }
   }
 
-  return {text, setText, send, isBusy, hasText: text.trim() !== ''};
+  return {text, setText, send, canSend: parsed.success, error: fault && faultText(fault.code)};
 }
 
 export type Writing = ReturnType<typeof useWriting>;

@@ -1,4 +1,4 @@
-import type {User, ValuationFile} from '@heemfolio/contract';
+import {isOpen, type User, type ValuationFile} from '@heemfolio/contract';
 import type {Backend} from '../api/backend';
 import type {Device} from '../device';
 import {i18n} from '../i18n';
@@ -15,6 +15,7 @@ import type {Shelf} from '../services/shelf';
 import {createVisitCalendar} from '../services/visitCalendar';
 import {openDraftStore} from '../stores/draft.store';
 import {openJobStore} from '../stores/job.store';
+import {openUnsentInputStore} from '../stores/unsentInput.store';
 import type {SendFailure} from '../types/queue.types';
 import type {Clock} from '../utils/clock';
 
@@ -50,9 +51,10 @@ export async function openAccount({
   const {t} = i18n;
   const queries = createQueryClient();
 
-  const [drafts, jobs, copies, push] = await Promise.all([
+  const [drafts, jobs, unsentInputs, copies, push] = await Promise.all([
     openDraftStore({shelf: own.within('drafts'), clock, owner: user, onSaveFailed}),
     openJobStore(own.within('outbox')),
+    openUnsentInputStore({records: own.records.within('unsentInputs'), files, onSaveFailed}),
     openOfflineCopies({
       shelf: cache.within('files'),
       clock,
@@ -88,7 +90,12 @@ export async function openAccount({
   let newsRead: Promise<unknown> = Promise.resolve();
 
   function onChange(fileId: string, file: ValuationFile | null): Promise<unknown> {
-    return Promise.all([calendar.follow(fileId, file), queue.reconcileFile(fileId, file)]);
+    const acceptsInput = file !== null && isOpen(file.status);
+    return Promise.all([
+      calendar.follow(fileId, file),
+      queue.reconcileFile(fileId, file),
+      acceptsInput ? undefined : unsentInputs.remove(fileId),
+    ]);
   }
 
   function onFinalFailure(fileId: string, failure: SendFailure, error: unknown): void {
@@ -119,6 +126,13 @@ export async function openAccount({
     await Promise.all([reader.refresh(fileId), lists.refresh()]);
   }
 
+  /** Unsent input outlives the cached file, so no list reveals that its file was closed or erased. */
+  function checkFilesWithUnsentInput(): void {
+    for (const fileId of unsentInputs.listFileIds()) {
+      void queries.prefetchQuery(reader.query(fileId));
+    }
+  }
+
   /** Works offline. Unsent uploads are left to the server's verdict: the device clock may be wrong. */
   async function removeExpiredCopies(): Promise<void> {
     for (const fileId of copies.dueForErasure()) {
@@ -130,7 +144,7 @@ export async function openAccount({
 
   await Promise.all([
     drafts.sweep(fileId => Boolean(jobs.read(fileId)?.content)),
-    jobs.sweep(),
+    jobs.sweep(fileId => unsentInputs.read(fileId) !== undefined),
     removeExpiredCopies(),
   ]).catch(onError);
 
@@ -141,6 +155,7 @@ export async function openAccount({
     queries,
     drafts,
     jobs,
+    unsentInputs,
     queue,
     reader,
     lists,
@@ -155,10 +170,12 @@ export async function openAccount({
       queue.resume(isOnline);
       void drafts.reloadDamaged();
       void drafts.saveAgain();
+      void unsentInputs.saveAgain();
       removeExpiredCopies().catch(onError);
       if (isOnline) {
         push.listen();
         void refreshQueries(queries);
+        checkFilesWithUnsentInput();
       } else {
         push.stop();
       }

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {Shelf} from '../services/shelf';
-import {jobSchema, type Job, type QueueItem} from '../types/queue.types';
+import {jobSchema, type Job, type QueueItem, type RetryState} from '../types/queue.types';
 import {without} from '../utils/without';
 
 export interface JobState {
@@ -65,7 +65,9 @@ export async function openJobStore(shelf: Shelf) {
     removeRecord: records.remove,
     /** Where a late document or a report waits. */
     folderOf: (fileId: string) => shelf.within(fileId).folder,
-    sweep: () => shelf.sweep(fileId => fileIds.includes(fileId)),
+    /** The pages of an unsaved scan are in the file's directory before it has a job. */
+    sweep: (hasUnsentInput: (fileId: string) => boolean) =>
+      shelf.sweep(fileId => fileIds.includes(fileId) || hasUnsentInput(fileId)),
 
     changeItem: (
       fileId: string,
@@ -76,6 +78,11 @@ export async function openJobStore(shelf: Shelf) {
         items: items.map(item =>
           item.media.id === mediaId ? {...item, ...changesTo(item)} : item,
         ),
+      })),
+
+    setTextRetry: (fileId: string, textId: string, retry: RetryState) =>
+      change(fileId, ({texts}) => ({
+        texts: texts.map(text => (text.id === textId ? {...text, retry} : text)),
       })),
 
     setBytesSent(mediaId: string, bytes: number | undefined): void {

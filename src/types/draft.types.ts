@@ -89,6 +89,16 @@ export const documentNamingSchema = z.object({
   title: z.string().nullable(),
 });
 
+/** Scanned pages that are not saved as a PDF yet. */
+export const scanSchema = z.object({
+  kind: documentNamingSchema,
+  /** The missing document of a submitted file that the scan will fill. */
+  documentId: z.string().optional(),
+  pages: z.array(localPhotoSchema),
+});
+export type Scan = z.infer<typeof scanSchema>;
+export type ScanTarget = Omit<Scan, 'pages'>;
+
 const draftDocumentSchema = documentNamingSchema.extend({
   id: z.string(),
   /** Null when the owner will send it later. */
@@ -114,8 +124,7 @@ export const draftSectionsSchema = z.object({
   property: propertyFormSchema,
   orientations: z.partialRecord(z.enum(ELEMENTS), draftOrientationSchema),
   documents: z.array(draftDocumentSchema),
-  /** Scanned pages that are not saved as a PDF yet. */
-  scan: z.object({kind: documentNamingSchema, pages: z.array(localPhotoSchema)}).nullable(),
+  scan: scanSchema.nullable(),
   rooms: z.array(draftRoomSchema),
   slots: z.array(slotSchema),
   contact: contactFormSchema,

@@ -46,9 +46,20 @@ const itemSchema = z.object({
 });
 export type QueueItem = z.infer<typeof itemSchema>;
 
+const queuedTextSchema = z.object({
+  id: z.string(),
+  thread: z.enum(['messages', 'notes']),
+  text: z.string(),
+  retry: retryStateSchema,
+});
+export type QueuedText = z.infer<typeof queuedTextSchema>;
+/** The messages between owner and expert, or the experts' private notes. */
+export type Thread = QueuedText['thread'];
+
 /**
  * All that waits to be sent for one file. A submission goes `save`, uploads, `submit`, or ends in
- * `withdraw` when taken back. Late documents and reports go uploads, `reread`.
+ * `withdraw` when taken back. Late documents and reports go uploads, `reread`; such a job also
+ * carries the file's `texts`.
  */
 export const jobSchema = z.object({
   fileId: z.string(),
@@ -61,6 +72,7 @@ export const jobSchema = z.object({
   /** A submit call has left the phone, so only the server knows whether the file is received. */
   mayBeReceived: z.boolean(),
   items: z.array(itemSchema),
+  texts: z.array(queuedTextSchema),
 });
 export type Job = z.infer<typeof jobSchema>;
 
@@ -88,4 +100,10 @@ export interface Sending {
   sentCount: number;
   /** By bytes, from 0 to 1. */
   fraction: number;
+}
+
+/** A queued message or note as the screens show it. */
+export interface SendingText extends Pick<SendingItem, 'id' | 'failure' | 'isRefused'> {
+  text: string;
+  status: Sending['status'];
 }

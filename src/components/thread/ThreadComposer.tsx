@@ -21,6 +21,7 @@ export function ThreadComposer({writing, label, sendLabel}: ThreadComposerProps)
         placeholder={label}
         maxLength={LIMITS.messageLength}
         value={writing.text}
+        error={writing.error}
         onChangeText={writing.setText}
         className="flex-1"
       />
@@ -28,7 +29,7 @@ export function ThreadComposer({writing, label, sendLabel}: ThreadComposerProps)
         icon="send"
         tone="navy"
         label={sendLabel}
-        disabled={!writing.hasText || writing.isBusy}
+        disabled={!writing.canSend}
         onPress={writing.send}
       />
     </View>

@@ -2,9 +2,11 @@ import {memo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import type {SendingText} from '../../types/queue.types';
 import {listColumn} from '../ui/Screen';
 import {Text} from '../ui/Text';
 import {TextButton} from '../ui/TextButton';
+import {QueuedTextBubble} from './QueuedTextBubble';
 
 const COLLAPSED_ENTRY_COUNT = 30;
 
@@ -33,11 +35,18 @@ const ThreadBubble = memo(function ThreadBubble({author, text, at, isOwnSide}: T
   );
 });
 
-/** Renders `entries` oldest first, and scrolls to the end when an entry is added. */
-export function ThreadEntries({entries, children}: {entries: ThreadEntry[]; children: ReactNode}) {
+interface ThreadEntriesProps {
+  fileId: string;
+  entries: ThreadEntry[];
+  queuedTexts: SendingText[];
+  children: ReactNode;
+}
+
+/** Renders `entries` oldest first, then `queuedTexts`, and scrolls to the end when one is added. */
+export function ThreadEntries({fileId, entries, queuedTexts, children}: ThreadEntriesProps) {
   const {t} = useTranslation();
   const scrollView = useRef<ScrollView>(null);
-  const scrolledEntryCount = useRef(0);
+  const scrolledContentKey = useRef('');
   const [isExpanded, setExpanded] = useState(false);
   const visibleEntries = isExpanded ? entries : entries.slice(-COLLAPSED_ENTRY_COUNT);
 
@@ -46,8 +55,10 @@ export function ThreadEntries({entries, children}: {entries: ThreadEntry[]; chil
   }
 
   function handleContentSizeChange() {
-    if (scrolledEntryCount.current !== entries.length) {
-      scrolledEntryCount.current = entries.length;
+    // A queued text also grows when it starts to wait or fails.
+    const contentKey = [entries.length, ...queuedTexts.map(({status}) => status)].join();
+    if (scrolledContentKey.current !== contentKey) {
+      scrolledContentKey.current = contentKey;
       scrollToEnd();
     }
   }
@@ -67,6 +78,9 @@ export function ThreadEntries({entries, children}: {entries: ThreadEntry[]; chil
       )}
       {visibleEntries.map(entry => (
         <ThreadBubble key={entry.id} {...entry} />
+      ))}
+      {queuedTexts.map(queued => (
+        <QueuedTextBubble key={queued.id} fileId={fileId} queued={queued} />
       ))}
       {children}
     </ScrollView>

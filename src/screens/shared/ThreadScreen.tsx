@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {FileAbsent} from '../../components/file/FileAbsent';
 import {ThreadComposer} from '../../components/thread/ThreadComposer';
 import {ThreadEntries, type ThreadEntry} from '../../components/thread/ThreadEntries';
-import {UnsentTextGuard} from '../../components/thread/UnsentTextGuard';
 import {EmptyState} from '../../components/ui/EmptyState';
 import {Header} from '../../components/ui/Header';
 import {Screen, StickyFooter} from '../../components/ui/Screen';
@@ -12,17 +11,13 @@ import {StaleNotice} from '../../components/ui/StaleNotice';
 import {Text} from '../../components/ui/Text';
 import {useFile} from '../../hooks/useFile';
 import {useMarkSeen} from '../../hooks/useMarkSeen';
+import {useSendingTexts} from '../../hooks/useSending';
 import {useWriting} from '../../hooks/useWriting';
 import type {ScreenProps} from '../../navigation/types';
 
 const THREADS = {
-  Thread: {
-    texts: 'messages',
-    icon: 'message-text-outline',
-    call: 'sendMessage',
-    action: 'writeMessage',
-  },
-  PrivateNotes: {texts: 'notes', icon: 'lock-outline', call: 'addPrivateNote', action: 'writeNote'},
+  Thread: {thread: 'messages', icon: 'message-text-outline', action: 'writeMessage'},
+  PrivateNotes: {thread: 'notes', icon: 'lock-outline', action: 'writeNote'},
 } as const;
 
 function messagesOf(file: ValuationFile, t: TFunction): ThreadEntry[] {
@@ -44,32 +39,36 @@ function notesOf(file: ValuationFile, t: TFunction): ThreadEntry[] {
 
 /** The messages between owner and expert, or the experts' own notes. */
 export function ThreadScreen({navigation, route}: ScreenProps<keyof typeof THREADS>) {
-  const {texts, icon, call, action} = THREADS[route.name];
+  const {thread, icon, action} = THREADS[route.name];
+  const {fileId} = route.params;
   const {t} = useTranslation();
-  const query = useFile(route.params.fileId);
-  const writing = useWriting(route.params.fileId, call);
+  const query = useFile(fileId);
+  const writing = useWriting(fileId, thread);
+  const sendingTexts = useSendingTexts(fileId, thread);
   const file = query.data;
   useMarkSeen(file);
   if (!file) {
     return <FileAbsent query={query} onBack={navigation.goBack} />;
   }
 
-  const entries = texts === 'notes' ? notesOf(file, t) : messagesOf(file, t);
+  const entries = thread === 'notes' ? notesOf(file, t) : messagesOf(file, t);
+  // After a lost response, a text is in the file before it leaves the queue.
+  const queuedTexts = sendingTexts.filter(({id}) => !entries.some(entry => entry.id === id));
   return (
     <Screen>
       <Header
         overline={file.fileNumber ?? undefined}
-        title={t(`file.${texts}.title`)}
+        title={t(`file.${thread}.title`)}
         onBack={navigation.goBack}
       />
-      <ThreadEntries entries={entries}>
+      <ThreadEntries fileId={fileId} entries={entries} queuedTexts={queuedTexts}>
         <StaleNotice query={query} />
-        {entries.length === 0 && (
+        {entries.length + queuedTexts.length === 0 && (
           <EmptyState
             icon={icon}
             tone="success"
-            title={t(`file.${texts}.emptyTitle`)}
-            message={t(`file.${texts}.emptyMessage`)}
+            title={t(`file.${thread}.emptyTitle`)}
+            message={t(`file.${thread}.emptyMessage`)}
           />
         )}
       </ThreadEntries>
@@ -77,14 +76,13 @@ export function ThreadScreen({navigation, route}: ScreenProps<keyof typeof THREA
         {isAllowed(action, file.audience, file.status) ? (
           <ThreadComposer
             writing={writing}
-            label={t(`file.${texts}.write`)}
-            sendLabel={t(`file.${texts}.send`)}
+            label={t(`file.${thread}.write`)}
+            sendLabel={t(`file.${thread}.send`)}
           />
         ) : (
           <Text className="flex-1 text-center">{t('file.readOnly')}</Text>
         )}
       </StickyFooter>
-      <UnsentTextGuard hasText={writing.hasText} />
     </Screen>
   );
 }

@@ -8,15 +8,15 @@ import {Button} from '../../components/ui/Button';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
 import {NameSheet} from '../../components/wizard/NameSheet';
 import {WizardFrame, type StepProps} from '../../components/wizard/WizardFrame';
+import {useDocumentIntake} from '../../hooks/useDocumentIntake';
 import {useDocumentName} from '../../hooks/useDocumentName';
 import {useDraftActions} from '../../hooks/useDraftActions';
 import {useDraftDocuments} from '../../hooks/useDraftDocuments';
 import {useDraftSection} from '../../hooks/useDraftSection';
-import {usePdfIntake, type IntakeSource} from '../../hooks/usePdfIntake';
 import {useScrollTarget} from '../../hooks/useScrollTarget';
 import type {ScreenProps} from '../../navigation/types';
-import type {DraftDocument} from '../../types/draft.types';
-import type {LocalPdf, LocalPhoto} from '../../types/media.types';
+import type {DraftDocument, ScanTarget} from '../../types/draft.types';
+import type {LocalPdf} from '../../types/media.types';
 import {
   isMissing,
   kindKey,
@@ -39,9 +39,8 @@ export function DocumentsStep({draftId, frame}: StepProps) {
   const navigation = useNavigation<ScreenProps<'Wizard'>['navigation']>();
   const nameOf = useDocumentName();
   const drafts = useDraftActions();
-  const intake = usePdfIntake();
   const {checklist, remainingCount, add, remove} = useDraftDocuments(draftId);
-  const [scan, setScan] = useDraftSection(draftId, 'scan');
+  const {intake, startIntake} = useDocumentIntake(useDraftSection(draftId, 'scan'), createRequest);
   const [openKey, setOpenKey] = useState(() => firstUntouched(checklist));
   const [advanceCount, setAdvanceCount] = useState(0);
   const {scrollRef, targetRef, scrollToTarget} = useScrollTarget(COLLAPSED_CARD_HEIGHT);
@@ -68,29 +67,17 @@ export function DocumentsStep({draftId, frame}: StepProps) {
     }
   }, [advanceCount]);
 
-  function startIntake(entry: ChecklistEntry, source: IntakeSource, savedPages?: LocalPhoto[]) {
-    intake.start(
-      source,
-      {
-        title: nameOf(entry.kind),
-        folder: drafts.folderOf(draftId),
-        most: getCapacity(entry),
-        spareBytes: spareBytesOf(drafts.read(draftId)),
-        onPdf: pdf => completeEntry(entry, pdf),
-        onPagesChange: pages => setScan(pages.length > 0 ? {kind: entry.kind, pages} : null),
-      },
-      savedPages,
-    );
+  function createRequest({kind}: ScanTarget) {
+    // A change of property type may have removed a resumed scan's entry; its PDF adds it back.
+    const key = kindKey(kind);
+    const entry = checklist.find(each => each.key === key) ?? {key, kind, documents: []};
+    return {
+      folder: drafts.folderOf(draftId),
+      most: getCapacity(entry),
+      spareBytes: spareBytesOf(drafts.read(draftId)),
+      onPdf: (pdf: LocalPdf) => completeEntry(entry, pdf),
+    };
   }
-
-  /** Reopens the scan that was in progress when the app was killed. */
-  const resumeScan = useEffectEvent(() => {
-    const entry = scan && checklist.find(({key}) => key === kindKey(scan.kind));
-    if (entry) {
-      startIntake(entry, 'any', scan.pages);
-    }
-  });
-  useEffect(() => resumeScan(), []);
 
   function addEntry(title: string) {
     const kind: DocumentKind = {docType: 'other', otherKind: null, title};
@@ -114,7 +101,7 @@ export function DocumentsStep({draftId, frame}: StepProps) {
             isOpen={entry.key === openKey}
             canAdd={getCapacity(entry) > 0}
             onToggle={() => setOpenKey(entry.key === openKey ? undefined : entry.key)}
-            onAdd={source => startIntake(entry, source)}
+            onAdd={source => startIntake({kind: entry.kind}, source)}
             onLater={() => completeEntry(entry, null)}
             onView={({path}) =>
               navigation.navigate('Pdf', {title: nameOf(entry.kind), source: {kind: 'local', path}})

@@ -25,7 +25,15 @@ export function getTargetId({media, target}: QueueItem): string {
 }
 
 export function createEmptyJob(fileId: string, step: Job['step']): Job {
-  return {fileId, step, retry: INITIAL_RETRY_STATE, content: null, mayBeReceived: false, items: []};
+  return {
+    fileId,
+    step,
+    retry: INITIAL_RETRY_STATE,
+    content: null,
+    mayBeReceived: false,
+    items: [],
+    texts: [],
+  };
 }
 
 /** The media come from the draft, so that the content never lists what the phone cannot send. */

@@ -1,6 +1,14 @@
 import type {FileContentInput, ValuationFile} from '@heemfolio/contract';
 import type {LocalPdf, LocalPhoto} from '../../types/media.types';
-import type {DocumentTarget, Job, QueueItem, UploadTarget} from '../../types/queue.types';
+import type {
+  DocumentTarget,
+  Job,
+  QueueItem,
+  RetryState,
+  Thread,
+  UploadTarget,
+} from '../../types/queue.types';
+import {newId} from '../../utils/newId';
 import {
   createEmptyJob,
   createItem,
@@ -20,8 +28,8 @@ interface QueueParts extends SenderParts {
 }
 
 /**
- * One account's submissions, late documents and reports, from the tap until the server holds them.
- * `submit`, `sendDocument` and `sendReport` resolve to whether the job was persisted.
+ * One account's submissions, late documents, reports, messages and notes, from the tap until the
+ * server holds them. `submit` and each `send…` method resolve to whether the job was persisted.
  */
 export function createQueue(parts: QueueParts) {
   const {jobs, drafts, files, getFileVersion} = parts;
@@ -30,23 +38,28 @@ export function createQueue(parts: QueueParts) {
 
   /** A job that cannot be persisted is still sent, which is also what frees the disk. */
   function enqueueJob(job: Job): Promise<boolean> {
-    sender.abortTasks(
-      ({job: {fileId}, item}) =>
-        fileId === job.fileId && !job.items.some(({media}) => media.id === item?.media.id),
-    );
+    const listedIds = [...job.items.map(({media}) => media.id), ...job.texts.map(({id}) => id)];
+    sender.abortTasks(task => task.job.fileId === job.fileId && !listedIds.includes(task.key));
     const isStored = jobs.put(job.fileId, job);
     sender.startDueTasks();
     return isStored;
   }
 
+  /** The job of a received file, with whatever is already queued for it. */
+  function getLateJob(fileId: string): Job {
+    const job = jobs.read(fileId);
+    return job?.step === 'reread'
+      ? {...job, retry: INITIAL_RETRY_STATE}
+      : createEmptyJob(fileId, 'reread');
+  }
+
   /** A newer PDF for the same document or report replaces the one that is still queued. */
   async function enqueueLateItem(fileId: string, added: QueueItem): Promise<boolean> {
-    const existing = jobs.read(fileId);
-    const items = existing?.step === 'reread' ? existing.items : [];
-    const replaced = items.find(item => getTargetId(item) === getTargetId(added));
+    const job = getLateJob(fileId);
+    const replaced = job.items.find(item => getTargetId(item) === getTargetId(added));
     const isStored = await enqueueJob({
-      ...createEmptyJob(fileId, 'reread'),
-      items: [...items.filter(item => item !== replaced), added],
+      ...job,
+      items: [...job.items.filter(item => item !== replaced), added],
     });
     if (isStored && replaced && replaced.media.path !== added.media.path) {
       await files.remove(replaced.media.path);
@@ -128,17 +141,27 @@ export function createQueue(parts: QueueParts) {
     sendReport: (fileId: string, pdf: LocalPdf, expectedVersion: number) =>
       enqueueLateItem(fileId, createItem(pdf, {kind: 'report', expectedVersion})),
 
+    sendText(fileId: string, thread: Thread, text: string): Promise<boolean> {
+      const job = getLateJob(fileId);
+      const added = {id: newId(), thread, text, retry: INITIAL_RETRY_STATE};
+      return enqueueJob({...job, texts: [...job.texts, added]});
+    },
+
+    dropText: (fileId: string, textId: string) => void steps.removeFromJob(fileId, [textId]),
+
     /** The directory in which to store a photo or PDF before passing it to the queue. */
     folderOf: (fileId: string) => (jobs.read(fileId)?.content ? drafts : jobs).folderOf(fileId),
 
-    /** Retries the failed item `mediaId`, or without it everything of the file that failed. */
-    retry(fileId: string, mediaId?: string): void {
-      void jobs.change(fileId, ({items}) => ({
+    /** Retries the failed item or text `failedId`, or without it everything of the file that failed. */
+    retry(fileId: string, failedId?: string): void {
+      const isRetried = (id: string, {failure}: RetryState) => failure && (failedId ?? id) === id;
+      void jobs.change(fileId, ({items, texts}) => ({
         retry: INITIAL_RETRY_STATE,
         items: items.map(item =>
-          item.retry.failure && (mediaId ?? item.media.id) === item.media.id
-            ? resetItem(fileId, item)
-            : item,
+          isRetried(item.media.id, item.retry) ? resetItem(fileId, item) : item,
+        ),
+        texts: texts.map(text =>
+          isRetried(text.id, text.retry) ? {...text, retry: INITIAL_RETRY_STATE} : text,
         ),
       }));
       sender.startDueTasks();
@@ -152,7 +175,11 @@ export function createQueue(parts: QueueParts) {
       const job = jobs.read(fileId);
       if (job?.step === 'reread' && (!file || file.status === 'deletion_requested')) {
         sender.abortTasks(task => task.job.fileId === fileId);
-        await steps.removeLateItems(fileId, job.items);
+        const textIds = job.texts.map(({id}) => id);
+        await Promise.all([
+          steps.removeFromJob(fileId, textIds),
+          steps.removeLateItems(fileId, job.items),
+        ]);
       }
       if (file?.fileNumber && drafts.read(fileId)) {
         await steps.clearSubmission(fileId);
@@ -162,9 +189,10 @@ export function createQueue(parts: QueueParts) {
     /** Rewriting every job also persists those that a full disk rejected earlier. */
     resume(isOnline: boolean): void {
       for (const fileId of Object.keys(jobs.store.getState().jobs)) {
-        void jobs.change(fileId, ({retry, items}) => ({
+        void jobs.change(fileId, ({retry, items, texts}) => ({
           retry: clearTransientFailure(retry),
           items: items.map(item => ({...item, retry: clearTransientFailure(item.retry)})),
+          texts: texts.map(text => ({...text, retry: clearTransientFailure(text.retry)})),
         }));
       }
       sender.resume(isOnline);

@@ -1,5 +1,5 @@
 import {MB} from '@heemfolio/contract';
-import type {Job, QueueItem, RetryState} from '../../types/queue.types';
+import type {Job, QueueItem, QueuedText, RetryState} from '../../types/queue.types';
 
 const MAX_CONCURRENT_UPLOADS = 3;
 /** A large item keeps half the bandwidth, so that it is exposed to outages for less time. */
@@ -15,11 +15,12 @@ const LARGE_ITEM_BYTES = 2 * MB;
  */
 const OVERLAP_BYTES = MB;
 
-/** One item's upload or, without an item, the job's step. */
+/** One item's upload, one text's request or, with neither, the job's step. */
 export interface Task {
   key: string;
   job: Job;
   item?: QueueItem;
+  text?: QueuedText;
   retry: RetryState;
 }
 
@@ -30,13 +31,26 @@ function isStepReady({step, items}: Job): boolean {
   return step !== 'reread' || items.some(item => item.isUploaded);
 }
 
+/**
+ * Texts are sent one at a time, which keeps their order. They wait for a queued report, because
+ * each raises the file's version and would make the report's `expectedVersion` stale.
+ */
+function findNextText({items, texts}: Job): QueuedText | undefined {
+  const isReportPending = items.some(
+    ({target, isUploaded, retry}) => target.kind === 'report' && !isUploaded && !retry.failure,
+  );
+  return isReportPending ? undefined : texts.find(({retry}) => !retry.failure);
+}
+
 /** What a job can do next, whatever the network and the time. */
 export function listTasks(job: Job): Task[] {
   const step = isStepReady(job) ? [{key: job.fileId, job, retry: job.retry}] : [];
   const uploads = (job.step === 'save' ? [] : job.items)
     .filter(item => !item.isUploaded)
     .map(item => ({key: item.media.id, job, item, retry: item.retry}));
-  return [...step, ...uploads].filter(task => !task.retry.failure);
+  const text = findNextText(job);
+  const textRequest = text ? [{key: text.id, job, text, retry: text.retry}] : [];
+  return [...step, ...textRequest, ...uploads].filter(task => !task.retry.failure);
 }
 
 function isLargeItem({media}: QueueItem): boolean {

@@ -81,6 +81,8 @@ export function createSender(parts: SenderParts, steps: Steps) {
     const retry = countFailedAttempt(task.retry, cause, clock);
     if (task.item) {
       void jobs.changeItem(fileId, task.item.media.id, () => ({retry}));
+    } else if (task.text) {
+      void jobs.setTextRetry(fileId, task.text.id, retry);
     } else {
       void jobs.change(fileId, () => ({retry}));
     }
@@ -89,12 +91,17 @@ export function createSender(parts: SenderParts, steps: Steps) {
     }
   }
 
+  function runTask({job, item, text}: Task, signal: AbortSignal): Promise<void> {
+    if (item) {
+      return upload(job.fileId, item, signal);
+    }
+    return text ? steps.postText(job.fileId, text, signal) : steps.runStep(job, signal);
+  }
+
   function startTask(task: Task): void {
     const request = new AbortController();
     const {signal} = request;
-    const completion = (
-      task.item ? upload(task.job.fileId, task.item, signal) : steps.runStep(task.job, signal)
-    )
+    const completion = runTask(task, signal)
       .catch((error: unknown) => recordFailure(task, error, signal))
       .finally(() => {
         running.delete(task.key);

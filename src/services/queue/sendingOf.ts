@@ -1,6 +1,6 @@
 import type {UploadState} from '@heemfolio/contract';
 import type {JobState} from '../../stores/job.store';
-import type {Job, QueueItem, Sending} from '../../types/queue.types';
+import type {Job, QueueItem, QueuedText, Sending, SendingText} from '../../types/queue.types';
 import {isTransient} from './retry';
 
 type Activity = Pick<JobState, 'bytesSent' | 'isLinkUp'>;
@@ -15,6 +15,26 @@ function stateOf(item: QueueItem, {bytesSent}: Activity): UploadState {
   return item.media.id in bytesSent ? 'uploading' : 'local';
 }
 
+function getStatus(hasFailed: boolean, isLinkUp: boolean): Sending['status'] {
+  if (hasFailed) {
+    return 'failed';
+  }
+  return isLinkUp ? 'sending' : 'waiting';
+}
+
+export function toSendingText(
+  {id, text, retry: {failure}}: QueuedText,
+  isLinkUp: boolean,
+): SendingText {
+  return {
+    id,
+    text,
+    status: getStatus(failure !== null, isLinkUp),
+    failure,
+    isRefused: failure !== null && !isTransient(failure),
+  };
+}
+
 export function sendingOf(job: Job, activity: Activity): Sending {
   const photoCount = job.items.filter(({target}) => target.kind === 'photo').length;
   const totalBytes = job.items.reduce((sum, {media}) => sum + media.sizeBytes, 0);
@@ -24,12 +44,11 @@ export function sendingOf(job: Job, activity: Activity): Sending {
     0,
   );
   const hasFailed = [job, ...job.items].some(({retry}) => retry.failure);
-  const progress = activity.isLinkUp ? 'sending' : 'waiting';
 
   return {
     fileId: job.fileId,
     isSubmission: job.content !== null,
-    status: hasFailed ? 'failed' : progress,
+    status: getStatus(hasFailed, activity.isLinkUp),
     failure: job.retry.failure,
     items: job.items.map(item => {
       const {

@@ -3,7 +3,7 @@ import type {Backend} from '../../api/backend';
 import type {LocalFiles} from '../../device/localFiles';
 import type {DraftStore} from '../../stores/draft.store';
 import type {JobStore} from '../../stores/job.store';
-import type {Job, QueueItem} from '../../types/queue.types';
+import type {Job, QueueItem, QueuedText} from '../../types/queue.types';
 import {getTargetId} from './jobs';
 import {INITIAL_RETRY_STATE} from './retry';
 
@@ -17,6 +17,8 @@ export interface StepParts {
 }
 
 export type WithdrawalOutcome = 'withdrawn' | 'received';
+
+const THREAD_CALLS = {messages: 'sendMessage', notes: 'addPrivateNote'} as const;
 
 function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refusal {
   return error instanceof Refusal && codes.includes(error.code);
@@ -71,15 +73,32 @@ export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
     return 'withdrawn';
   }
 
-  /** Deletes late documents or reports, and their job with the last one. */
-  async function removeLateItems(fileId: string, removed: QueueItem[]): Promise<void> {
+  /** Removes the items and texts in `ids`, and an emptied job. Resolves to whether that was persisted. */
+  function removeFromJob(fileId: string, ids: string[]): Promise<boolean> {
     const job = jobs.read(fileId);
-    const items = job?.items.filter(item => !removed.some(({media}) => media.id === item.media.id));
-    const isStored = await jobs.put(fileId, job && items?.length ? {...job, items} : undefined);
+    const items = job?.items.filter(({media}) => !ids.includes(media.id)) ?? [];
+    const texts = job?.texts.filter(({id}) => !ids.includes(id)) ?? [];
+    const isEmpty = items.length === 0 && texts.length === 0;
+    return jobs.put(fileId, job && !isEmpty ? {...job, items, texts} : undefined);
+  }
+
+  async function removeLateItems(fileId: string, removed: QueueItem[]): Promise<void> {
+    const mediaIds = removed.map(({media}) => media.id);
+    const isStored = await removeFromJob(fileId, mediaIds);
     // Otherwise the stored job still lists these paths, and needs them after a restart.
     if (isStored) {
       await Promise.all(removed.map(({media}) => files.remove(media.path)));
     }
+  }
+
+  async function postText(
+    fileId: string,
+    {id, thread, text}: QueuedText,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const input = {params: {id: fileId}, body: {id, text}};
+    await onFile(await api.call(THREAD_CALLS[thread], input, {signal}));
+    await removeFromJob(fileId, [id]);
   }
 
   async function runStep({fileId, step, content, items}: Job, signal: AbortSignal): Promise<void> {
@@ -116,7 +135,7 @@ export function createSteps({api, files, jobs, drafts, onFile}: StepParts) {
     }
   }
 
-  return {runStep, withdrawFile, removeLateItems, clearSubmission};
+  return {runStep, postText, withdrawFile, removeFromJob, removeLateItems, clearSubmission};
 }
 
 export type Steps = ReturnType<typeof createSteps>;
