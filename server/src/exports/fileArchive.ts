@@ -1,4 +1,3 @@
-import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {Refusal, isRedacted, luxembourgDay} from '@heemfolio/contract';
 import type {Context} from '../context';
@@ -6,7 +5,6 @@ import {findFile, type FileHead} from '../files/findFile';
 import {readFile, type Reader} from '../files/readFile';
 import type {Viewer} from '../http/handlers';
 import {openThumbnail} from '../media/openMedia';
-import {TEXTS} from '../texts/texts';
 import {mediaEntries} from './mediaEntries';
 import type {Archive} from './zip';
 
@@ -47,23 +45,17 @@ export async function fileArchive(
     throw new Refusal('status_forbids');
   }
 
-  const sheetData = {
+  // Loaded on first use, which spares every start the PDF library's time and memory.
+  const {buildVisitSheetEntries} = await import('./visitSheet/visitSheet');
+  const sheetEntries = buildVisitSheetEntries({
     file: {...file, property},
     language,
     firm: context.settings.firm,
     today: luxembourgDay(context.clock.now()),
     readThumbnail: (mediaRef: string) => readThumbnail(context, head, mediaRef),
-  };
-  const sheet = {
-    path: `${TEXTS[language].sheet.title}.pdf`,
-    async open() {
-      // Loaded on first use, which spares every start the PDF library's time and memory.
-      const {streamVisitSheet} = await import('./visitSheet/visitSheet');
-      return Readable.from(streamVisitSheet(sheetData), {objectMode: false});
-    },
-  };
+  });
   return {
     name: file.fileNumber,
-    entries: [sheet, ...mediaEntries(context, {...file, ...head}, language)],
+    entries: [...sheetEntries, ...mediaEntries(context, {...file, ...head}, language)],
   };
 }

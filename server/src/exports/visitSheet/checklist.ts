@@ -3,7 +3,7 @@ import {BRAND} from '../../texts/brand';
 import {FORMATS, joinFacts} from '../../texts/formats';
 import {TEXTS, type Texts} from '../../texts/texts';
 import {formatPosition} from '../mediaEntries';
-import {FULL, type Cell, type Column, type PageLayout} from './pageLayout';
+import {FULL, type Cell, type Column, type Fact, type PageLayout} from './pageLayout';
 
 const CHECKBOX_WIDTH = 16;
 const LINE_HEIGHT = 22;
@@ -60,6 +60,17 @@ function drawCheckbox({pdf, y}: PageLayout, isChecked: boolean): void {
   pdf.restore();
 }
 
+function formatDocumentLabel(document: FileDocument, index: number, language: Language): string {
+  return `${formatPosition(index)} ${FORMATS[language].documentKind(document)}`;
+}
+
+export function listDocumentFacts(documents: FileDocument[], language: Language): Fact[] {
+  return documents.map((document, index) => [
+    formatDocumentLabel(document, index, language),
+    document.title,
+  ]);
+}
+
 export function drawDocumentChecklist(
   layout: PageLayout,
   documents: FileDocument[],
@@ -71,9 +82,9 @@ export function drawDocumentChecklist(
   const unbrokenRowCount = Math.min(documents.length, MAX_UNBROKEN_ROWS);
   layout.drawHeading(TEXTS[language].archive.documents, unbrokenRowCount * LINE_HEIGHT);
   documents.forEach((document, index) => {
-    const name = joinFacts(FORMATS[language].documentKind(document), document.title);
+    const name = joinFacts(formatDocumentLabel(document, index, language), document.title);
     const cells: Cell[] = [
-      {...DOCUMENT_NAME, text: `${formatPosition(index)} ${name}`, style: 'body'},
+      {...DOCUMENT_NAME, text: name, style: 'body'},
       {
         ...DOCUMENT_STATE,
         text: formatDocumentState(document, language),

@@ -2,7 +2,7 @@ import type {Language, Room} from '@heemfolio/contract';
 import {BRAND} from '../../texts/brand';
 import {TEXTS} from '../../texts/texts';
 import {formatPosition} from '../mediaEntries';
-import {FULL, type Cell, type PageLayout} from './pageLayout';
+import {FULL, type Cell, type Fact, type PageLayout} from './pageLayout';
 
 const PHOTOS_PER_ROW = 4;
 const GAP = 8;
@@ -35,6 +35,10 @@ function buildTiles(rooms: Room[]): PhotoTile[] {
       caption: {...column, text: caption ?? '', style: 'small'},
     };
   });
+}
+
+export function listPhotoFacts(rooms: Room[]): Fact[] {
+  return buildTiles(rooms).map(({label, caption}) => [label.text, caption.text]);
 }
 
 function measureTile(layout: PageLayout, {label, caption}: PhotoTile): number {

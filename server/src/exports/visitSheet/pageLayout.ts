@@ -1,6 +1,6 @@
 import PDFDocument from 'pdfkit';
-import {packedPath} from '../../assets';
 import {BRAND, PRODUCT_NAME} from '../../texts/brand';
+import {HEAVY, MEDIUM, toPrintableText} from './fonts';
 
 const PAGE = {width: 595.28, height: 841.89, margin: 40};
 const FOOTER_TOP = PAGE.height - 36;
@@ -24,13 +24,6 @@ export const RIGHT: Column = {
   x: LEFT.x + LEFT.width + GUTTER,
   width: FULL.width - LEFT.width - GUTTER,
 };
-
-/** Also matches the joiner, the variation selector and the keycap frame, but not a keycap's digit. */
-const EMOJI_PATTERN =
-  /\p{Extended_Pictographic}\uFE0F|\p{Emoji_Presentation}|\u200D|\uFE0F|\u20E3/gu;
-
-const MEDIUM = packedPath('assets/fonts/Manrope-Medium.ttf');
-const HEAVY = packedPath('assets/fonts/Manrope-ExtraBold.ttf');
 
 const STYLES = {
   title: {font: HEAVY, size: 20, color: BRAND.navy},
@@ -58,11 +51,6 @@ export type Fact = [label: string, ...values: (string | number | null | undefine
 export interface FactSection {
   title: string;
   facts: Fact[];
-}
-
-/** Manrope has no emoji, and line breaks could make one cell taller than a page. */
-function toPrintableText(text: string): string {
-  return text.normalize().replace(EMOJI_PATTERN, '').replace(/\s+/g, ' ');
 }
 
 function toFactRows(facts: Fact[], {x, width}: Column): Cell[][] {
