@@ -3,10 +3,6 @@
   src: url('../../src/assets/fonts/Manrope-Medium.ttf');
 }
 @font-face {
-  font-family: Manrope-SemiBold;
-  src: url('../../src/assets/fonts/Manrope-SemiBold.ttf');
-}
-@font-face {
   font-family: Manrope-Bold;
   src: url('../../src/assets/fonts/Manrope-Bold.ttf');
 }
@@ -82,6 +78,16 @@
   flex-shrink: 0;
   min-width: 0;
   max-width: 100%;
+}
+
+/* As on a phone, text inputs have no focus ring, and a multiline one is as high as its text. */
+.phone :is(input, textarea),
+[aria-modal] :is(input, textarea) {
+  outline: none;
+}
+
+.phone textarea {
+  field-sizing: content;
 }
 
 /* react-native-web ignores the tab labels' `maxFontSizeMultiplier`. */

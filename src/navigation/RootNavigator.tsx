@@ -5,8 +5,8 @@ import {
   useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
-import {useState} from 'react';
-import {SheetHost} from '../components/ui/SheetHost';
+import {useRef, useState} from 'react';
+import {SheetHost, type SheetHostHandle} from '../components/ui/SheetHost';
 import {useNotificationTap} from '../hooks/useNotificationTap';
 import {useSession} from '../hooks/useSession';
 import {PdfScreen} from '../screens/shared/PdfScreen';
@@ -61,6 +61,7 @@ function NotificationTaps({onOpen}: {onOpen(fileId: string): void}) {
 
 function RoleNavigator({role}: {role: Role | undefined}) {
   const navigation = useNavigationContainerRef<RootRoutes>();
+  const sheetHost = useRef<SheetHostHandle>(null);
   const [isReady, setReady] = useState(false);
   return (
     <NavigationContainer
@@ -68,14 +69,18 @@ function RoleNavigator({role}: {role: Role | undefined}) {
       theme={THEME}
       documentTitle={{enabled: false}}
       onReady={() => setReady(true)}>
-      <SheetHost>
+      <SheetHost ref={sheetHost}>
         <RootStack.Navigator screenOptions={{headerShown: false}}>
           {role ? SCREENS[role] : signedOutScreens}
         </RootStack.Navigator>
       </SheetHost>
       {role && isReady && (
         <NotificationTaps
-          onOpen={fileId => navigation.navigate(FILE_ROUTE[role], {fileId}, {pop: true})}
+          onOpen={fileId => {
+            // Sheets render above the navigator, so one would seem to belong to the opened file.
+            sheetHost.current?.topSheet?.close();
+            navigation.navigate(FILE_ROUTE[role], {fileId}, {pop: true});
+          }}
         />
       )}
     </NavigationContainer>

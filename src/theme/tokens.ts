@@ -49,14 +49,13 @@ export const energyColors = {
 /** Android picks a custom font by file name, not by weight, so each weight is its own family. */
 export const fonts = {
   body: 'Manrope-Medium',
-  label: 'Manrope-SemiBold',
   strong: 'Manrope-Bold',
   heading: 'Manrope-ExtraBold',
 } as const;
 
 /** Size and line height. */
 export const typeScale = {
-  display: [28, 34],
+  display: [28, 36],
   title: [22, 28],
   heading: [18, 24],
   lead: [16, 22],

@@ -1,13 +1,9 @@
 import './support/screenLibraries';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 import {room} from './support/appFixtures';
+import {emitKeyboardEvent} from './support/keyboard';
 import {openRoute, renderApp} from './support/renderApp';
-
-const KEYBOARD_EVENT = {endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 300}};
-
-const emitKeyboardEvent = (name: string) =>
-  act(async () => DeviceEventEmitter.emit(name, KEYBOARD_EVENT));
 
 it('offers Done in the footer only while the keyboard is open', async () => {
   const {draftId} = await renderApp('owner', 'availability');

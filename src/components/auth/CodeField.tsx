@@ -33,7 +33,8 @@ export function CodeField({ref, value, error, onChange, onSubmit}: CodeFieldProp
         <TextInput
           ref={ref}
           aria-label={t('auth.code.label')}
-          className="absolute inset-0 text-transparent opacity-[0.02] web:outline-none"
+          accessibilityHint={error}
+          className="absolute inset-0 text-transparent opacity-[0.02]"
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"

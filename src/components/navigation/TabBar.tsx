@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import type {IconName} from '../../theme/icons';
 import {shadows} from '../../theme/tokens';
 import {Icon} from '../ui/Icon';
@@ -12,8 +13,13 @@ const ITEM = 'flex-1 items-center gap-0.5 px-1';
 // iOS maps the `tab` role to no trait, so VoiceOver would read a tab as static text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** Hidden while the keyboard is open, because it would take the space of the search results. */
 export function TabBar({children}: {children: ReactNode}) {
   const {bottom} = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <View
       className="rounded-t-[20px] bg-white pt-2"

@@ -19,8 +19,8 @@ export function Card({title, action, rows = false, children}: CardProps) {
       style={{boxShadow: shadows.card}}>
       {title !== undefined && (
         <View
-          className={`flex-row flex-wrap items-center justify-between gap-x-3 ${rows ? 'min-h-[44px] pt-1' : ''}`}>
-          <Text role="heading" variant="heading" className="shrink">
+          className={`flex-row flex-wrap items-center justify-between gap-x-3 ${rows ? 'pt-0.5' : ''}`}>
+          <Text role="heading" variant="heading" className={`shrink ${rows ? 'py-2.5' : ''}`}>
             {title}
           </Text>
           {action}

@@ -9,7 +9,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({fraction, label, isOnNavy = false}: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
-  const filled = useAnimatedStyle(() => ({width: withTiming(`${percent}%` as const)}), [percent]);
+  const filled = useAnimatedStyle(() => ({width: withTiming(`${percent}%` as const)}));
   return (
     <View
       accessible

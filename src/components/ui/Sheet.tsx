@@ -30,15 +30,21 @@ function Backdrop({style}: BottomSheetBackdropProps) {
   return (
     <View
       style={style}
+      testID="sheet-backdrop"
       className="bg-navy-deep/50"
       onStartShouldSetResponder={() => !isLocked}
-      onResponderRelease={() => close()}
+      // A tap that is meant to hide the keyboard must not discard the typed text.
+      onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
     />
   );
 }
 
 function Background({style}: BottomSheetBackgroundProps) {
-  return <View style={style} className="pointer-events-none rounded-t-card bg-white" />;
+  return (
+    <View style={style} className="pointer-events-none items-center">
+      <View className="w-full max-w-content flex-1 rounded-t-card bg-white" />
+    </View>
+  );
 }
 
 /** The library's own handle speaks English to screen readers. */

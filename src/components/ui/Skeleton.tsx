@@ -14,7 +14,7 @@ const PULSE_MS = 700;
 export function Skeleton({rows = 4}: {rows?: number}) {
   const {t} = useTranslation();
   const opacity = useSharedValue(0.9);
-  const pulse = useAnimatedStyle(() => ({opacity: opacity.value}), [opacity]);
+  const pulse = useAnimatedStyle(() => ({opacity: opacity.value}));
 
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.45, {duration: PULSE_MS}), -1, true));

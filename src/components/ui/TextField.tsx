@@ -40,12 +40,13 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           // iOS moves a focused multiline input above the keyboard only if it does not scroll itself.
           scrollEnabled={input.multiline ? compact : undefined}
           placeholderTextColor={colors.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 font-body text-[16px] text-ink web:outline-none ${input.multiline ? multilineClasses : 'min-h-[50px]'}`}
+          className={`min-w-0 flex-1 font-body text-[16px] text-ink ${input.multiline ? multilineClasses : 'min-h-[50px]'}`}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

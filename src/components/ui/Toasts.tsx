@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {shadows} from '../../theme/tokens';
@@ -31,7 +32,11 @@ function renderToast({type, text1, isVisible}: ToastConfigParams<unknown>) {
 
 const CONFIG: ToastConfig = {success: renderToast, error: renderToast, info: renderToast};
 
+// The library animates with `Animated`, which ignores the system's reduced-motion setting.
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
 export function Toasts() {
   const {top} = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + 76} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={CONFIG} topOffset={top + 76} animationConfig={animationConfig} />;
 }

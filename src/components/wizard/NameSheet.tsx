@@ -30,6 +30,7 @@ function NameForm({label, hint, suggestion = '', onSave}: NameFormProps) {
         error={fault && faultText(fault.code)}
         maxLength={LIMITS.nameLength}
         returnKeyType="done"
+        selectTextOnFocus
         value={typed ?? suggestion}
         onChangeText={setTyped}
         onSubmitEditing={save}
