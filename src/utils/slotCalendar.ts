@@ -15,18 +15,22 @@ export function slotKey({date, half}: Slot): string {
   return `${date} ${half}`;
 }
 
-/** The days on offer, from Luxembourg's tomorrow, in calendar weeks. */
-export function slotWeeks(now: Instant): string[][] {
-  const today = luxembourgDay(now);
+/** The dates from `firstDay` to `lastDay` inclusive, grouped by calendar week. */
+export function listWeeks(firstDay: string, lastDay: string): string[][] {
   const weeks: string[][] = [];
-  for (let ahead = 1; ahead <= LIMITS.slotDaysAhead; ahead++) {
-    const day = addDays(today, ahead);
-    if (ahead === 1 || weekdayOf(day) === MONDAY) {
+  for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
+    if (day === firstDay || weekdayOf(day) === MONDAY) {
       weeks.push([]);
     }
     weeks.at(-1)?.push(day);
   }
   return weeks;
+}
+
+/** The days on offer, from Luxembourg's tomorrow, in calendar weeks. */
+export function slotWeeks(now: Instant): string[][] {
+  const today = luxembourgDay(now);
+  return listWeeks(addDays(today, 1), addDays(today, LIMITS.slotDaysAhead));
 }
 
 /** The slots that have not passed yet, earliest first. */

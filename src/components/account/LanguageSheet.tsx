@@ -4,10 +4,8 @@ import {View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {LANGUAGE_NAMES} from '../../i18n';
 import {Divided} from '../ui/Divided';
-import {Icon} from '../ui/Icon';
+import {RadioRow} from '../ui/RadioRow';
 import {Sheet} from '../ui/Sheet';
-import {Text} from '../ui/Text';
-import {Touchable} from '../ui/Touchable';
 
 export function LanguageSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
@@ -17,24 +15,15 @@ export function LanguageSheet({onClose}: {onClose(): void}) {
       <View role="radiogroup" aria-label={t('account.language')}>
         <Divided>
           {LANGUAGES.map(language => (
-            <Touchable
+            <RadioRow
               key={language}
-              role="radio"
-              aria-checked={language === current}
+              label={LANGUAGE_NAMES[language]}
+              selected={language === current}
               onPress={() => {
                 onClose();
                 setLanguage(language);
               }}
-              className="min-h-[56px] flex-row items-center gap-3 py-2 pr-2.5">
-              <Text variant="lead" className="flex-1">
-                {LANGUAGE_NAMES[language]}
-              </Text>
-              {language === current ? (
-                <Icon name="check-circle" size={24} />
-              ) : (
-                <Icon name="circle-outline" size={24} color="outline" />
-              )}
-            </Touchable>
+            />
           ))}
         </Divided>
       </View>

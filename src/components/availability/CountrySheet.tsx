@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {searchCountries, type CallingCountry} from '../../utils/callingCountries';
 import {Divided} from '../ui/Divided';
-import {Icon} from '../ui/Icon';
+import {RadioRow} from '../ui/RadioRow';
 import {Sheet} from '../ui/Sheet';
 import {Text} from '../ui/Text';
 import {TextField} from '../ui/TextField';
-import {Touchable} from '../ui/Touchable';
 
 /** Enough for every country that shares +1. */
 const MAX_RESULT_COUNT = 25;
@@ -38,22 +37,13 @@ function CountrySearch({countries, chosenCode, onChoose}: CountrySearchProps) {
       <View role="radiogroup" aria-label={title} className="min-h-[320px]">
         <Divided>
           {matches.map(({code, name, prefix}) => (
-            <Touchable
+            <RadioRow
               key={code}
-              role="radio"
-              aria-label={`${name} ${prefix}`}
-              aria-checked={code === chosenCode}
+              label={name}
+              detail={prefix}
+              selected={code === chosenCode}
               onPress={() => onChoose(code)}
-              className="min-h-[52px] flex-row items-center gap-3 px-1 py-2">
-              <Icon
-                name={code === chosenCode ? 'radiobox-marked' : 'radiobox-blank'}
-                color={code === chosenCode ? 'navy' : 'outline'}
-              />
-              <Text variant="strong" className="flex-1">
-                {name}
-              </Text>
-              <Text>{prefix}</Text>
-            </Touchable>
+            />
           ))}
         </Divided>
         {matches.length === 0 && (

@@ -18,7 +18,7 @@ export function SlotDay({date, chosen, onToggle}: SlotDayProps) {
   const mark = dayOff && t(`availability.dayOff.${dayOff}`);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className="grow-[100] basis-[88px] flex-row flex-wrap items-baseline gap-x-2">
+      <View className="grow basis-[88px] flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="strong" color={dayOff ? 'secondary' : 'navy-deep'} className="min-w-[64px]">
           {format.day(date, 'weekdayOnly')}
         </Text>
@@ -28,7 +28,7 @@ export function SlotDay({date, chosen, onToggle}: SlotDayProps) {
           </Text>
         )}
       </View>
-      <View className="max-w-full grow flex-row flex-wrap gap-2">
+      <View className="max-w-full grow-[2] flex-row flex-wrap gap-2">
         {HALVES.map(half => (
           <Chip
             key={half}

@@ -1,15 +1,15 @@
 import {HALF_DAY_HOURS, HALVES, LIMITS, dayOffOn, type Slot} from '@heemfolio/contract';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {showToast} from '../../utils/showToast';
 import {openSlots, slotKey, slotWeeks} from '../../utils/slotCalendar';
 import {Chip} from '../ui/Chip';
 import {Divider} from '../ui/Divided';
-import {IconButton} from '../ui/IconButton';
 import {Text} from '../ui/Text';
+import {WeekPager} from '../ui/WeekPager';
 import {SlotDay} from './SlotDay';
 
 interface SlotPickerProps {
@@ -33,17 +33,6 @@ export const SlotPicker = memo(function SlotPicker({value, onChange}: SlotPicker
   );
   const week = weeks[weekIndex] ?? [];
 
-  function formatWeek(days: string[]): string {
-    const endpoints = days.filter((_, index) => index === 0 || index === days.length - 1);
-    return endpoints.map(day => format.day(day, 'short')).join(' – ');
-  }
-
-  function showWeek(index: number) {
-    const days = weeks[index] ?? [];
-    setShownDay(days[0]);
-    AccessibilityInfo.announceForAccessibility(formatWeek(days));
-  }
-
   function toggle(slot: Slot) {
     const others = chosen.filter(each => slotKey(each) !== slotKey(slot));
     if (others.length < chosen.length) {
@@ -57,28 +46,12 @@ export const SlotPicker = memo(function SlotPicker({value, onChange}: SlotPicker
 
   return (
     <View className="gap-2">
-      <View className="mb-1 flex-row items-center gap-2">
-        <IconButton
-          icon="chevron-left"
-          label={t('availability.previousWeek')}
-          disabled={weekIndex === 0}
-          onPress={() => showWeek(weekIndex - 1)}
-        />
-        <View className="flex-1">
-          <Text variant="strong" className="text-center">
-            {formatWeek(week)}
-          </Text>
-          <Text variant="caption" className="text-center">
-            {t('availability.chosen', {chosen: chosen.length, most: LIMITS.slots})}
-          </Text>
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t('availability.nextWeek')}
-          disabled={weekIndex === weeks.length - 1}
-          onPress={() => showWeek(weekIndex + 1)}
-        />
-      </View>
+      <WeekPager
+        weeks={weeks}
+        index={weekIndex}
+        caption={t('availability.chosen', {chosen: chosen.length, most: LIMITS.slots})}
+        onIndexChange={index => setShownDay(weeks[index]?.[0])}
+      />
       {week.map(date => (
         <SlotDay key={date} date={date} chosen={chosen} onToggle={toggle} />
       ))}
@@ -88,8 +61,8 @@ export const SlotPicker = memo(function SlotPicker({value, onChange}: SlotPicker
             half =>
               `${t(`terms.half.${half}`)}\u00a0${HALF_DAY_HOURS[half].from}\u2060–\u2060${HALF_DAY_HOURS[half].until}`,
           ),
-          t('terms.luxembourgTime'),
         )}
+        {`\n${t('terms.luxembourgTime')}`}
       </Text>
       {chosen.length > 0 && (
         <>

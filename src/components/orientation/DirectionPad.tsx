@@ -25,12 +25,12 @@ export function DirectionPad({element, onChoose}: DirectionPadProps) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
 
-  function renderChip(cardinal: Cardinal, className?: string) {
+  function renderChip(cardinal: Cardinal) {
     return (
       <Chip
         key={cardinal}
         label={t(`terms.cardinal.${cardinal}`)}
-        className={className}
+        dense
         onPress={() => onChoose(cardinal)}
       />
     );
@@ -39,17 +39,13 @@ export function DirectionPad({element, onChoose}: DirectionPadProps) {
   return (
     <Field label={t(`orientation.question.${element}`)} hint={t('orientation.sunClue')}>
       {width / fontScale < MIN_THREE_COLUMN_WIDTH ? (
-        <ChipGrid>{CARDINALS.map(cardinal => renderChip(cardinal))}</ChipGrid>
+        <ChipGrid columnCount={2}>{CARDINALS.map(renderChip)}</ChipGrid>
       ) : (
         ROWS.map(row => (
           <View key={row[0]} className="flex-row gap-1.5">
             {row.map(cardinal => (
               <View key={cardinal} className="flex-1 flex-row justify-center">
-                {cardinal ? (
-                  renderChip(cardinal, 'flex-1 !px-1')
-                ) : (
-                  <IconDisc icon={elementIcons[element]} />
-                )}
+                {cardinal ? renderChip(cardinal) : <IconDisc icon={elementIcons[element]} />}
               </View>
             ))}
           </View>

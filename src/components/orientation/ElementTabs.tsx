@@ -29,7 +29,7 @@ export function ElementTabs({elements, answers, current, onSelect}: ElementTabsP
         label={name}
         spokenLabel={state && `${name}, ${t(`orientation.${state}`)}`}
         selected={element === current}
-        className="grow !px-1.5"
+        dense
         onPress={() => onSelect(element)}
         {...(state && ANSWER_STYLES[state])}
       />

@@ -1,8 +1,7 @@
 import {PROPERTY_TYPES, type PropertyType} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {propertyIcons} from '../../theme/icons';
-import {Chip} from '../ui/Chip';
-import {ChipGrid} from '../ui/ChipGrid';
+import {ChipChoice} from '../ui/ChipChoice';
 
 interface PropertyTypeChoiceProps {
   value: PropertyType | null;
@@ -12,17 +11,17 @@ interface PropertyTypeChoiceProps {
 export function PropertyTypeChoice({value, onChange}: PropertyTypeChoiceProps) {
   const {t} = useTranslation();
   return (
-    <ChipGrid role="radiogroup" aria-label={t('terms.field.propertyType')}>
-      {PROPERTY_TYPES.map(type => (
-        <Chip
-          key={type}
-          role="radio"
-          icon={propertyIcons[type]}
-          label={t(`terms.propertyType.${type}`)}
-          selected={type === value}
-          onPress={() => onChange(type)}
-        />
-      ))}
-    </ChipGrid>
+    <ChipChoice
+      hideLabel
+      label={t('terms.field.propertyType')}
+      columnCount={2}
+      options={PROPERTY_TYPES.map(type => ({
+        value: type,
+        label: t(`terms.propertyType.${type}`),
+        icon: propertyIcons[type],
+      }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -15,6 +15,8 @@ interface ChipProps {
   icon?: IconName;
   disabled?: boolean;
   spokenLabel?: string;
+  /** Fills the width that it is given, with little horizontal padding. */
+  dense?: boolean;
   className?: string;
 }
 
@@ -27,6 +29,7 @@ export function Chip({
   icon,
   disabled,
   spokenLabel,
+  dense = false,
   className = '',
 }: ChipProps) {
   const {fill, ink} = tones[selected ? 'navy' : tone];
@@ -37,7 +40,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-[44px] min-w-[44px] max-w-full flex-row items-center justify-center gap-1 rounded-card px-3.5 py-1.5 ${className}`}
+      className={`min-h-[44px] min-w-[44px] max-w-full flex-row items-center justify-center gap-1 rounded-card py-1.5 ${dense ? 'grow px-1' : 'px-3.5'} ${className}`}
       style={{backgroundColor: colors[fill]}}>
       {icon && <Icon name={icon} size={16} color={ink} />}
       <Text variant="label" color={ink} className="shrink text-center">

@@ -1,5 +1,7 @@
 import {View} from 'react-native';
+import type {IconName} from '../../theme/icons';
 import {Chip} from './Chip';
+import {ChipGrid} from './ChipGrid';
 import {Field, type FieldProps} from './Field';
 
 export interface ChoiceProps<Value> extends FieldProps {
@@ -8,20 +10,38 @@ export interface ChoiceProps<Value> extends FieldProps {
   onChange(value: Value): void;
 }
 
-/** One choice among wrapping chips. */
-export function ChipChoice<Value>({options, value, onChange, ...field}: ChoiceProps<Value>) {
+interface ChipChoiceProps<Value> extends ChoiceProps<Value> {
+  options: readonly {value: Value; label: string; icon?: IconName; disabled?: boolean}[];
+  /** Without it, the chips wrap and each row is stretched to the full width. */
+  columnCount?: 2 | 4;
+}
+
+export function ChipChoice<Value>({
+  options,
+  value,
+  onChange,
+  columnCount,
+  ...field
+}: ChipChoiceProps<Value>) {
+  const chips = options.map(({value: optionValue, ...chip}) => (
+    <Chip
+      key={chip.label}
+      {...chip}
+      role="radio"
+      selected={optionValue === value}
+      dense={columnCount !== undefined}
+      className="grow"
+      onPress={() => onChange(optionValue)}
+    />
+  ));
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
-        {options.map(option => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={field.label}>
+        {columnCount ? (
+          <ChipGrid columnCount={columnCount}>{chips}</ChipGrid>
+        ) : (
+          <View className="flex-row flex-wrap gap-2">{chips}</View>
+        )}
       </View>
     </Field>
   );

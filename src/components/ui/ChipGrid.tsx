@@ -1,16 +1,23 @@
 import type {ReactElement} from 'react';
-import {View, type ViewProps} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
-interface ChipGridProps extends Pick<ViewProps, 'role' | 'aria-label'> {
+/** In a narrower window, or with larger text, "Appartement" does not fit in half of the width. */
+const MIN_FULL_GRID_WIDTH = 270;
+
+interface ChipGridProps {
+  /** Halved when the text is large for the window. */
+  columnCount: 2 | 4;
   children: ReactElement[];
 }
 
-/** Two equal columns. A chip that is wider than its column gets a full row. */
-export function ChipGrid({children, ...accessibilityProps}: ChipGridProps) {
+/** Equal columns of `dense` chips. */
+export function ChipGrid({columnCount, children}: ChipGridProps) {
+  const {width, fontScale} = useWindowDimensions();
+  const cellsPerRow = width / fontScale < MIN_FULL_GRID_WIDTH ? columnCount / 2 : columnCount;
   return (
-    <View {...accessibilityProps} className="-m-1 flex-row flex-wrap">
+    <View className="-m-1 flex-row flex-wrap">
       {children.map(chip => (
-        <View key={chip.key} className="min-w-[50%] max-w-full grow p-1">
+        <View key={chip.key} className="flex-row p-1" style={{width: `${100 / cellsPerRow}%`}}>
           {chip}
         </View>
       ))}

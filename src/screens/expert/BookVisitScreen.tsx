@@ -10,7 +10,6 @@ import {StaleNotice} from '../../components/ui/StaleNotice';
 import {Text} from '../../components/ui/Text';
 import {VisitsOfDay} from '../../components/visits/VisitsOfDay';
 import {VisitAnswerBadge} from '../../components/visits/VisitAnswerBadge';
-import {VisitTimePicker} from '../../components/visits/VisitTimePicker';
 import {VisitWeekPicker} from '../../components/visits/VisitWeekPicker';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useExpertActions} from '../../hooks/useExpertActions';
@@ -61,8 +60,12 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
         <ChipChoice
           label={t('expert.visit.availability')}
           hint={slots.length === 0 ? t('expert.visit.noSlots') : undefined}
+          columnCount={2}
           options={[
-            ...slots.map(slot => ({value: slot, label: format.slot(slot)})),
+            ...slots.map(slot => ({
+              value: slot,
+              label: `${format.day(slot.date, 'weekdayShort')}\n${t(`terms.half.${slot.half}`)}`,
+            })),
             {value: undefined, label: t('expert.booking.otherTime')},
           ]}
           value={slots.find(slot => slot.date === period.date && slot.half === period.half)}
@@ -81,10 +84,16 @@ function BookingForm({file, onDone}: {file: ExpertFile; onDone(): void}) {
           value={choice.durationMin}
           onChange={choice.setDuration}
         />
-        <VisitTimePicker
-          times={choice.times}
+        <ChipChoice
+          label={t('expert.booking.start')}
+          aside={t('terms.luxembourgTime')}
+          columnCount={4}
+          options={choice.times.map(time => ({
+            value: time,
+            label: time,
+            disabled: !choice.isFree(time),
+          }))}
           value={choice.time}
-          isFree={choice.isFree}
           onChange={choice.setTime}
         />
       </ScreenScroll>
