@@ -1,21 +1,13 @@
-import {
-  cardinalOf,
-  luxembourgDay,
-  solsticesOf,
-  sunHours,
-  type Coordinates,
-  type OrientationElement,
-} from '@heemfolio/contract';
+import {cardinalOf, type Coordinates, type OrientationElement} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {useNow} from '../../hooks/useNow';
 import {elementIcons} from '../../theme/icons';
 import type {Side} from '../../utils/orientationSides';
 import {Divided} from '../ui/Divided';
 import {ListRow} from '../ui/ListRow';
-import {Text} from '../ui/Text';
 import {TextButton} from '../ui/TextButton';
+import {SunHours} from './SunHours';
 
 interface SideListProps {
   sides: Side[];
@@ -27,8 +19,6 @@ interface SideListProps {
 export function SideList({sides, position, onEdit}: SideListProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const today = luxembourgDay(useNow());
-  const {june, december} = solsticesOf(today);
 
   function getRowTexts({element, headingDeg, accuracy, manual}: Side) {
     const name = t(`terms.element.${element}`);
@@ -43,15 +33,6 @@ export function SideList({sides, position, onEdit}: SideListProps) {
       title: format.facts(name, direction, `${Math.floor(headingDeg)}°`),
       subtitle: accuracy === 'low' ? t('orientation.lowAccuracy') : undefined,
     };
-  }
-
-  function formatSunHours(headingDeg: number): string {
-    const formatHours = (day: string) => format.number(sunHours(headingDeg, day, position));
-    return t('orientation.sunHours', {
-      today: formatHours(today),
-      june: formatHours(june),
-      december: formatHours(december),
-    });
   }
 
   return (
@@ -73,9 +54,7 @@ export function SideList({sides, position, onEdit}: SideListProps) {
             }
           />
           {side.headingDeg !== null && (
-            <Text variant="caption" color="secondary" className="-mt-1 pb-3">
-              {formatSunHours(side.headingDeg)}
-            </Text>
+            <SunHours headingDeg={side.headingDeg} position={position} />
           )}
         </View>
       ))}

@@ -2,6 +2,7 @@ import {headingOf, type Coordinates} from '@heemfolio/contract';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions, type ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CalibrationPrompt} from '../../components/orientation/CalibrationPrompt';
 import {DirectionPad} from '../../components/orientation/DirectionPad';
 import {ElementTabs} from '../../components/orientation/ElementTabs';
@@ -22,8 +23,10 @@ import {useOrientationAnswers} from '../../hooks/useOrientationAnswers';
 
 /** For a draft whose address was cleared. Solar angles differ by under 1° across the country. */
 const DEFAULT_POSITION: Coordinates = {lat: 49.78, lon: 6.09};
-/** In a shorter window the rose would push Capture off screen, so the controls go above it. */
-const MIN_REGULAR_HEIGHT = 780;
+/** The height of all but the rose: header, title, tabs, legend, controls and footer. */
+const RESERVED_HEIGHT = 525;
+/** A smaller rose is illegible, so it keeps its size and the controls go above it. */
+const MIN_ROSE_SIZE = 220;
 
 export function OrientationStep({draftId, frame}: StepProps) {
   const {t} = useTranslation();
@@ -40,8 +43,10 @@ export function OrientationStep({draftId, frame}: StepProps) {
   const needsCalibration = isLive && compass.needsCalibration;
 
   const {height, fontScale} = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
-  const areControlsFirst = isCompact || (needsAnswer && isManual);
+  const {top, bottom} = useSafeAreaInsets();
+  const maxRoseSize = height - top - bottom - RESERVED_HEIGHT * fontScale;
+  const isCompact = maxRoseSize < MIN_ROSE_SIZE;
+  const areControlsFirst = isCompact || !isLive;
 
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
@@ -123,7 +128,9 @@ export function OrientationStep({draftId, frame}: StepProps) {
       {areControlsFirst && controls}
       <NavyPanel className="gap-1 p-3">
         {isLive ? (
-          <LiveRose position={position} feed={compass.feed} />
+          <View className="w-full self-center" style={!isCompact && {maxWidth: maxRoseSize}}>
+            <LiveRose position={position} feed={compass.feed} />
+          </View>
         ) : (
           <StillRose position={position} sides={sides} />
         )}
