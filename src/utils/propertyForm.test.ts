@@ -113,3 +113,8 @@ test.each([
   const fault = {path: 'postcode', code: 'required'} as const;
   expect(getFaultLabelKey(fault, {...HOUSE_FORM, isAddressTyped})).toBe(expected);
 });
+
+test('a typed locality without a position is labelled as the nearest town', () => {
+  const form = {...HOUSE_FORM, isAddressTyped: true, position: null};
+  expect(getFaultLabelKey(propertyFaults(form)[0]!, form)).toBe('property.nearest.label');
+});

@@ -103,9 +103,12 @@ export function propertyFaults(form: PropertyForm): Fault[] {
 }
 
 /** The label key of the input that shows `fault`. A searched address has one input for all its parts. */
-export function getFaultLabelKey({path}: Fault, {isAddressTyped}: PropertyForm) {
+export function getFaultLabelKey({path, code}: Fault, {isAddressTyped, locality}: PropertyForm) {
   if (path === 'type') {
     return 'terms.field.propertyType';
+  }
+  if (path === 'position' && code === 'required' && isAddressTyped && locality.trim() !== '') {
+    return 'property.nearest.label';
   }
   const addressField =
     path === 'position' ? 'locality' : ADDRESS_FIELDS.find(name => name === path);

@@ -28,13 +28,12 @@ export function IntakeActions({intake, offersScan, onAction, onDone}: IntakeActi
     return (
       <>
         <Field label={t('documents.addPages')}>
-          <View className="flex-row flex-wrap gap-2">
-            {sources.map(({action, icon}) => (
+          <View className="flex-row flex-wrap gap-1.5">
+            {sources.map(({action}) => (
               <Button
                 key={action}
                 size="small"
                 variant="secondary"
-                icon={icon}
                 label={t(`documents.source.${action}.short`)}
                 className="grow"
                 onPress={() => onAction(action)}

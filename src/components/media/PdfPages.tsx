@@ -42,8 +42,8 @@ function LocalPdfPages({uri}: {uri: string}) {
         onError={() => setUnreadable(true)}
       />
       {place ? (
-        <View className="pointer-events-none absolute right-3 top-3">
-          <Badge tone="navy" label={t('file.pageOf', place)} />
+        <View className="pointer-events-none absolute right-gutter top-gutter">
+          <Badge tone="info" label={t('file.pageOf', place)} />
         </View>
       ) : (
         <Spinner />

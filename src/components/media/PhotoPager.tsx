@@ -114,21 +114,23 @@ export function PhotoPager<Photo extends PagerPhoto>({
                   {current.caption}
                 </Text>
               ) : null}
-              <View className="flex-row items-center justify-between">
-                <IconButton
-                  icon="chevron-left"
-                  label={t('file.previousPhoto')}
-                  disabled={index === 0}
-                  onPress={() => showPhoto(index - 1)}
-                />
-                <Text variant="label" color="sky">{`${index + 1} / ${photos.length}`}</Text>
-                <IconButton
-                  icon="chevron-right"
-                  label={t('file.nextPhoto')}
-                  disabled={index === photos.length - 1}
-                  onPress={() => showPhoto(index + 1)}
-                />
-              </View>
+              {photos.length > 1 && (
+                <View className="flex-row items-center justify-between">
+                  <IconButton
+                    icon="chevron-left"
+                    label={t('file.previousPhoto')}
+                    disabled={index === 0}
+                    onPress={() => showPhoto(index - 1)}
+                  />
+                  <Text variant="label" color="sky">{`${index + 1} / ${photos.length}`}</Text>
+                  <IconButton
+                    icon="chevron-right"
+                    label={t('file.nextPhoto')}
+                    disabled={index === photos.length - 1}
+                    onPress={() => showPhoto(index + 1)}
+                  />
+                </View>
+              )}
             </View>
             <View
               className={renderFooter ? 'rounded-t-card bg-white' : ''}

@@ -35,7 +35,7 @@ export function PhotoGrid({room: {name, photos}, pendingCount, onOpen}: PhotoGri
       {visiblePhotos.map((photo, index) => (
         <Cell key={photo.id}>
           <Touchable
-            aria-label={t('photos.photo', {room: name, number: index + 1})}
+            aria-label={t('file.openPhoto', {room: name, position: index + 1})}
             onPress={() => onOpen(index)}
             className="flex-1">
             <MediaImage

@@ -46,7 +46,7 @@ export function AddressSearch({form, onTyping}: PropertyFormProps & {onTyping():
         autoComplete="off"
         autoCorrect={false}
         maxLength={LIMITS.searchLength}
-        value={values.addressSearch}
+        value={isChosen ? values.addressLine : values.addressSearch}
         onChangeText={typed => {
           apply(searching(typed));
           onTyping();

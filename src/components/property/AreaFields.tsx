@@ -20,6 +20,7 @@ export function AreaFields({form: {values, change, textField}}: PropertyFormProp
   const {t} = useTranslation();
   const format = useFormat();
   const details = detailsOf(values.type);
+  const hasLivingArea = details.floorArea && values.type !== 'commercial';
   const understood = understoodValues(values);
   const otherUnit = values.landUnit === 'ares' ? 'squareMetres' : 'ares';
   const hasPausedTyping = useDebounced(values.landArea, UNIT_QUESTION_DELAY_MS) === values.landArea;
@@ -37,7 +38,7 @@ export function AreaFields({form: {values, change, textField}}: PropertyFormProp
 
   return (
     <View className="gap-1.5">
-      <FieldRow>
+      <FieldRow firstFieldHint={hasLivingArea ? t('property.livingArea') : undefined}>
         {details.floorArea && (
           <TextField
             {...areaField('floorArea')}
@@ -71,11 +72,7 @@ export function AreaFields({form: {values, change, textField}}: PropertyFormProp
           action={{label: t('property.useAres'), onPress: () => change({landUnit: 'ares'})}}
         />
       )}
-      {details.floorArea && values.type !== 'commercial' && (
-        <Text variant="caption" className="px-1">
-          {t('property.livingArea')}
-        </Text>
-      )}
+
       <Checkbox
         label={t('property.areaApproximate')}
         checked={values.areaApproximate}

@@ -42,7 +42,7 @@ export function DraftSummary({draft, now, unfinished, onEdit}: ReviewProps) {
     ({element, headingDeg}) =>
       headingDeg === null
         ? []
-        : `${t(`terms.element.${element}`)}\u00a0${t(`terms.cardinalLetter.${cardinalOf(headingDeg)}`)}`,
+        : `${t(`terms.element.${element}`)}\u00a0(${t(`terms.cardinal.${cardinalOf(headingDeg)}`)})`,
   );
   const about = (isApproximate: boolean, value: string | number) =>
     `${isApproximate ? '≈\u00a0' : ''}${value}`;

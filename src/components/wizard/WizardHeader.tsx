@@ -79,7 +79,7 @@ export function WizardHeader({step, trouble, onRetrySave, onClose, onDelete}: Wi
       </View>
       {trouble === 'damaged' && !isDamageDismissed && (
         <Banner
-          message={t('wizard.damaged')}
+          message={t('owner.trouble.damaged')}
           action={{label: t('common.close'), onPress: () => setDamageDismissed(true)}}
         />
       )}

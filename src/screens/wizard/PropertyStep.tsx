@@ -32,7 +32,9 @@ function getBlocker(
   ];
   const names = labelKeys.slice(0, maxNameCount).map(key => t(key));
   const fields = names.join(', ') + (labelKeys.length > maxNameCount ? '…' : '');
-  return fields && t(wrong.length > 0 ? 'property.toCheck' : 'property.stillNeeded', {fields});
+  return (
+    fields && t(wrong.length > 0 ? 'wizard.pleaseCheck' : 'wizard.stillNeeded', {what: fields})
+  );
 }
 
 export function PropertyStep({draftId, frame}: StepProps) {
