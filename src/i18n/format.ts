@@ -6,7 +6,6 @@ import {
   luxembourgTime,
   weekdayOf,
   type Instant,
-  type Slot,
 } from '@heemfolio/contract';
 import type {TFunction} from 'i18next';
 
@@ -43,15 +42,22 @@ export function createFormat(t: TFunction) {
     return day(luxembourgDay(instant), style);
   }
 
-  function recent(instant: Instant, now: Instant = Date.now()): string {
+  function recentDay(instant: Instant, now: Instant): string {
     const [then, today] = [luxembourgDay(instant), luxembourgDay(now)];
     if (then === today) {
-      return `${t('dates.today')}, ${luxembourgTime(instant)}`;
+      return t('dates.today');
     }
     if (daysBetween(then, today) === 1) {
       return t('dates.yesterday');
     }
     return day(then, then.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+  }
+
+  /** Like `recentDay`, with the time if `instant` is today. */
+  function recent(instant: Instant, now: Instant = Date.now()): string {
+    const dayLabel = recentDay(instant, now);
+    const isToday = luxembourgDay(instant) === luxembourgDay(now);
+    return isToday ? `${dayLabel}, ${luxembourgTime(instant)}` : dayLabel;
   }
 
   function duration(totalMinutes: number): string {
@@ -70,10 +76,10 @@ export function createFormat(t: TFunction) {
     day,
     date,
     recent,
+    recentDay,
     duration,
     time: luxembourgTime,
     dateTime: (instant: Instant) => `${date(instant, 'weekdayShort')}, ${luxembourgTime(instant)}`,
-    slot: (slot: Slot) => `${day(slot.date, 'weekdayShort')} · ${t(`terms.half.${slot.half}`)}`,
     area: (squareMetres: number) => `${number(squareMetres)}${NO_BREAK}m²`,
     bytes: (size: number) =>
       size < MB

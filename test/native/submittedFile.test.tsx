@@ -2,7 +2,7 @@ import './support/screenLibraries';
 import {luxembourgInstant} from '@heemfolio/contract';
 import {screen} from '@testing-library/react-native';
 import {weekdayAhead} from '../../dev/samples/content';
-import {clients, fileId, seedBackend} from './support/appFixtures';
+import {clients, fileId, localPdf, seedBackend} from './support/appFixtures';
 import {openRoute, renderApp} from './support/renderApp';
 
 const params = {id: fileId};
@@ -54,6 +54,13 @@ it("confirms a visit in the key holder's name", async () => {
   await renderApp('owner');
   const fileDetail = await openRoute('FileDetail', {fileId});
   expect(fileDetail.getByText('Sample Neighbour will be there')).toBeOnTheScreen();
+});
+
+it('warns the expert that publishing the report cancels an upcoming visit', async () => {
+  await bookVisit({proposal: false});
+  await renderApp('expert');
+  const preview = await openRoute('ReportPreview', {fileId, pdf: localPdf});
+  expect(preview.getByText(/^Publishing cancels the planned visit: .*09:00$/)).toBeOnTheScreen();
 });
 
 it('lists a requested document before the postponed ones', async () => {

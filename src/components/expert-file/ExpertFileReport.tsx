@@ -1,10 +1,8 @@
 import {isAllowed, type Report, type Status} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {Button} from '../ui/Button';
-import {NavyPanel} from '../ui/NavyPanel';
-import {Text} from '../ui/Text';
+import {LeadPanel, PANEL_ACTION} from '../ui/LeadPanel';
 
 interface ExpertFileReportProps {
   report: Report;
@@ -17,36 +15,28 @@ export function ExpertFileReport({report, status, onOpen, onReplace}: ExpertFile
   const {t} = useTranslation();
   const format = useFormat();
   return (
-    <NavyPanel>
-      <Text variant="overline" color="gold-light">
-        {t('expert.report.published')}
-      </Text>
-      <View>
-        <Text role="heading" variant="title" color="white">
-          {t('expert.report.title')}
-        </Text>
-        <Text variant="caption" color="sky">
-          {format.facts(format.recent(report.uploadedAt), format.bytes(report.sizeBytes))}
-        </Text>
-      </View>
-      <View className="mt-1.5 flex-row flex-wrap gap-2">
-        <Button
-          size="small"
-          variant="accent"
-          label={t('expert.report.open')}
-          onPress={() => onOpen(report)}
-          className="grow"
-        />
-        {isAllowed('uploadReport', 'expert', status) && (
+    <LeadPanel
+      overline={t('expert.report.published')}
+      title={t('expert.report.title')}
+      message={format.facts(format.recent(report.uploadedAt), format.bytes(report.sizeBytes))}
+      actions={
+        <>
           <Button
-            size="small"
-            variant="onNavy"
-            label={t('expert.action.replaceReport')}
-            onPress={onReplace}
-            className="grow"
+            {...PANEL_ACTION}
+            variant="accent"
+            label={t('expert.report.open')}
+            onPress={() => onOpen(report)}
           />
-        )}
-      </View>
-    </NavyPanel>
+          {isAllowed('uploadReport', 'expert', status) && (
+            <Button
+              {...PANEL_ACTION}
+              variant="onNavy"
+              label={t('expert.action.replaceReport')}
+              onPress={onReplace}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

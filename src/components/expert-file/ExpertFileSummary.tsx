@@ -8,6 +8,8 @@ import {Divider} from '../ui/Divided';
 import {Text} from '../ui/Text';
 import {DeadlineBadge} from './DeadlineBadge';
 
+const FIGURE_ROW = 'max-w-full grow flex-row flex-wrap gap-x-3 gap-y-2';
+
 function Figure({
   value,
   label,
@@ -54,30 +56,35 @@ export function ExpertFileSummary({file, property}: {file: ExpertFile; property:
       </View>
       <DeadlineBadge deadline={file.deadline} status={file.status} />
       <Divider />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        {area !== null && (
-          <Figure
-            value={format.number(area)}
-            isApproximate={areaApproximate}
-            label={t(floorArea === null ? 'expert.figure.land' : 'expert.figure.floor')}
-          />
-        )}
-        {yearBuilt !== null && (
-          <Figure
-            value={String(yearBuilt)}
-            isApproximate={property.yearApproximate}
-            label={t('expert.figure.built')}
-          />
-        )}
-        {energyClass && energyClass !== 'unknown' && (
-          <Figure value={energyClass} label={t('expert.figure.energy')} />
-        )}
-        {facade?.cardinal && (
-          <Figure
-            value={`${t(`terms.cardinalLetter.${facade.cardinal}`)}${facade.manual ? '' : ` ${Math.floor(facade.headingDeg ?? 0)}°`}`}
-            label={t('expert.figure.facade')}
-          />
-        )}
+      {/* The figures wrap in pairs, so that the fourth is not left alone on a second row. */}
+      <View className={FIGURE_ROW}>
+        <View className={FIGURE_ROW}>
+          {area !== null && (
+            <Figure
+              value={format.number(area)}
+              isApproximate={areaApproximate}
+              label={t(floorArea === null ? 'expert.figure.land' : 'expert.figure.floor')}
+            />
+          )}
+          {yearBuilt !== null && (
+            <Figure
+              value={String(yearBuilt)}
+              isApproximate={property.yearApproximate}
+              label={t('expert.figure.built')}
+            />
+          )}
+        </View>
+        <View className={FIGURE_ROW}>
+          {energyClass && energyClass !== 'unknown' && (
+            <Figure value={energyClass} label={t('expert.figure.energy')} />
+          )}
+          {facade?.cardinal && (
+            <Figure
+              value={`${t(`terms.cardinalLetter.${facade.cardinal}`)}${facade.manual ? '' : ` ${Math.floor(facade.headingDeg ?? 0)}°`}`}
+              label={t('expert.figure.facade')}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );

@@ -1,22 +1,16 @@
-import {
-  awaitsReport,
-  isAllowed,
-  isSlotOver,
-  type Appointment,
-  type ExpertFile,
-} from '@heemfolio/contract';
+import {awaitsReport, isAllowed, type Appointment, type ExpertFile} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {ExpertActions} from '../../hooks/useExpertActions';
 import {useFormat} from '../../hooks/useFormat';
+import {openSlots} from '../../utils/slotCalendar';
 import {visitHours} from '../../utils/visitTimes';
-import {Badge} from '../ui/Badge';
+import {SlotList} from '../file/SlotList';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
-import {NavyPanel} from '../ui/NavyPanel';
+import {LeadPanel, PANEL_ACTION} from '../ui/LeadPanel';
 import {Text} from '../ui/Text';
 import {VisitAnswerBadge} from '../visits/VisitAnswerBadge';
 
@@ -36,47 +30,39 @@ function VisitPanel({
   const {t} = useTranslation();
   const format = useFormat();
   const [isCancelling, setCancelling] = useState(false);
+  const canChange = isAllowed('cancelVisit', 'expert', file.status);
+  const startTime = format.dateTime(visit.startsAt);
   return (
-    <NavyPanel>
-      <Text variant="overline" color="gold-light">
-        {t(`expert.visit.${kind}.title`)}
-      </Text>
-      <View>
-        <Text variant="title" color="white">
-          {format.dateTime(visit.startsAt)}
-        </Text>
-        <Text variant="caption" color="sky">
-          {format.facts(visitHours(visit), visit.expertName)}
-        </Text>
-      </View>
-      {isAllowed('cancelVisit', 'expert', file.status) && (
-        <>
-          <VisitAnswerBadge answer={visit.ownerAnswer} />
-          <View className="mt-1.5 flex-row flex-wrap gap-2">
+    <LeadPanel
+      overline={t(`expert.visit.${kind}.title`)}
+      title={startTime}
+      message={format.facts(visitHours(visit), visit.expertName)}
+      status={canChange && <VisitAnswerBadge answer={visit.ownerAnswer} />}
+      actions={
+        canChange && (
+          <>
             {kind === 'confirmed' && (
               <Button
-                size="small"
+                {...PANEL_ACTION}
                 variant={visit.ownerAnswer === 'other_time' ? 'accent' : 'onNavy'}
                 label={t('expert.visit.move')}
                 onPress={onBook}
-                className="grow"
               />
             )}
             <Button
-              size="small"
+              {...PANEL_ACTION}
               variant="onNavy"
               label={t(`expert.visit.${kind}.cancel`)}
               onPress={() => setCancelling(true)}
-              className="grow"
             />
-          </View>
-        </>
-      )}
+          </>
+        )
+      }>
       {isCancelling && (
         <ConfirmSheet
           destructive
-          title={format.dateTime(visit.startsAt)}
-          message={t('expert.visit.cancelMessage')}
+          title={t(`expert.visit.${kind}.cancelTitle`)}
+          message={`${startTime}\n${t('expert.visit.cancelMessage')}`}
           confirmLabel={t(`expert.visit.${kind}.cancel`)}
           cancelLabel={t('expert.visit.keep')}
           busy={actions.isBusy}
@@ -84,28 +70,24 @@ function VisitPanel({
           onClose={() => setCancelling(false)}
         />
       )}
-    </NavyPanel>
+    </LeadPanel>
   );
 }
 
 function Availability({file}: {file: ExpertFile}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const slots = file.slots.filter(slot => !isSlotOver(slot, Date.now()));
+  const slots = openSlots(file.slots, Date.now());
   return (
-    <Card title={t('expert.visit.availability')}>
+    <Card rows title={t('expert.visit.availability')}>
       {file.declinedProposalAt && (
         <Banner
           icon="calendar-alert"
           message={t('expert.visit.declined', {time: format.dateTime(file.declinedProposalAt)})}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        {slots.length === 0 && <Text className="shrink">{t('expert.visit.noSlots')}</Text>}
-        {slots.map(slot => (
-          <Badge key={slot.id} tone="info" label={format.slot(slot)} />
-        ))}
-      </View>
+      {slots.length === 0 && <Text className="py-2.5">{t('expert.visit.noSlots')}</Text>}
+      <SlotList slots={slots} />
     </Card>
   );
 }

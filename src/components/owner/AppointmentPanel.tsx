@@ -8,9 +8,9 @@ import {useFormat} from '../../hooks/useFormat';
 import {newId} from '../../utils/newId';
 import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
+import {LeadPanel, PANEL_ACTION} from '../ui/LeadPanel';
 import {Text} from '../ui/Text';
 import {TextButton} from '../ui/TextButton';
-import {LeadPanel, PANEL_ACTION} from './LeadPanel';
 import {NewSlotsSheet} from './NewSlotsSheet';
 
 const ANSWERS = {
@@ -39,6 +39,10 @@ export function AppointmentPanel({
   const {run, isBusy} = useFileAction(file.id);
   const [isChoosing, setChoosing] = useState(false);
   const {id: appointmentId, startsAt, durationMin, expertName, ownerAnswer} = appointment;
+  const timing = format.facts(
+    t('owner.visit.duration', {duration: format.duration(durationMin)}),
+    t('terms.luxembourgTime'),
+  );
   useAnnouncement(ownerAnswer ? t(ANSWERS[ownerAnswer].text) : undefined);
 
   const accept = () =>
@@ -53,11 +57,17 @@ export function AppointmentPanel({
     <LeadPanel
       overline={overline}
       title={format.dateTime(startsAt)}
-      message={format.facts(
-        t('owner.visit.duration', {duration: format.duration(durationMin)}),
-        t('terms.luxembourgTime'),
-        expertName && t('owner.visit.with', {name: expertName}),
-      )}
+      message={expertName ? `${timing}\n${t('owner.visit.with', {name: expertName})}` : timing}
+      status={
+        ownerAnswer && (
+          <View role="status" className="flex-row gap-2">
+            <Icon name={ANSWERS[ownerAnswer].icon} color="gold-light" />
+            <Text color="white" className="flex-1">
+              {t(ANSWERS[ownerAnswer].text)}
+            </Text>
+          </View>
+        )
+      }
       actions={
         <>
           {ownerAnswer !== 'accepted' && (
@@ -72,14 +82,6 @@ export function AppointmentPanel({
           {secondAction}
         </>
       }>
-      {ownerAnswer && (
-        <View role="status" className="mt-1.5 flex-row gap-2">
-          <Icon name={ANSWERS[ownerAnswer].icon} color="gold-light" />
-          <Text color="white" className="flex-1">
-            {t(ANSWERS[ownerAnswer].text)}
-          </Text>
-        </View>
-      )}
       {ownerAnswer !== 'other_time' && (
         <TextButton
           color="sky"

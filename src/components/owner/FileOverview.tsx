@@ -1,4 +1,10 @@
-import {isAllowed, type FileAction, type OwnerFile, type Report} from '@heemfolio/contract';
+import {
+  awaitsReport,
+  isAllowed,
+  type FileAction,
+  type OwnerFile,
+  type Report,
+} from '@heemfolio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocumentName} from '../../hooks/useDocumentName';
@@ -10,15 +16,16 @@ import {photosOf} from '../../utils/filePhotos';
 import {openSlots} from '../../utils/slotCalendar';
 import {PdfIntakeSheets} from '../documents/PdfIntakeSheets';
 import {SendingCard} from '../sending/SendingCard';
+import {QueuedTextNotice} from '../thread/QueuedTextNotice';
 import {UnansweredMessage} from '../thread/UnansweredMessage';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Divided} from '../ui/Divided';
+import {LeadPanel, PANEL_ACTION} from '../ui/LeadPanel';
 import {ListRow} from '../ui/ListRow';
 import {MenuSheet} from '../ui/MenuSheet';
 import {Erasure} from './Erasure';
-import {LeadPanel, PANEL_ACTION} from './LeadPanel';
 import {MissingDocuments} from './MissingDocuments';
 import {NewSlotsSheet} from './NewSlotsSheet';
 import {PlanningPanels} from './PlanningPanels';
@@ -82,6 +89,7 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
       {may('writeMessage') && lastMessage?.authorRole === 'expert' && (
         <UnansweredMessage message={lastMessage} onOpen={onOpenThread} />
       )}
+      <QueuedTextNotice fileId={file.id} thread="messages" onOpen={onOpenThread} />
       {!hasDocumentRequest && timeline}
       {late.newlyUploaded.length > 0 && (
         <Banner
@@ -92,7 +100,7 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
         />
       )}
       <SendingCard fileId={file.id} />
-      {may('addDocument') && late.missing.length > 0 && (
+      {awaitsReport(status) && late.missing.length > 0 && (
         <MissingDocuments
           documents={late.missing}
           onAdd={document => late.add(document, document.id)}
@@ -112,6 +120,13 @@ export function FileOverview({file, onOpenReport, onOpenSent, onOpenThread}: Fil
             )}
             onPress={onOpenSent}
           />
+          {may('writeMessage') && (
+            <ListRow
+              icon="message-text-outline"
+              title={t('owner.writeToExpert')}
+              onPress={onOpenThread}
+            />
+          )}
           {may('addDocument') && (
             <ListRow
               icon="file-plus-outline"

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {isVisitOver, nextStepOf} from '../../utils/nextStepOf';
 import {openSlots} from '../../utils/slotCalendar';
 import {Button} from '../ui/Button';
+import {LeadPanel, PANEL_ACTION} from '../ui/LeadPanel';
 import {AppointmentPanel} from './AppointmentPanel';
-import {LeadPanel, PANEL_ACTION} from './LeadPanel';
 import {VisitPanel} from './VisitPanel';
 
 interface PlanningPanelsProps {

@@ -1,10 +1,8 @@
 import type {Contact, Slot} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {slotKey} from '../../utils/slotCalendar';
 import {FactList} from '../file/FactList';
-import {Badge} from '../ui/Badge';
+import {SlotList} from '../file/SlotList';
 import {Card} from '../ui/Card';
 
 export function SentContact({contact, slots}: {contact: Contact; slots: Slot[]}) {
@@ -13,16 +11,8 @@ export function SentContact({contact, slots}: {contact: Contact; slots: Slot[]})
   const {keyHolder} = contact;
   return (
     <>
-      <Card title={t('owner.slots.title')}>
-        <View className="flex-row flex-wrap gap-2">
-          {slots.map(slot => (
-            <Badge
-              key={slotKey(slot)}
-              tone="success"
-              label={format.facts(format.day(slot.date, 'short'), t(`terms.half.${slot.half}`))}
-            />
-          ))}
-        </View>
+      <Card rows title={t('owner.slots.title')}>
+        <SlotList slots={slots} />
       </Card>
       <Card rows title={t('availability.contact')}>
         <FactList

@@ -8,6 +8,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {nextStepOf} from '../../utils/nextStepOf';
 import {Card} from '../ui/Card';
 import {IconDisc} from '../ui/IconDisc';
@@ -28,6 +29,7 @@ function stagesOf(file: OwnerFile): (Partial<StatusEvent> & {status: SubmittedSt
 export function Timeline({file, now}: {file: OwnerFile; now: number}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const stages = stagesOf(file);
   const next = nextStepOf(file, now);
 
@@ -54,14 +56,19 @@ export function Timeline({file, now}: {file: OwnerFile; now: number}) {
                 {!isLast && <View className="w-0.5 flex-1 bg-line-strong" />}
               </View>
               <View className={`flex-1 gap-0.5 ${isLast ? '' : 'pb-4'}`}>
-                <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+                <View
+                  className={isLargeText ? '' : 'flex-row items-baseline justify-between gap-x-3'}>
                   <Text
                     variant={at ? 'strong' : 'body'}
                     color={at ? undefined : 'muted'}
                     className="shrink">
                     {name}
                   </Text>
-                  {at && <Text variant="caption">{format.recent(at, now)}</Text>}
+                  {at && (
+                    <Text variant="caption" className={isLargeText ? '' : 'max-w-[45%] text-right'}>
+                      {format.recentDay(at, now)}
+                    </Text>
+                  )}
                 </View>
                 {note ? <Text selectable>{note}</Text> : null}
                 {isCurrent && next && <Text variant="caption">{t(`owner.next.${next}`)}</Text>}

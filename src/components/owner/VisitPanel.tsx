@@ -4,8 +4,8 @@ import {useDevice} from '../../hooks/useDevice';
 import {useVisitCalendar} from '../../hooks/useVisitCalendar';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
+import {PANEL_ACTION} from '../ui/LeadPanel';
 import {AppointmentPanel} from './AppointmentPanel';
-import {PANEL_ACTION} from './LeadPanel';
 
 export function VisitPanel({file, visit}: {file: OwnerFile; visit: Appointment}) {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ export function VisitPanel({file, visit}: {file: OwnerFile; visit: Appointment})
         secondAction={
           <Button
             {...PANEL_ACTION}
-            variant="onNavy"
+            variant={visit.ownerAnswer === 'accepted' ? 'accent' : 'onNavy'}
             icon="calendar-plus"
             label={t('owner.calendar.add')}
             onPress={calendar.add}

@@ -6,7 +6,7 @@ import {ScrollView, View} from 'react-native';
 import {PdfIntakeSheets} from '../../components/documents/PdfIntakeSheets';
 import {ExpertFileContact} from '../../components/expert-file/ExpertFileContact';
 import {ExpertFileDocuments} from '../../components/expert-file/ExpertFileDocuments';
-import {ExpertFileHero, HERO_HEIGHT} from '../../components/expert-file/ExpertFileHero';
+import {ExpertFileHero, MIN_HERO_HEIGHT} from '../../components/expert-file/ExpertFileHero';
 import {ExpertFileHistory} from '../../components/expert-file/ExpertFileHistory';
 import {ExpertFileNextMove} from '../../components/expert-file/ExpertFileNextMove';
 import {ExpertFileNotes} from '../../components/expert-file/ExpertFileNotes';
@@ -21,6 +21,7 @@ import {FileFacts} from '../../components/file/FileFacts';
 import {FileRooms} from '../../components/file/FileRooms';
 import {OrientationSummary} from '../../components/orientation/OrientationSummary';
 import {SendingCard} from '../../components/sending/SendingCard';
+import {QueuedTextNotice} from '../../components/thread/QueuedTextNotice';
 import {UnansweredMessage} from '../../components/thread/UnansweredMessage';
 import {Card} from '../../components/ui/Card';
 import {MenuSheet} from '../../components/ui/MenuSheet';
@@ -63,6 +64,7 @@ function OpenFile({file, property, query}: OpenFileProps) {
   const lastMessage = file.messages.at(-1);
 
   const openThread = () => navigation.navigate('Thread', {fileId});
+  const openNotes = () => navigation.navigate('PrivateNotes', {fileId});
   const openBooking = () => navigation.navigate('BookVisit', {fileId});
   const openReport = ({mediaRef}: Report) =>
     navigation.navigate('Pdf', {
@@ -86,7 +88,7 @@ function OpenFile({file, property, query}: OpenFileProps) {
       <ScrollView
         refreshControl={<PullToRefresh {...refresh} />}
         scrollEventThrottle={50}
-        onScroll={event => setPastHero(event.nativeEvent.contentOffset.y > HERO_HEIGHT / 2)}>
+        onScroll={event => setPastHero(event.nativeEvent.contentOffset.y > MIN_HERO_HEIGHT / 2)}>
         <ExpertFileHero file={file} />
         <View className={`${COLUMN} -mt-11 gap-3.5 pb-14`}>
           <ExpertFileSummary file={file} property={property} />
@@ -101,6 +103,8 @@ function OpenFile({file, property, query}: OpenFileProps) {
             isAllowed('writeMessage', 'expert', file.status) && (
               <UnansweredMessage message={lastMessage} onOpen={openThread} />
             )}
+          <QueuedTextNotice fileId={fileId} thread="messages" onOpen={openThread} />
+          <QueuedTextNotice fileId={fileId} thread="notes" onOpen={openNotes} />
           <SendingCard fileId={fileId} />
           {file.report ? (
             <ExpertFileReport
@@ -125,10 +129,7 @@ function OpenFile({file, property, query}: OpenFileProps) {
             actions={actions}
             onOpen={documentId => navigation.navigate('DocumentReview', {fileId, documentId})}
           />
-          <ExpertFileNotes
-            noteCount={file.privateNotes.length}
-            onOpen={() => navigation.navigate('PrivateNotes', {fileId})}
-          />
+          <ExpertFileNotes noteCount={file.privateNotes.length} onOpen={openNotes} />
           <FileFacts file={file} />
           <Card title={t('file.orientation')}>
             <OrientationSummary orientations={file.orientations} position={property} />

@@ -1,4 +1,4 @@
-import {isAllowed} from '@heemfolio/contract';
+import {isAllowed, isVisitUpcoming} from '@heemfolio/contract';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +8,7 @@ import {Button} from '../../components/ui/Button';
 import {Header} from '../../components/ui/Header';
 import {NavyPanel} from '../../components/ui/NavyPanel';
 import {COLUMN, Screen, StickyFooter} from '../../components/ui/Screen';
-import {Text} from '../../components/ui/Text';
+import {FIXED_TEXT_MAX_SCALE, Text} from '../../components/ui/Text';
 import {useDevice} from '../../hooks/useDevice';
 import {useExpertFile} from '../../hooks/useFile';
 import {useFormat} from '../../hooks/useFormat';
@@ -50,7 +50,7 @@ export function ReportPreviewScreen({navigation, route}: ScreenProps<'ReportPrev
         title={t('expert.report.check')}
         onBack={navigation.goBack}
       />
-      <View className={`${COLUMN} pb-3.5`}>
+      <View className={`${COLUMN} pb-3.5 pt-1.5`}>
         <NavyPanel className="gap-0.5 px-[18px] py-3.5">
           <Text variant="overline" color="gold-light">
             {t('expert.report.goesTo')}
@@ -62,6 +62,15 @@ export function ReportPreviewScreen({navigation, route}: ScreenProps<'ReportPrev
             <Text
               variant="caption"
               color="sky">{`${file.property.addressLine}, ${format.town(file.property)}`}</Text>
+          )}
+          {file.appointment && isVisitUpcoming(file.appointment, Date.now()) && (
+            <Text
+              variant="label"
+              color="gold-light"
+              maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
+              className="mt-1.5">
+              {t('expert.report.cancelsVisit', {time: format.dateTime(file.appointment.startsAt)})}
+            </Text>
           )}
         </NavyPanel>
       </View>

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {LeadPanel} from '../../components/owner/LeadPanel';
 import {SendingItems} from '../../components/sending/SendingItems';
 import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Button';
 import {Card} from '../../components/ui/Card';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
 import {Header} from '../../components/ui/Header';
+import {LeadPanel} from '../../components/ui/LeadPanel';
 import {ProgressBar} from '../../components/ui/ProgressBar';
 import {Screen, ScreenScroll} from '../../components/ui/Screen';
 import {useAnnouncement} from '../../hooks/useAnnouncement';

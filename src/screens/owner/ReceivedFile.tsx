@@ -48,7 +48,7 @@ export function ReceivedFile({route, navigation}: ScreenProps<'FileDetail'>) {
           hasThread && (
             <IconButton
               icon="message-text-outline"
-              label={t('owner.thread.title')}
+              label={t('file.messages.title')}
               onPress={openThread}
             />
           )

@@ -36,7 +36,7 @@ export function SentFileScreen({route, navigation}: ScreenProps<'SentFile'>) {
         <FileRooms file={file} />
         <FileFacts file={file} />
         {file.property && file.orientations.length > 0 && (
-          <Card title={t('owner.sent.orientation')}>
+          <Card title={t('file.orientation')}>
             <OrientationSummary orientations={file.orientations} position={file.property} />
           </Card>
         )}

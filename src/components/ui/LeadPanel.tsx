@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {NavyPanel} from '../ui/NavyPanel';
-import {Text} from '../ui/Text';
+import {NavyPanel} from './NavyPanel';
+import {Text} from './Text';
 
 /** For a button among a panel's `actions`: they share a line where they fit. */
 export const PANEL_ACTION = {size: 'small', className: 'max-w-full grow'} as const;
@@ -10,12 +10,14 @@ interface LeadPanelProps {
   overline: string;
   title: string;
   message: string;
+  /** Shown between `message` and `actions`. */
+  status?: ReactNode;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** The one thing that matters now in a file. */
-export function LeadPanel({overline, title, message, actions, children}: LeadPanelProps) {
+export function LeadPanel({overline, title, message, status, actions, children}: LeadPanelProps) {
   return (
     <NavyPanel>
       <Text variant="overline" color="gold-light">
@@ -27,6 +29,7 @@ export function LeadPanel({overline, title, message, actions, children}: LeadPan
         </Text>
         <Text color="sky">{message}</Text>
       </View>
+      {status}
       {actions ? <View className="mt-1.5 flex-row flex-wrap gap-2">{actions}</View> : null}
       {children}
     </NavyPanel>
