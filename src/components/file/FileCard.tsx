@@ -13,7 +13,7 @@ interface FileCardProps {
   title: string;
   subtitle?: string;
   badges: ReactNode;
-  /** Rendered at the end of the overline's row, e.g. the time of the last update. */
+  /** Rendered after the badges, e.g. the time of the last update. */
   aside: string;
   onPress(): void;
   children?: ReactNode;
@@ -44,19 +44,17 @@ export function FileCard({
           />
         )}
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <Text variant="overline" className="shrink">
-              {overline}
-            </Text>
-            <Text variant="caption" className="shrink">
-              {aside}
-            </Text>
-          </View>
+          <Text variant="overline">{overline}</Text>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">{badges}</View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {badges}
+        <Text variant="caption" className="shrink grow text-right">
+          {aside}
+        </Text>
+      </View>
       {children}
     </Touchable>
   );

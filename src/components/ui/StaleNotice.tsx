@@ -3,6 +3,11 @@ import {isUnreachable} from '../../hooks/useErrorText';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Banner} from './Banner';
 
+/** Whether `StaleNotice` renders anything. A list asks first, because even an empty header adds a gap. */
+export function useIsStale({error}: {error: unknown}): boolean {
+  return !useIsOnline() || Boolean(error);
+}
+
 /** Above content that may be out of date, because the phone is offline or a refresh failed. */
 export function StaleNotice({
   query: {error, refetch},

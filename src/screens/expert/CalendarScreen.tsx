@@ -6,9 +6,9 @@ import {EmptyState} from '../../components/ui/EmptyState';
 import {ErrorState} from '../../components/ui/ErrorState';
 import {Header} from '../../components/ui/Header';
 import {PullToRefresh} from '../../components/ui/PullToRefresh';
-import {COLUMN, Screen, listColumn} from '../../components/ui/Screen';
+import {Screen, listColumn} from '../../components/ui/Screen';
 import {Skeleton} from '../../components/ui/Skeleton';
-import {StaleNotice} from '../../components/ui/StaleNotice';
+import {StaleNotice, useIsStale} from '../../components/ui/StaleNotice';
 import {Text} from '../../components/ui/Text';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {useFormat} from '../../hooks/useFormat';
@@ -21,6 +21,7 @@ export function CalendarScreen() {
   const format = useFormat();
   const navigation = useNavigation<RootNavigation>();
   const visits = useVisits();
+  const isStale = useIsStale(visits);
   const refresh = usePullToRefresh(visits.refetch);
   const days = visits.data?.map(visit => luxembourgDay(visit.startsAt)) ?? [];
   const today = luxembourgDay(Date.now());
@@ -45,11 +46,12 @@ export function CalendarScreen() {
   return (
     <Screen>
       <Header title={t('common.tab.calendar')} />
-      <View className={COLUMN}>{visits.data && <StaleNotice query={visits} />}</View>
+
       <FlatList
         refreshControl={<PullToRefresh {...refresh} />}
         data={visits.data}
         contentContainerStyle={listColumn}
+        ListHeaderComponent={visits.data && isStale ? <StaleNotice query={visits} /> : null}
         ListEmptyComponent={renderEmptyList()}
         keyExtractor={visit => visit.fileId}
         renderItem={({item: visit, index}) => (

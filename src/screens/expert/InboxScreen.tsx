@@ -2,7 +2,7 @@ import {LIMITS} from '@heemfolio/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 import {PasskeyOffer} from '../../components/account/PasskeyOffer';
 import {InboxFilters, type InboxFilter} from '../../components/inbox/InboxFilters';
 import {InboxRow} from '../../components/inbox/InboxRow';
@@ -13,7 +13,7 @@ import {IconButton} from '../../components/ui/IconButton';
 import {PullToRefresh} from '../../components/ui/PullToRefresh';
 import {COLUMN, Screen, listColumn} from '../../components/ui/Screen';
 import {Skeleton} from '../../components/ui/Skeleton';
-import {StaleNotice} from '../../components/ui/StaleNotice';
+import {StaleNotice, useIsStale} from '../../components/ui/StaleNotice';
 import {TextButton} from '../../components/ui/TextButton';
 import {TextField} from '../../components/ui/TextField';
 import {useDebounced} from '../../hooks/useDebounced';
@@ -35,7 +35,9 @@ export function InboxScreen() {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const isFiltered = Boolean(q || filter.status || filter.news || filter.scope === 'mine');
   const files = useFileList({...filter, q});
+  const isStale = useIsStale(files);
   const counts = useInboxCounts(filter.scope);
   const refresh = usePullToRefresh(() => Promise.all([files.refetch(), counts.refetch()]));
   const openFile = useCallback(
@@ -54,6 +56,13 @@ export function InboxScreen() {
     }
   }
 
+  function renderListHeader() {
+    if (isStale) {
+      return <StaleNotice query={files} />;
+    }
+    return isOfferDue && !isFiltered ? <PasskeyOffer /> : null;
+  }
+
   function renderEmptyList() {
     if (!files.data) {
       return files.error ? (
@@ -62,7 +71,7 @@ export function InboxScreen() {
         <Skeleton />
       );
     }
-    return q || filter.status || filter.news || filter.scope === 'mine' ? (
+    return isFiltered ? (
       <EmptyState
         icon="magnify"
         tone="neutral"
@@ -120,23 +129,25 @@ export function InboxScreen() {
             />
           ) : null
         }
-        className={COLUMN}
+        className={`${COLUMN} pt-1.5`}
       />
       <InboxFilters
         filter={filter}
         counts={q || filter.news ? undefined : counts.data}
         onChange={setFilter}
       />
-      <View className={COLUMN}>{files.data && <StaleNotice query={files} />}</View>
+
       <FlatList
         // Resets the scroll offset, which would otherwise hide the first rows of a new result.
         key={JSON.stringify([filter, q])}
         refreshControl={<PullToRefresh {...refresh} />}
         data={files.data}
+        scrollEnabled={!files.isPending}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={listColumn}
         renderItem={({item}) => <InboxRow file={item} readerId={user?.id} onOpen={openFile} />}
-        ListHeaderComponent={isOfferDue ? PasskeyOffer : null}
+        ListHeaderComponent={files.data && renderListHeader()}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={renderListFooter()}
         onEndReached={() => !files.isFetchNextPageError && loadMore()}
