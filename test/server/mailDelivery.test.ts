@@ -6,7 +6,7 @@ import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test}
 import {findFreePort} from './support/findFreePort';
 import {sendDueReminders} from '../../server/src/appointments/reminders';
 import {dropUndeliverableMail} from '../../server/src/mail/jobs';
-import {queueMail} from '../../server/src/mail/outbox';
+import {queueMail, queueMails} from '../../server/src/mail/outbox';
 import {fileIn} from './fileFixtures';
 import {startFile} from './pushFixtures';
 import {startSmtpFixture, type SmtpFixture} from './smtpFixture';
@@ -115,6 +115,38 @@ test.each([
   const response = await server.anonymous.send('requestCode', {body: {email}});
 
   expect(response.status).toBe(expectedStatus);
+});
+
+describe('a burst of mail', () => {
+  const MAIL_COUNT = 60;
+
+  async function sendBurst(): Promise<void> {
+    const mail = {userId: owner.user.id, notice: {kind: 'passkey_added'}} as const;
+    await queueMails(server.context.db, server.context, Array(MAIL_COUNT).fill(mail));
+    await server.waitForJobs();
+  }
+
+  test('delivers each mail once', async () => {
+    await sendBurst();
+
+    expect(getDeliveredTitles()).toHaveLength(MAIL_COUNT);
+  });
+
+  test('reuses SMTP connections', async () => {
+    const previousCount = smtp.getConnectionCount();
+
+    await sendBurst();
+
+    expect(smtp.getConnectionCount() - previousCount).toBeLessThan(MAIL_COUNT / 2);
+  });
+});
+
+test('a sign-in code is sent after the SMTP server has closed the pooled connections', async () => {
+  smtp.closeConnections();
+
+  await server.anonymous.call('requestCode', {body: {email: owner.user.email}});
+
+  expect(getDeliveredTitles()).toEqual(['Your sign-in code']);
 });
 
 describe('during an SMTP outage', () => {

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
+import type {AddressInfo, Socket} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
@@ -12,6 +12,7 @@ type SmtpMode = 'available' | 'unavailable' | 'unresponsive';
 export async function startSmtpFixture() {
   const messages: {recipient: string; mail: ParsedMail}[] = [];
   const rejections = new Map<string, string>();
+  const sockets: Socket[] = [];
   let mode: SmtpMode = 'available';
 
   const listener = new SMTPServer({
@@ -34,21 +35,31 @@ export async function startSmtpFixture() {
       callback();
     },
   });
+  listener.server.on('connection', socket => sockets.push(socket));
   // A killed client resets its connection.
   listener.on('error', () => {});
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const url = `smtp://127.0.0.1:${(listener.server.address() as AddressInfo).port}`;
 
+  function closeConnections(): void {
+    sockets.forEach(socket => socket.destroy());
+  }
+
   return {
     url,
+    closeConnections,
     setMode(nextMode: SmtpMode) {
       mode = nextMode;
+      if (mode !== 'available') {
+        closeConnections();
+      }
     },
     rejectRecipient: (email: string, replyText: string) => rejections.set(email, replyText),
     getMails: (email: string) =>
       messages.filter(({recipient}) => recipient === email).map(({mail}) => mail),
     createMailer: (smtpUrl = url) =>
       createSmtpMailer({smtpUrl, mailFrom: TEST_ENVIRONMENT.MAIL_FROM}),
+    getConnectionCount: () => sockets.length,
     waitForConnection: () => once(listener.server, 'connection'),
     close: () => new Promise<void>(resolve => listener.close(resolve)),
   };
