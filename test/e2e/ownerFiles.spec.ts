@@ -1,5 +1,6 @@
 import {fetchExpertFile, getRow, openFile} from './fileSteps';
 import {signInByCode} from './signInSteps';
+import {readUnsentInput} from './storedDrafts';
 import {drawnPdf, expect, newEmail, test, type Phone} from './support';
 import {interceptUploads} from './uploadInterruption';
 
@@ -71,6 +72,39 @@ test('an upload whose acknowledgement is lost in a reload is stored once', async
   const {documents, version} = await fetchExpertFile(expert, file);
   expect(documents.map(({state}) => state)).toEqual(['uploaded', 'uploaded']);
   expect(version).toBe(file.version + 1);
+});
+
+test('an unsaved late scan is resumed after the app is killed', async ({owner, newFile}) => {
+  const file = await newFile({owner: owner.api, status: 'received'});
+  await openFile(owner, file);
+  await owner.button(`Add now: ${CERTIFICATE}`).click();
+  await owner.button(/^Scan with the camera/).click();
+  await expect.poll(async () => (await readUnsentInput(owner, file))?.scan?.pages.length).toBe(2);
+
+  await owner.launch();
+
+  await getRow(owner, file.fileNumber!).click();
+  await owner.button('Save 2 pages').click();
+  await expect(owner.text(`Uploaded and added to your file: ${CERTIFICATE}`)).toBeVisible();
+  await expect(owner.button(`Add now: ${CERTIFICATE}`)).toBeHidden();
+});
+
+test('an unsent message is restored after leaving it and killing the app', async ({
+  owner,
+  newFile,
+}) => {
+  const file = await newFile({owner: owner.api, status: 'received'});
+  await openFile(owner, file);
+  await owner.button('Messages').click();
+  await owner.field('Your message').fill('Unsent text');
+  await owner.button('Back').click();
+  await expect.poll(() => readUnsentInput(owner, file)).toBeDefined();
+
+  await owner.launch();
+
+  await openFile(owner, file);
+  await owner.button('Messages').click();
+  await expect(owner.field('Your message')).toHaveValue('Unsent text');
 });
 
 test('every PDF chosen for a pending document is uploaded', async ({owner, newFile}) => {

@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import type {DraftSections} from '../../src/types/draft.types';
+import type {UnsentInput} from '../../src/types/unsentInput.types';
 import {createSampleDraft} from '../app/sampleDraft';
 import {drawnJpeg, expect, type Phone} from './support';
 import {choose, startWizard} from './wizardSteps';
 
 const THUMBNAIL_WIDTH = 400;
 
-async function findSectionKey({page}: Phone, section: keyof DraftSections) {
+async function findKey({page}: Phone, suffix: string) {
   const keys = await page.evaluate(() => window.phone.storage.keys());
-  return keys.find(key => key.endsWith(`/${section}`)) ?? '';
+  return keys.find(key => key.endsWith(`/${suffix}`)) ?? '';
 }
 
 async function readRecord({page}: Phone, key: string) {
@@ -20,7 +21,15 @@ export async function readStoredSection<Section extends keyof DraftSections>(
   phone: Phone,
   section: Section,
 ): Promise<DraftSections[Section] | undefined> {
-  return (await readRecord(phone, await findSectionKey(phone, section)))?.value[section];
+  return (await readRecord(phone, await findKey(phone, section)))?.value[section];
+}
+
+/** Reads what the phone has stored of the scan and the composers of the submitted `file`. */
+export async function readUnsentInput(
+  phone: Phone,
+  file: {id: string},
+): Promise<UnsentInput | undefined> {
+  return (await readRecord(phone, await findKey(phone, `unsentInputs/${file.id}`)))?.value;
 }
 
 /** Writes `drafts` and their thumbnails to a phone that has no draft, then restarts the app. */
@@ -28,8 +37,8 @@ export async function storeDrafts(phone: Phone, drafts: DraftSections[]): Promis
   // A draft that the app stored itself gives the key prefix and the record version.
   await startWizard(phone);
   await choose(phone, 'Inheritance');
-  await expect.poll(() => findSectionKey(phone, 'situation')).not.toBe('');
-  const templateKey = await findSectionKey(phone, 'situation');
+  await expect.poll(() => findKey(phone, 'situation')).not.toBe('');
+  const templateKey = await findKey(phone, 'situation');
   const {
     version,
     value: {updatedAt},

@@ -94,11 +94,20 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
   await phone.button('Messages').click();
   await phone.field('Your message').fill('Yes, I will bring both keys.');
   await phone.button('Send').click();
-  await visitState('messages', phone.text('both keys').and(phone.page.locator('div')));
+  await visitState('messages', phone.text(file.contact!.name));
+  await phone.set({airplaneMode: true, faults: {sendMessage: {failure: 'too_many_items'}}});
   await phone.field('Your message').fill('One more thing');
+  await phone.button('Send').click();
+  await visitState('messages-queued', phone.text('Queued'));
+  await phone.set({airplaneMode: false});
+  await visitState('messages-refused', phone.button('Discard the text'));
   await phone.button('Back').click();
-  await visitState('messages-discard', phone.dialog('Leave without sending?'));
+  await visitState('file-message-refused', phone.button('Show the messages'));
+  await phone.button('Show the messages').click();
+  await phone.button('Discard the text').click();
+  await visitState('messages-discard', phone.dialog('Discard this text?'));
   await closeDialog(phone, 'Discard the text');
+  await phone.button('Back').click();
 
   const {appointment} = await expert.call('getFile', {params});
   await expert.call('cancelVisit', {
