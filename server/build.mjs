@@ -10,7 +10,11 @@ const {engines} = await readJson('../package.json');
 await rm('dist', {recursive: true, force: true});
 
 await build({
-  entryPoints: {server: 'src/main.ts', admin: 'src/admin/main.ts'},
+  entryPoints: {
+    server: 'src/main.ts',
+    admin: 'src/admin/main.ts',
+    encryptionWorker: 'src/media/encryptionWorker.js',
+  },
   outdir: 'dist/bin',
   bundle: true,
   splitting: true,

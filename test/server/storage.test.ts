@@ -66,6 +66,17 @@ function defineStorageSuite(createStorage: typeof createTemporaryS3Storage) {
     expect(content.equals(Buffer.concat(chunks))).toBe(true);
   });
 
+  it('writes each chunk before reading the next, so that a buffer can be reused', async () => {
+    function* generateFromOneBuffer() {
+      const reusedBuffer = Buffer.alloc(2);
+      for (const letter of 'abc') {
+        yield reusedBuffer.fill(letter);
+      }
+    }
+    await storage.write('reused/a', generateFromOneBuffer());
+    expect(String(await buffer(await storage.read('reused/a')))).toBe('aabbcc');
+  });
+
   it('rejects reading a missing key', async () => {
     await expect(storage.read('missing/a')).rejects.toThrow();
   });

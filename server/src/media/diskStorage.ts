@@ -1,8 +1,11 @@
 import {mkdir, open, readdir, rm, rmdir, unlink, type FileHandle} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import {pipeline} from 'node:stream/promises';
 import {MB} from '@heemfolio/contract';
+import type {Chunks} from './encryption';
 import type {Storage} from './storage';
+
+/** Syncing during an upload leaves less to wait for after its last byte. */
+const SYNC_INTERVAL_BYTES = 4 * MB;
 
 function ignoring(...codes: string[]) {
   return (error: NodeJS.ErrnoException): undefined => {
@@ -21,6 +24,19 @@ async function createWithFolder(path: string): Promise<FileHandle> {
     }
     await mkdir(dirname(path), {recursive: true, mode: 0o700});
   }
+}
+
+async function writeAndSync(handle: FileHandle, content: Chunks): Promise<void> {
+  let unsyncedBytes = 0;
+  for await (const chunk of content) {
+    await handle.appendFile(chunk);
+    unsyncedBytes += chunk.length;
+    if (unsyncedBytes >= SYNC_INTERVAL_BYTES) {
+      await handle.datasync();
+      unsyncedBytes = 0;
+    }
+  }
+  await handle.sync();
 }
 
 /** A directory that was removed concurrently has no entries left to sync. */
@@ -45,7 +61,7 @@ export function createDiskStorage(root: string): Storage {
       const path = join(root, key);
       const handle = await createWithFolder(path);
       try {
-        await pipeline(content, handle.createWriteStream({highWaterMark: MB, flush: true}));
+        await writeAndSync(handle, content).finally(() => handle.close());
         await Promise.all([syncDirectory(dirname(path)), syncDirectory(root)]);
       } catch (error) {
         await remove(key);

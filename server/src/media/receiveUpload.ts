@@ -1,6 +1,7 @@
 import {
   MEDIA_KINDS,
   Refusal,
+  checkUploadContent,
   checkUploadSize,
   checkVersion,
   freeBytesFor,
@@ -16,7 +17,7 @@ import {recordChange, type Effects} from '../files/changeFile';
 import {findFile, lockFile, type FileHead} from '../files/findFile';
 import type {Reader} from '../files/readFile';
 import {measurePhoto, type Dimensions} from './images';
-import {inspect} from './inspect';
+import {inspectContent} from './inspect';
 import {keepObject, removeLooseObjects} from './looseObjects';
 import {findMedium, findSentMedium, insertMedium} from './mediaRows';
 import type {Multipart} from './multipart';
@@ -97,13 +98,15 @@ export async function receiveUpload(context: Context, upload: Upload): Promise<M
   const {freeBytes} = await admit(context.db, before, upload, fields.sha256);
   checkUploadSize(upload.leastBytes, freeBytes);
 
-  const {chunks, findings} = inspect(upload.content, {...fields, ...MEDIA_KINDS[kind], freeBytes});
+  const {chunks, result} = inspectContent(upload.content, freeBytes);
   const object = await storeSealed(context, before, chunks);
-  const {head, sizeBytes, sha256} = findings;
-  const medium = {...object, id: fields.id, kind, targetId, sizeBytes, sha256, isReplaced: false};
+  const {head, sizeBytes} = result;
+  const {sha256} = object;
+  const medium = {...object, id: fields.id, kind, targetId, sizeBytes, isReplaced: false};
 
   let leftOver = [object.ref];
   try {
+    checkUploadContent({head, sha256}, {type: MEDIA_KINDS[kind].type, sha256: fields.sha256});
     const dimensions =
       kind === 'photo'
         ? await measurePhoto(head, () => openSealed(context, before, object))

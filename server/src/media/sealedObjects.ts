@@ -14,14 +14,14 @@ interface SealedObject {
   seal: Buffer;
 }
 
-/** Encrypts and stores `content` as a loose object, for a transaction to keep. */
+/** Hashes, encrypts and stores `content` as a loose object, for a transaction to keep. */
 export async function storeSealed(
   context: Context,
   file: KeyedFile,
   content: Chunks,
-): Promise<SealedObject> {
+): Promise<SealedObject & {sha256: string}> {
   const name = {fileId: file.id, ref: randomUUID()};
-  const {chunks, seal} = encrypt(unwrapKey(context.settings.mediaKey, file.wrappedKey), content);
+  const {chunks, result} = encrypt(unwrapKey(context.settings.mediaKey, file.wrappedKey), content);
   await expectObject(context, name);
   try {
     await context.storage.write(objectKey(name), chunks);
@@ -29,7 +29,7 @@ export async function storeSealed(
     await removeLooseObjects(context, [name.ref]);
     throw error;
   }
-  return {...name, seal: seal()};
+  return {...name, ...result};
 }
 
 /** The decrypted bytes. The storage is not asked until the stream is read. */

@@ -2,7 +2,10 @@ import type {Readable} from 'node:stream';
 
 /** Objects that are written once, under keys of the form `folder/name`. */
 export interface Storage {
-  /** Resolves once the object is durable. If `content` throws, so does this, leaving nothing. */
+  /**
+   * Resolves once the object is durable. If `content` throws, so does this, leaving nothing.
+   * Each chunk is written before the next is read, so `content` may reuse its buffer.
+   */
   write(key: string, content: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<void>;
   /** Rejects when there is no such object. */
   read(key: string): Promise<Readable>;
