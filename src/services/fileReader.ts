@@ -3,7 +3,7 @@ import {queryOptions, type QueryClient} from '@tanstack/react-query';
 import type {Backend} from '../api/backend';
 import type {MediaCache} from './mediaCache';
 import type {OfflineCopies} from './offlineCopies';
-import {queryKeys} from './queryClient';
+import {queryKeys, reloadQueries} from './queryClient';
 
 interface FileReaderParts {
   api: Backend;
@@ -69,14 +69,19 @@ export function createFileReader({
       queries.setQueryData(queryKey, shown(fileId) ?? copy, {updatedAt: 0});
     }
     const before = shown(fileId);
-    try {
-      const answer = await api.call('getFile', {params: {id: fileId}}, {signal});
-      // An action's answer may have overtaken this one.
+
+    /** The response to a write may overtake `response`, on the network or while it is stored. */
+    function selectLatest(response: ValuationFile): ValuationFile {
       const current = shown(fileId);
-      const file =
-        current && current !== before && current.version > answer.version ? current : answer;
-      await keep(file);
-      return file;
+      return current && current !== before && current.version > response.version
+        ? current
+        : response;
+    }
+
+    try {
+      const response = await api.call('getFile', {params: {id: fileId}}, {signal});
+      await keep(selectLatest(response));
+      return selectLatest(response);
     } catch (error) {
       if (error instanceof Refusal && error.code === 'not_found') {
         await forget(fileId);
@@ -106,7 +111,7 @@ export function createFileReader({
 
     /** Reads a file again if it is on screen or stored. Never rejects. */
     async refresh(fileId: string): Promise<void> {
-      await queries.invalidateQueries({queryKey: queryKeys.file(fileId)});
+      await reloadQueries(queries, queryKeys.file(fileId));
       if (copies.fileIds().includes(fileId)) {
         await queries.prefetchQuery(query(fileId));
       }

@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type QueryKey} from '@tanstack/react-query';
 import type {DropCause} from './offlineCopies';
 
 const FRESH_MS = 10_000;
@@ -43,4 +43,20 @@ export function resetMediaQueries(queries: QueryClient, fileId: string, cause: D
   if (cause === 'evicted') {
     void queries.refetchQueries({queryKey, type: 'active'});
   }
+}
+
+/**
+ * For when the server's data under `queryKey` is known to have changed. `invalidateQueries` alone
+ * would accept a response that is already in flight for a first load or for an inactive query.
+ */
+export async function reloadQueries(queries: QueryClient, queryKey: QueryKey): Promise<void> {
+  const inFlight = queries.getQueryCache().findAll({queryKey, fetchStatus: 'fetching'});
+  const restarts = inFlight.map(query => {
+    void query.cancel({silent: true});
+    return query.fetch();
+  });
+  await Promise.allSettled([
+    ...restarts,
+    queries.invalidateQueries({queryKey}, {cancelRefetch: false}),
+  ]);
 }
