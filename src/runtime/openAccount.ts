@@ -75,7 +75,7 @@ export async function openAccount({
   const media = createMediaCache({api, files, copies});
   const reader = createFileReader({api, queries, copies, media, onChange, onError});
   const keeper = createOfflineKeeper({queries, reader, copies, media, clock});
-  const lists = createFileLists({...keeper, api, queries, records: cache.records, onError});
+  const lists = createFileLists({...keeper, api, queries, records: cache.records, clock, onError});
   const queue = createQueue({
     api,
     backend,

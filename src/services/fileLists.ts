@@ -11,8 +11,10 @@ import {
 import {infiniteQueryOptions, queryOptions, type QueryClient} from '@tanstack/react-query';
 import {z} from 'zod';
 import type {Backend} from '../api/backend';
+import type {Clock} from '../utils/clock';
 import {toOwnerSummary} from '../utils/toOwnerSummary';
-import {queryKeys} from './queryClient';
+import {MAX_COPY_AGE_MS} from './offlineCopies';
+import {queryKeys, reloadQueries} from './queryClient';
 import type {Records} from './records';
 
 export type FileFilter = Omit<CallInput<'listFiles'>['query'], 'cursor'>;
@@ -21,6 +23,7 @@ interface FileListsParts {
   api: Backend;
   queries: QueryClient;
   records: Records;
+  clock: Clock;
   onOwnerFiles(files: FileSummary[]): void;
   onInboxPage(files: FileSummary[]): void;
   onVisits(visits: Visit[]): void;
@@ -30,6 +33,7 @@ interface FileListsParts {
 type Key = readonly string[];
 type Page<Item> = {items: Item[]; nextCursor: string | null};
 
+const storedListSchema = z.object({storedAt: z.number()});
 const summariesSchema = z.array(fileSummarySchema);
 const firstPageSchema = z.object({
   pages: z.array(CALLS.listFiles.answer),
@@ -49,17 +53,30 @@ export function createFileLists({
   api,
   queries,
   records,
+  clock,
   onOwnerFiles,
   onInboxPage,
   onVisits,
   onError,
 }: FileListsParts) {
-  const store = (key: Key, answer: unknown) => records.write(key.join('/'), answer).catch(onError);
+  const store = (key: Key, answer: unknown) =>
+    records.write(key.join('/'), {answer, storedAt: clock.now()}).catch(onError);
 
   async function showStored(key: Key, schema: z.ZodType): Promise<void> {
     if (queries.getQueryData(key) === undefined) {
-      const stored = await records.read(key.join('/'), schema);
-      queries.setQueryData(key, queries.getQueryData(key) ?? stored, {updatedAt: 0});
+      const stored = await records.read(key.join('/'), storedListSchema.extend({answer: schema}));
+      queries.setQueryData(key, queries.getQueryData(key) ?? stored?.answer, {updatedAt: 0});
+    }
+  }
+
+  /** An inbox filter that is never opened again would keep the rows of erased files for good. */
+  async function removeOutdatedLists(): Promise<void> {
+    const listRecords = records.within(queryKeys.lists[0]);
+    for (const key of await listRecords.keys()) {
+      const storedAt = (await listRecords.read(key, storedListSchema))?.storedAt ?? 0;
+      if (clock.now() - storedAt > MAX_COPY_AGE_MS) {
+        await listRecords.remove(key);
+      }
     }
   }
 
@@ -104,7 +121,10 @@ export function createFileLists({
       [...queryKeys.lists, 'visits'],
       z.array(visitSchema),
       signal => everyPage(cursor => api.call('listVisits', {query: {cursor}}, {signal})),
-      onVisits,
+      visits => {
+        onVisits(visits);
+        removeOutdatedLists().catch(onError);
+      },
     ),
 
     proposals: storedQuery([...queryKeys.lists, 'proposals'], z.array(visitSchema), signal =>
@@ -166,6 +186,6 @@ export function createFileLists({
       }
     },
 
-    refresh: () => queries.invalidateQueries({queryKey: queryKeys.lists}),
+    refresh: () => reloadQueries(queries, queryKeys.lists),
   };
 }

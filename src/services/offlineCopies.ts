@@ -13,6 +13,9 @@ import type {Shelf} from './shelf';
 /** The largest file fits, with its thumbnails and its report. */
 export const MOST_CACHED_BYTES = LIMITS.fileBytes + 100 * MB;
 
+/** After this long, a deletion may have been requested and carried out unnoticed. */
+export const MAX_COPY_AGE_MS = RETENTION.deletionGraceDays * DAY_MS;
+
 const INDEX_KEY = 'index';
 const FILE_KEY = 'file';
 
@@ -75,9 +78,7 @@ export async function openOfflineCopies({
     fileIds: () => [...entries.keys()],
     dueForErasure: () =>
       idsWhere(({eraseAt}) => eraseAt !== null && Date.parse(eraseAt) <= clock.now()),
-    /** Unused for so long that a deletion may have been requested and carried out meanwhile. */
-    longUnused: () =>
-      idsWhere(({usedAt}) => clock.now() - usedAt > RETENTION.deletionGraceDays * DAY_MS),
+    longUnused: () => idsWhere(({usedAt}) => clock.now() - usedAt > MAX_COPY_AGE_MS),
 
     async save(file: ValuationFile): Promise<void> {
       const entry = touch(file.id);

@@ -1,4 +1,10 @@
-import {DAY_MS, type FileSummary, type ValuationFile, type Visit} from '@heemfolio/contract';
+import {
+  DAY_MS,
+  Refusal,
+  type FileSummary,
+  type ValuationFile,
+  type Visit,
+} from '@heemfolio/contract';
 import type {QueryClient} from '@tanstack/react-query';
 import type {RemoteMedia} from '../types/media.types';
 import type {Clock} from '../utils/clock';
@@ -36,6 +42,13 @@ function visitMediaOf({
   );
 }
 
+/** A refusal concerns one medium, while a network or disk error would recur for all the others. */
+function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) {
+    throw error;
+  }
+}
+
 /** Follows the lists: fetches ahead what must be readable offline, and drops what the server no longer shows. */
 export function createOfflineKeeper({queries, reader, copies, media, clock}: OfflineKeeperParts) {
   const inTurn = takeTurns();
@@ -70,7 +83,7 @@ export function createOfflineKeeper({queries, reader, copies, media, clock}: Off
       .flatMap(visitMediaOf)) {
       if (medium.sizeBytes <= spareBytes) {
         spareBytes -= medium.sizeBytes;
-        await media.pathOf(medium);
+        await media.pathOf(medium).catch(ignoreRefusal);
       }
     }
   }

@@ -100,6 +100,14 @@ describe('offline', () => {
   });
 });
 
+test('one refused thumbnail does not stop the prefetch for an upcoming visit', async () => {
+  app.network.chooseFault = ({input}) =>
+    input.params?.mediaRef === thumbnails[0]!.mediaRef ? new Refusal('internal') : undefined;
+  await app.signIn(EXPERT_EMAIL);
+  await wakeInBackground();
+  expect(await app.findOnDisk(`${document.mediaRef}.pdf`)).toHaveLength(1);
+});
+
 describe('media downloads', () => {
   const listDownloadedRefs = () =>
     app.network.listRequests('downloadMedia').map(({input}) => input.params.mediaRef);
@@ -214,6 +222,19 @@ describe('erasure', () => {
     await app.waitFor(app.runtime.resume());
     expect(await app.findOnDisk(fileId)).toEqual([]);
     expect(await openFile()).toBeUndefined();
+  });
+
+  test('an inbox filter that is no longer opened does not keep a withdrawn file’s address', async () => {
+    const {property} = await getServerFile(app, fileId);
+    await app.signIn(EXPERT_EMAIL);
+    const {queries, lists} = app.account;
+    await app.waitFor(queries.prefetchInfiniteQuery(lists.inbox({scope: 'mine'})));
+    app.setOnline(false);
+    await requestDeletion();
+    await app.clock.advanceBy(5 * DAY_MS);
+    app.setOnline(true);
+    await wakeInBackground();
+    expect(await app.findOnDisk(property!.addressLine)).toEqual([]);
   });
 
   test('an expert’s copies are deleted after a deletion request', async () => {
