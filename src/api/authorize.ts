@@ -39,16 +39,17 @@ export function authorize({
   let tokens = session;
   let renewal: Promise<void> | undefined;
   let serverAheadMs = 0;
+  let hasEnded = false;
 
   function checkStanding(): void {
-    if (revocation.signal.aborted) {
+    if (hasEnded || revocation.signal.aborted) {
       throw new Refusal('session_ended');
     }
   }
 
   function endIfRefused(error: unknown): never {
-    if (refusesToken(error) && !revocation.signal.aborted) {
-      revocation.abort();
+    if (refusesToken(error) && !hasEnded && !revocation.signal.aborted) {
+      hasEnded = true;
       onEnded();
     }
     throw error;
@@ -95,7 +96,10 @@ export function authorize({
       checkStanding();
       return send({accessToken: await successorOf(accessToken)}).catch(endIfRefused);
     });
-    checkStanding();
+    // `hasEnded` alone drops no response: this call may be the one that ended the session.
+    if (revocation.signal.aborted) {
+      throw new Refusal('session_ended');
+    }
     return answer;
   });
 

@@ -1,18 +1,17 @@
 import type {CallInput} from '@heemfolio/contract';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {saveAccountArchive} from '../services/accountArchive';
 import {showToast} from '../utils/showToast';
 import {useDevice} from './useDevice';
 import {useErrorToast} from './useErrorToast';
 import {useAccount} from './useRuntime';
 import {useSession} from './useSession';
 
-const ARCHIVE = {name: 'heemfolio.zip', mimeType: 'application/zip'};
-
 /** Each action says in a toast how it ended. */
 export function useAccountActions() {
   const {t} = useTranslation();
-  const {api, cache} = useAccount();
+  const {api, cache, lists, queries} = useAccount();
   const {files, filePicker} = useDevice();
   const session = useSession();
   const onError = useErrorToast();
@@ -28,14 +27,16 @@ export function useAccountActions() {
   const saveArchive = useMutation({
     onError,
     async mutationFn() {
-      const path = `${cache.folder}/${ARCHIVE.name}`;
-      await files.write(path, await api.download('exportAccount', {}));
-      const outcome = await filePicker
-        .saveCopy({path, ...ARCHIVE})
-        .finally(() => files.remove(path));
+      const ownFiles =
+        session.user?.role === 'owner' ? await queries.fetchQuery(lists.ownerFiles) : [];
+      const outcome = await saveAccountArchive(
+        {api, files, filePicker, directory: cache.folder},
+        ownFiles.map(({id}) => id),
+      );
       if (outcome === 'saved') {
         showToast('success', t('account.download.saved'));
       }
+      return outcome;
     },
   });
 
@@ -56,8 +57,7 @@ export function useAccountActions() {
     onError,
     async mutationFn() {
       const farewell = t('account.delete.done');
-      await api.call('deleteAccount', {});
-      await session.forgetAccount();
+      await session.deleteAccount();
       showToast('success', farewell);
     },
   });

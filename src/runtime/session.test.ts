@@ -140,9 +140,28 @@ describe('two accounts on one phone', () => {
     await createReceivedFile(app);
     await createDraft(app);
     const firstAccountData = await app.findOnDisk(firstFileId);
-    await app.waitFor(app.runtime.session.forgetAccount());
+    await app.waitFor(app.runtime.session.deleteAccount());
     expect(await app.findOnDisk(userId)).toEqual([]);
     expect(await app.findOnDisk(firstFileId)).toEqual(firstAccountData);
+  });
+});
+
+describe('account deletion', () => {
+  const deleteAccount = () => app.waitFor(app.runtime.session.deleteAccount());
+
+  test('erases the drafts when another request’s 401 overtakes its response', async () => {
+    const {id} = await createDraft(app);
+    app.network.getLatencyMs = ({name, sentAt}) =>
+      name === 'deleteAccount' && app.clock.now() > sentAt ? 20_000 : 50;
+    await deleteAccount();
+    expect(await app.findOnDisk(id)).toEqual([]);
+  });
+
+  test('keeps the drafts when the server cannot be reached', async () => {
+    const {id} = await createDraft(app);
+    app.setOnline(false);
+    await expect(deleteAccount()).rejects.toThrow('unreachable');
+    expect(app.account.drafts.read(id)).toBeDefined();
   });
 });
 

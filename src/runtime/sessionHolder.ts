@@ -1,4 +1,4 @@
-import type {Session, User} from '@heemfolio/contract';
+import {Refusal, type Session, type User} from '@heemfolio/contract';
 import {createStore} from 'zustand/vanilla';
 import {authorize} from '../api/authorize';
 import type {Backend} from '../api/backend';
@@ -132,15 +132,20 @@ export function createSessionHolder({records, ...parts}: SessionParts) {
       }
     },
 
-    /** After the server deleted the account: its drafts, queue and calendar events go too. */
-    forgetAccount: () =>
+    /**
+     * Deletes the account on the server, then its drafts, queue and calendar events. Other requests
+     * get a 401 before this response arrives; holding the turn keeps that expiry from running first.
+     */
+    deleteAccount: () =>
       inTurn(async () => {
-        const {user, account} = store.getState();
-        await leave({hasExpired: false});
-        if (user && account) {
-          await account.calendar.removeAll().catch(onError);
-          await ownShelves.within(user.id).clear();
+        const {account} = store.getState();
+        if (!account) {
+          throw new Refusal('session_ended');
         }
+        await account.api.call('deleteAccount', {});
+        await leave({hasExpired: false});
+        await account.calendar.removeAll().catch(onError);
+        await account.own.clear();
       }),
 
     /** Ends all work and stays signed in. */

@@ -57,6 +57,6 @@ test('the event is removed after a deletion request', async () => {
 });
 
 test('the event is removed with the account', async () => {
-  await app.waitFor(app.runtime.session.forgetAccount());
+  await app.waitFor(app.runtime.session.deleteAccount());
   expect(listEvents()).toEqual([]);
 });

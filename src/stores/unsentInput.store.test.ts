@@ -92,7 +92,7 @@ describe('input is erased', () => {
   });
 
   test('with the account', async () => {
-    await app.waitFor(app.runtime.session.forgetAccount());
+    await app.waitFor(app.runtime.session.deleteAccount());
     expect(await findInputOnDisk()).toEqual([]);
   });
 });
