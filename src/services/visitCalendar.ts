@@ -1,9 +1,10 @@
-import {MINUTE_MS, type Appointment, type ValuationFile} from '@heemfolio/contract';
+import type {Appointment, ValuationFile} from '@heemfolio/contract';
 import type {TFunction} from 'i18next';
 import {z} from 'zod';
 import type {Calendar, CalendarOutcome} from '../device/calendar';
 import {createFormat} from '../i18n/format';
 import {takeTurns} from '../utils/takeTurns';
+import {visitEnd} from '../utils/visitTimes';
 import type {Records} from './records';
 
 const entrySchema = z.object({eventId: z.string(), startsAt: z.string(), durationMin: z.number()});
@@ -24,7 +25,7 @@ export function createVisitCalendar(calendar: Calendar, records: Records, t: TFu
         location: property ? `${property.addressLine}, ${createFormat(t).town(property)}` : '',
         notes: file.fileNumber ?? '',
         startsAt: new Date(startsAt),
-        endsAt: new Date(Date.parse(startsAt) + durationMin * MINUTE_MS),
+        endsAt: new Date(visitEnd({startsAt, durationMin})),
       },
       eventId,
     );

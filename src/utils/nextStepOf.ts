@@ -1,10 +1,11 @@
-import {MINUTE_MS, type Appointment, type OwnerFile} from '@heemfolio/contract';
+import type {Appointment, OwnerFile} from '@heemfolio/contract';
+import {visitEnd} from './visitTimes';
 
 export type NextStep =
   'review' | 'appointment' | 'answer' | 'visit' | 'report' | 'questions' | 'nothing';
 
-export function isVisitOver({startsAt, durationMin}: Appointment, now: number): boolean {
-  return Date.parse(startsAt) + durationMin * MINUTE_MS < now;
+export function isVisitOver(visit: Appointment, now: number): boolean {
+  return visitEnd(visit) < now;
 }
 
 /** What the owner is waiting for; nothing follows a deletion request. */
