@@ -14,6 +14,8 @@ let owner: SignedIn;
 
 beforeAll(async () => {
   server = await startTestServer();
+  // Before the years whose numbering is tested, whatever the current date.
+  server.clock.set('2030-06-01T12:00:00Z');
 });
 afterAll(() => server.close());
 beforeEach(async () => {
