@@ -2,10 +2,11 @@ import type {Role} from '@heemfolio/contract';
 import {formatPushText, type Notice} from '../../server/src/texts/notice';
 import {now, type Handlers, type Memory, type StoredFile} from './memory';
 
-/** Mails and pushes to the owner, or to the file's expert (all of them while it has none). */
+/** Mails and pushes to the owner, or to the file's expert (to all if it has none or is withdrawn). */
 export function tell(memory: Memory, file: StoredFile, audience: Role, notice: Notice): void {
   const {id: fileId, fileNumber, ownerId} = file.view;
-  const concernedId = audience === 'owner' ? ownerId : file.assigneeId;
+  const expertId = notice.kind === 'file_withdrawn' ? null : file.assigneeId;
+  const concernedId = audience === 'owner' ? ownerId : expertId;
   for (const user of memory.users.values()) {
     if (user.role === audience && (concernedId ?? user.id) === user.id) {
       const {title, body: text} = formatPushText(notice, fileNumber, user.language);

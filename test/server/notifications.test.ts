@@ -106,8 +106,11 @@ describe("over a file's whole lifecycle", () => {
     ]);
   });
 
-  test('other experts are notified only of the new file', () => {
-    expect(pushes.get(colleague)).toMatchObject([{kind: 'new_file', fileId: file.id}]);
+  test('other experts are notified only of the new file and of its deletion', () => {
+    expect(pushes.get(colleague)).toMatchObject([
+      {kind: 'new_file', fileId: file.id},
+      {kind: 'file_withdrawn', fileId: file.id},
+    ]);
   });
 
   test('each push has exactly one matching mail', () => {
@@ -208,7 +211,7 @@ describe('after a colleague takes the file over, the visiting expert is notified
   test('when the owner requests deletion', async () => {
     await owner.call('requestDeletion', {params: file});
 
-    expect(await drainExpertKinds()).toEqual(['visit_removed']);
+    expect(await drainExpertKinds()).toEqual(['file_withdrawn']);
   });
 });
 

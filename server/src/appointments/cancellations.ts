@@ -2,30 +2,24 @@ import {eq} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
 import type {FileHead} from '../files/findFile';
-import {files} from '../files/tables';
 import {announce} from '../notifications/announce';
 import {notifyDisplacedExpert} from './notifyDisplacedExpert';
 import {appointments} from './tables';
 import {calendarEvent, findUpcomingVisit, isVisit} from './visits';
 
-/** Deletes the file's visit and proposal, and announces the cancellation of an upcoming visit. */
+/** Deletes the file's visit and proposal, and notifies the owner if the visit was upcoming. */
 export async function cancelAllVisits(
   tx: Transaction,
   context: Context,
-  fileId: string,
+  file: FileHead,
 ): Promise<void> {
   const deletedRows = await tx
     .delete(appointments)
-    .where(eq(appointments.fileId, fileId))
+    .where(eq(appointments.fileId, file.id))
     .returning();
   const upcomingVisit = findUpcomingVisit(deletedRows, context.clock.now());
-  const [file] = await tx
-    .select({id: files.id, version: files.version, assigneeId: files.assigneeId})
-    .from(files)
-    .where(eq(files.id, fileId));
-  if (upcomingVisit && file) {
+  if (upcomingVisit) {
     await announce(tx, context, calendarEvent('visit_cancelled', file, upcomingVisit));
-    await notifyDisplacedExpert(tx, context, deletedRows, file.assigneeId);
   }
 }
 

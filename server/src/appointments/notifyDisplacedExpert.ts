@@ -12,7 +12,7 @@ export async function notifyDisplacedExpert(
   tx: Transaction,
   context: Context,
   deletedRows: AppointmentRow[],
-  informedExpertId: string | null,
+  informedExpertId: string,
 ): Promise<void> {
   const visit = findUpcomingVisit(deletedRows, context.clock.now());
   if (visit && visit.expertId !== informedExpertId) {

@@ -19,7 +19,7 @@ async function withdraw(
   requestedAt: Date,
 ): Promise<Partial<FileRow>> {
   const {id, fileNumber} = file;
-  await cancelAllVisits(tx, context, id);
+  await cancelAllVisits(tx, context, file);
   const [dates] = await tx.select({purgeAt: files.purgeAt}).from(files).where(eq(files.id, id));
   return {
     eraseAt: eraseDateAfterRequest(requestedAt, dates?.purgeAt ?? null),

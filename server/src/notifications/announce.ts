@@ -13,6 +13,8 @@ import {sendPushes, type Push} from './push';
 interface Audiences {
   owner?: NoticeKind;
   experts?: NoticeKind;
+  /** Every expert, even when the file has an assignee. */
+  allExperts?: NoticeKind;
   /** Only the expert identified by the event's `visitorId`. */
   visitor?: NoticeKind;
 }
@@ -24,7 +26,8 @@ const EVENTS = {
   report_ready: {owner: 'report_ready'},
   report_replaced: {owner: 'report_replaced'},
   closed: {owner: 'closed'},
-  deletion_requested: {owner: 'deletion_requested', experts: 'file_withdrawn'},
+  // Any expert may have downloaded a copy.
+  deletion_requested: {owner: 'deletion_requested', allExperts: 'file_withdrawn'},
   erasure_warning: {owner: 'erasure_warning'},
   document_requested: {owner: 'document_requested'},
   document_rejected: {owner: 'document_rejected'},
@@ -83,6 +86,9 @@ async function buildNotices(
     }
     if (!isSubmitted) {
       return undefined;
+    }
+    if (audiences.allExperts) {
+      return audiences.allExperts;
     }
     if (userId === visitorId) {
       return audiences.visitor ?? audiences.experts;
