@@ -1,6 +1,7 @@
 import {
   MINUTE_MS,
   Refusal,
+  isVisitUpcoming,
   luxembourgDay,
   refuseFaults,
   visitFaults,
@@ -92,7 +93,7 @@ export function visitHandlers(memory: Memory) {
           file.view.proposal = isProposal ? null : file.view.proposal;
           return {news: 'answer', expert: {kind: 'other_time_asked', visit}};
         }
-        if (visit.startsAt <= now()) {
+        if (!isVisitUpcoming(visit, now())) {
           throw new Refusal('appointment_changed');
         }
         const owner = isProposal ? confirm(file, visit) : undefined;

@@ -1,4 +1,4 @@
-import {Refusal} from '@heemfolio/contract';
+import {Refusal, isVisitUpcoming} from '@heemfolio/contract';
 import {and, eq} from 'drizzle-orm';
 import type {Context} from '../context';
 import type {Transaction} from '../database/connect';
@@ -63,7 +63,7 @@ export function answerVisit(
     const visit = await standingVisit(tx, fileId, body.appointmentId);
     if (body.answer === 'other_time') {
       await replaceSlots(tx, fileId, body.slots, now);
-    } else if (visit.startsAt <= now) {
+    } else if (!isVisitUpcoming(visit, now)) {
       throw new Refusal('appointment_changed');
     }
 

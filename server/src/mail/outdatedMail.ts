@@ -1,3 +1,4 @@
+import {isVisitUpcoming} from '@heemfolio/contract';
 import {and, eq, inArray, lt, sql} from 'drizzle-orm';
 import type {Queryable} from '../database/connect';
 import type {NoticeKind} from '../texts/notice';
@@ -40,5 +41,5 @@ export async function deleteSupersededMails(db: Queryable, sentMail: QueuedMail)
 }
 
 export function isExpiredReminder({notice: {kind, visit}}: QueuedMail, now: Date): boolean {
-  return kind === 'visit_reminder' && visit !== undefined && new Date(visit.startsAt) <= now;
+  return kind === 'visit_reminder' && visit !== undefined && !isVisitUpcoming(visit, now);
 }
