@@ -58,7 +58,7 @@ export async function openAccount({
     openOfflineCopies({
       shelf: cache.within('files'),
       clock,
-      onDrop: (fileId, cause) => resetMediaQueries(queries, fileId, cause),
+      onDrop: fileId => resetMediaQueries(queries, fileId),
     }),
     openPush({
       api,

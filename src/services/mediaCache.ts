@@ -1,3 +1,4 @@
+import {Refusal} from '@heemfolio/contract';
 import {queryOptions, skipToken} from '@tanstack/react-query';
 import {Unreachable, type Backend} from '../api/backend';
 import type {LocalFiles} from '../device/localFiles';
@@ -91,6 +92,9 @@ export function createMediaCache({api, files, copies}: MediaCacheParts) {
     try {
       if (signal?.aborted) {
         throw new Unreachable();
+      }
+      if (copies.isErased(source.fileId)) {
+        throw new Refusal('not_found');
       }
       if (!(await isStored())) {
         await downloadOnce(source, path);

@@ -27,15 +27,15 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
-/** An `evicted` file can be downloaded again; the server refuses an `erased` one. */
-export type DropCause = 'erased' | 'evicted';
+/** Only the media of an `evicted` file can be downloaded again. */
+type DropCause = 'erased' | 'evicted';
 
 interface OfflineCopiesParts {
   shelf: Shelf;
   clock: Clock;
   maxBytes?: number;
   /** Called once the media of `fileId` has been deleted. */
-  onDrop(fileId: string, cause: DropCause): void;
+  onDrop(fileId: string): void;
 }
 
 /** Keeps account of what the phone holds of each submitted file, so that none of it overstays. */
@@ -48,6 +48,7 @@ export async function openOfflineCopies({
   const entries = new Map(
     await shelf.records.read(INDEX_KEY, z.array(z.tuple([z.string(), entrySchema]))),
   );
+  const erasedIds = new Set<string>();
   const saveIndex = () => shelf.records.write(INDEX_KEY, [...entries]);
 
   function touch(fileId: string): Entry {
@@ -59,8 +60,11 @@ export async function openOfflineCopies({
 
   async function drop(fileId: string, cause: DropCause): Promise<void> {
     if (entries.delete(fileId)) {
+      if (cause === 'erased') {
+        erasedIds.add(fileId);
+      }
       await shelf.within(fileId).clear();
-      onDrop(fileId, cause);
+      onDrop(fileId);
       await saveIndex();
     }
   }
@@ -71,6 +75,7 @@ export async function openOfflineCopies({
   return {
     drop,
     touch,
+    isErased: (fileId: string) => erasedIds.has(fileId),
     folderOf: (fileId: string) => shelf.within(fileId).folder,
     read: (fileId: string) => shelf.within(fileId).records.read(FILE_KEY, valuationFileSchema),
     /** The last update of the stored file; null when none is stored. */
@@ -81,6 +86,7 @@ export async function openOfflineCopies({
     longUnused: () => idsWhere(({usedAt}) => clock.now() - usedAt > MAX_COPY_AGE_MS),
 
     async save(file: ValuationFile): Promise<void> {
+      erasedIds.delete(file.id);
       const entry = touch(file.id);
       entry.eraseAt = file.eraseAt;
       await Promise.all([saveIndex(), shelf.within(file.id).records.write(FILE_KEY, file)]);

@@ -205,6 +205,13 @@ describe('erasure', () => {
     expect(await app.findOnDisk(`/files/${fileId}`)).toEqual([]);
   });
 
+  test('the media of an erased file is refused without a request', async () => {
+    app.network.injectFault('getFile', new Refusal('not_found'), Infinity);
+    await openFile();
+    await expect(openMedia(document)).rejects.toThrow('not_found');
+    expect(app.network.listRequests('downloadMedia')).toEqual([]);
+  });
+
   test('a file that the server no longer lists leaves no trace', async () => {
     await app.clock.advanceBy(MINUTE_MS);
     await openMedia(document);

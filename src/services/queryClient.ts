@@ -1,5 +1,4 @@
 import {QueryClient, type QueryKey} from '@tanstack/react-query';
-import type {DropCause} from './offlineCopies';
 
 const FRESH_MS = 10_000;
 
@@ -35,14 +34,8 @@ export function refreshQueries(queries: QueryClient): Promise<void> {
 }
 
 /** A media query holds a local path, so its result must not outlive the cached media of `fileId`. */
-export function resetMediaQueries(queries: QueryClient, fileId: string, cause: DropCause): void {
-  const queryKey = [...queryKeys.media, {fileId}];
-  for (const query of queries.getQueryCache().findAll({queryKey})) {
-    query.reset();
-  }
-  if (cause === 'evicted') {
-    void queries.refetchQueries({queryKey, type: 'active'});
-  }
+export function resetMediaQueries(queries: QueryClient, fileId: string): void {
+  void queries.resetQueries({queryKey: [...queryKeys.media, {fileId}]});
 }
 
 /**
