@@ -5,12 +5,15 @@ import {Button} from '../../components/ui/Button';
 import {Header} from '../../components/ui/Header';
 import {Screen, StickyFooter} from '../../components/ui/Screen';
 import {useDevice} from '../../hooks/useDevice';
+import {useFile} from '../../hooks/useFile';
 import {useMediaFile} from '../../hooks/useMediaFile';
 import type {ScreenProps} from '../../navigation/types';
+import type {RemoteMedia} from '../../types/media.types';
 import {showToast} from '../../utils/showToast';
 
-export function PdfScreen({navigation, route}: ScreenProps<'Pdf'>) {
-  const {title, source, saveAs} = route.params;
+type ViewerProps = ScreenProps<'Pdf'>['route']['params'] & {onBack(): void};
+
+function PdfViewer({title, source, saveAs, onBack}: ViewerProps) {
   const {t} = useTranslation();
   const {filePicker} = useDevice();
   const pdf = useMediaFile(source).data;
@@ -27,7 +30,7 @@ export function PdfScreen({navigation, route}: ScreenProps<'Pdf'>) {
 
   return (
     <Screen>
-      <Header title={title} onBack={navigation.goBack} />
+      <Header title={title} onBack={onBack} />
       <PdfPages source={source} />
       {saveAs && pdf && (
         <StickyFooter>
@@ -40,5 +43,21 @@ export function PdfScreen({navigation, route}: ScreenProps<'Pdf'>) {
         </StickyFooter>
       )}
     </Screen>
+  );
+}
+
+/** Follows a replacement at once, since the replaced report may be someone else's. */
+function ReportViewer({source, ...props}: ViewerProps & {source: RemoteMedia}) {
+  const mediaRef = useFile(source.fileId).data?.report?.mediaRef ?? source.mediaRef;
+  return <PdfViewer {...props} source={{...source, mediaRef}} />;
+}
+
+export function PdfScreen({navigation, route}: ScreenProps<'Pdf'>) {
+  const {source} = route.params;
+  const props = {...route.params, onBack: navigation.goBack};
+  return source.kind === 'report' ? (
+    <ReportViewer {...props} source={source} />
+  ) : (
+    <PdfViewer {...props} />
   );
 }
