@@ -6,7 +6,7 @@ import {createRoot} from 'react-dom/client';
 import {storeSession} from '../../src/services/storedSession';
 import {withFaults} from '../faults';
 import {createAppControls, type AppControls} from './appControls';
-import {files, listStoredFiles, secrets, storage} from './device/disk';
+import {files, hasPendingWrites, listStoredFiles, secrets, storage} from './device/disk';
 import {tapNotification, wakeApp} from './device/system';
 import {Preview, type PreviewProps} from './Preview';
 import {simulator} from './simulator';
@@ -17,6 +17,7 @@ const deviceControls = {
   tapNotification,
   wakeApp,
   files,
+  hasPendingWrites,
   listStoredFiles,
   storage,
   secrets,

@@ -1,10 +1,10 @@
-import {DAY_MS, luxembourgInstant} from '@heemfolio/contract';
+import {DAY_MS, luxembourgInstant, type OwnerFile} from '@heemfolio/contract';
 import {getDialogButton, getRow, openFile, waitForNotification} from './fileSteps';
-import {expect, test, weekdayAhead} from './support';
+import {expect, test} from './support';
 
-/** A time on the morning that the sample file offers first. */
-function getFirstSlotTime(time: string) {
-  return luxembourgInstant(weekdayAhead(3), time);
+/** `time` on the morning that `file` offers first. */
+function getFirstSlotTime(file: OwnerFile, time: string) {
+  return luxembourgInstant(file.slots[0]!.date, time);
 }
 
 test('Acceptance 9: appointment', async ({owner, expert, newFile, mail}) => {
@@ -24,8 +24,8 @@ test('Acceptance 9: appointment', async ({owner, expert, newFile, mail}) => {
     .poll(async () => (await owner.state()).calendarEvents)
     .toMatchObject([
       {
-        startsAt: getFirstSlotTime('10:00').toISOString(),
-        endsAt: getFirstSlotTime('11:00').toISOString(),
+        startsAt: getFirstSlotTime(file, '10:00').toISOString(),
+        endsAt: getFirstSlotTime(file, '11:00').toISOString(),
       },
     ]);
   const {text} = await mail.waitFor(owner.api.email, /Appointment confirmed/);
@@ -49,7 +49,7 @@ test('moving a visit updates the calendar event', async ({owner, expert, newFile
 
   await expect
     .poll(async () => (await owner.state()).calendarEvents)
-    .toMatchObject([{startsAt: getFirstSlotTime('11:00').toISOString()}]);
+    .toMatchObject([{startsAt: getFirstSlotTime(file, '11:00').toISOString()}]);
 });
 
 test('a proposal becomes the visit when the owner accepts it', async ({owner, expert, newFile}) => {
@@ -89,18 +89,23 @@ test('other visits and proposals disable their start times', async ({
   newFile,
 }) => {
   const accounts = {owner: await newAccount('owner'), expert: expert.api};
-  await newFile({...accounts, status: 'appointment_confirmed', visitAt: getFirstSlotTime('08:00')});
+  const file = await newFile({...accounts, status: 'in_progress'});
+  await newFile({
+    ...accounts,
+    status: 'appointment_confirmed',
+    visitAt: getFirstSlotTime(file, '08:00'),
+  });
   const proposedFile = await newFile({...accounts, status: 'in_progress'});
   await expert.api.call('bookVisit', {
     params: {id: proposedFile.id},
     body: {
       id: crypto.randomUUID(),
-      startsAt: getFirstSlotTime('11:00').toISOString(),
+      startsAt: getFirstSlotTime(file, '11:00').toISOString(),
       durationMin: 60,
       proposal: true,
     },
   });
-  await openFile(expert, await newFile({...accounts, status: 'in_progress'}));
+  await openFile(expert, file);
   await expert.button('Set the appointment').click();
 
   await expect(expert.text('08:00 – 09:00')).toBeVisible();

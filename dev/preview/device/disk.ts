@@ -16,10 +16,19 @@ async function save(key: string, value: string | Blob, store: UseStore): Promise
   await set(key, value, store);
 }
 
+let pendingWriteCount = 0;
+
+function trackWrite(write: Promise<void>): Promise<void> {
+  pendingWriteCount += 1;
+  return write.finally(() => (pendingWriteCount -= 1));
+}
+
+export const hasPendingWrites = () => pendingWriteCount > 0;
+
 export const storage: KeyValueStorage = {
   get: async key => (await get<string>(key, texts)) ?? null,
-  set: (key, value) => save(key, value, texts),
-  remove: key => del(key, texts),
+  set: (key, value) => trackWrite(save(key, value, texts)),
+  remove: key => trackWrite(del(key, texts)),
   keys: () => keys<string>(texts),
 };
 

@@ -43,6 +43,8 @@ export async function createPhone(
 
     /** Opens the app; if it is running, kills it first. */
     async launch() {
+      // A test can follow its last input within milliseconds, which no user does.
+      await page.waitForFunction(() => !window.phone?.hasPendingWrites());
       await page.goto('/preview/');
       await page.waitForFunction(() => window.phone);
     },
