@@ -133,3 +133,13 @@ test('a file and its opened report can be read offline after a restart', async (
   await owner.button('View report').click();
   await expect(owner.text('Page 1 of 2')).toBeVisible();
 });
+
+test('the cover that large text hides is not downloaded', async ({owner, newFile}) => {
+  await owner.set({textScale: 2});
+  await openFile(owner, await newFile({owner: owner.api, status: 'received'}));
+  await expect(owner.text('Your file has arrived')).toBeVisible();
+  expect(await owner.listStoredFiles()).toEqual([]);
+
+  await owner.set({textScale: 1});
+  await expect.poll(() => owner.listStoredFiles()).toHaveLength(1);
+});
