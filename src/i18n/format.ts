@@ -17,6 +17,10 @@ type NameList = 'months' | 'monthsShort' | 'weekdays' | 'weekdaysShort';
 /** From `23 Mar`, `23 March` and `23 March 2027` to `Tue 23`, `Tue 23 March` and `Tuesday 23 March`. */
 type DayStyle = 'short' | 'medium' | 'withYear' | 'weekdayOnly' | 'weekdayShort' | 'weekday';
 
+function isSameDay(first: Instant, second: Instant): boolean {
+  return luxembourgDay(first) === luxembourgDay(second);
+}
+
 /** Names and separators come from the translations, since a phone may have no Luxembourgish. */
 export function createFormat(t: TFunction) {
   const nameIn = (list: NameList, position: number) => t(`dates.${list}`).split(',')[position - 1];
@@ -56,8 +60,12 @@ export function createFormat(t: TFunction) {
   /** Like `recentDay`, with the time if `instant` is today. */
   function recent(instant: Instant, now: Instant = Date.now()): string {
     const dayLabel = recentDay(instant, now);
-    const isToday = luxembourgDay(instant) === luxembourgDay(now);
-    return isToday ? `${dayLabel}, ${luxembourgTime(instant)}` : dayLabel;
+    return isSameDay(instant, now) ? `${dayLabel}, ${luxembourgTime(instant)}` : dayLabel;
+  }
+
+  /** Like `recentDay`, but only the time if `instant` is today. */
+  function timeOrDay(instant: Instant, now: Instant = Date.now()): string {
+    return isSameDay(instant, now) ? luxembourgTime(instant) : recentDay(instant, now);
   }
 
   function duration(totalMinutes: number): string {
@@ -77,6 +85,7 @@ export function createFormat(t: TFunction) {
     date,
     recent,
     recentDay,
+    timeOrDay,
     duration,
     time: luxembourgTime,
     dateTime: (instant: Instant) => `${date(instant, 'weekdayShort')}, ${luxembourgTime(instant)}`,

@@ -39,7 +39,7 @@ export const InboxRow = memo(function InboxRow({file, readerId, onOpen}: InboxRo
       overline={file.fileNumber ?? ''}
       title={property?.addressLine ?? t('expert.withheld')}
       subtitle={facts?.join('\n')}
-      aside={format.recent(file.submittedAt ?? file.updatedAt)}
+      aside={format.timeOrDay(file.submittedAt ?? file.updatedAt)}
       onPress={() => onOpen(file.id)}
       badges={
         <>

@@ -62,7 +62,7 @@ export function DraftRow({draftId, onEdit, onFollow}: DraftRowProps) {
     <FileCard
       {...heading}
       badges={<Badge icon="pencil-outline" label={step} />}
-      aside={format.recent(draft.updatedAt)}
+      aside={format.timeOrDay(draft.updatedAt)}
       onPress={onEdit}>
       {trouble && (
         <Text variant="caption" color="error">

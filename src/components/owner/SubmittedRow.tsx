@@ -20,7 +20,7 @@ export function SubmittedRow({file, onPress}: {file: OwnerSummary; onPress(): vo
       overline={file.fileNumber ?? t('terms.status.draft')}
       title={property?.addressLine ?? t('owner.yourFile')}
       subtitle={property ? format.town(property) : undefined}
-      aside={format.recent(file.updatedAt)}
+      aside={format.timeOrDay(file.updatedAt)}
       onPress={onPress}
       badges={
         <>

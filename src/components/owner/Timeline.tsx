@@ -57,7 +57,7 @@ export function Timeline({file, now}: {file: OwnerFile; now: number}) {
               </View>
               <View className={`flex-1 gap-0.5 ${isLast ? '' : 'pb-4'}`}>
                 <View
-                  className={isLargeText ? '' : 'flex-row items-baseline justify-between gap-x-3'}>
+                  className={isLargeText ? '' : 'flex-row items-baseline justify-between gap-x-2'}>
                   <Text
                     variant={at ? 'strong' : 'body'}
                     color={at ? undefined : 'muted'}
@@ -65,7 +65,7 @@ export function Timeline({file, now}: {file: OwnerFile; now: number}) {
                     {name}
                   </Text>
                   {at && (
-                    <Text variant="caption" className={isLargeText ? '' : 'max-w-[45%] text-right'}>
+                    <Text variant="caption" className={isLargeText ? '' : 'max-w-[42%] text-right'}>
                       {format.recentDay(at, now)}
                     </Text>
                   )}
