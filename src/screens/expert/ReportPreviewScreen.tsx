@@ -1,14 +1,14 @@
 import {isAllowed, isVisitUpcoming} from '@heemfolio/contract';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {FileAbsent} from '../../components/file/FileAbsent';
 import {PdfPages} from '../../components/media/PdfPages';
 import {Button} from '../../components/ui/Button';
 import {Header} from '../../components/ui/Header';
 import {NavyPanel} from '../../components/ui/NavyPanel';
 import {COLUMN, Screen, StickyFooter} from '../../components/ui/Screen';
-import {FIXED_TEXT_MAX_SCALE, Text} from '../../components/ui/Text';
+import {Text} from '../../components/ui/Text';
 import {useDevice} from '../../hooks/useDevice';
 import {useExpertFile} from '../../hooks/useFile';
 import {useFormat} from '../../hooks/useFormat';
@@ -50,30 +50,35 @@ export function ReportPreviewScreen({navigation, route}: ScreenProps<'ReportPrev
         title={t('expert.report.check')}
         onBack={navigation.goBack}
       />
-      <View className={`${COLUMN} pb-3.5 pt-1.5`}>
-        <NavyPanel className="gap-0.5 px-[18px] py-3.5">
-          <Text variant="overline" color="gold-light">
-            {t('expert.report.goesTo')}
-          </Text>
-          <Text variant="heading" color="white">
-            {file.contact?.name ?? t('expert.withheld')}
-          </Text>
-          {file.property && (
-            <Text
-              variant="caption"
-              color="sky">{`${file.property.addressLine}, ${format.town(file.property)}`}</Text>
-          )}
-          {file.appointment && isVisitUpcoming(file.appointment, Date.now()) && (
-            <Text
-              variant="label"
-              color="gold-light"
-              maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
-              className="mt-1.5">
-              {t('expert.report.cancelsVisit', {time: format.dateTime(file.appointment.startsAt)})}
+      {/* With large text, the panel would otherwise push the PDF and the footer off screen. */}
+      <ScrollView className="max-h-[40%] grow-0">
+        <View className={`${COLUMN} pb-3.5 pt-1.5`}>
+          <NavyPanel className="gap-0.5 px-[18px] py-3.5">
+            <Text variant="overline" color="gold-light">
+              {t('expert.report.goesTo')}
             </Text>
-          )}
-        </NavyPanel>
-      </View>
+            <Text variant="heading" color="white">
+              {file.contact?.name ?? t('expert.withheld')}
+            </Text>
+            {file.property && (
+              <Text
+                variant="caption"
+                color="sky">{`${file.property.addressLine}, ${format.town(file.property)}`}</Text>
+            )}
+            {file.appointment && isVisitUpcoming(file.appointment, Date.now()) && (
+              <Text
+                variant="label"
+                color="gold-light"
+
+                className="mt-1.5">
+                {t('expert.report.cancelsVisit', {
+                  time: format.dateTime(file.appointment.startsAt),
+                })}
+              </Text>
+            )}
+          </NavyPanel>
+        </View>
+      </ScrollView>
       <PdfPages source={{kind: 'local', path: pdf.path}} />
       <StickyFooter>
         <Button
