@@ -25,7 +25,7 @@ test('Acceptance 5: compass capture', async ({owner}) => {
   await owner.button('Capture').click();
 
   await expect(owner.text('Façade · South · 190°')).toBeVisible();
-  await expect(owner.text('8 h in December')).toBeVisible();
+  await expect(owner.page.getByRole('img', {name: /^Sun: .*, 8 h in December$/})).toBeVisible();
   expect(await submitOrientations(owner)).toMatchObject([
     {element: 'facade', present: true, headingDeg: 190, cardinal: 'S', accuracy: 'high'},
   ]);

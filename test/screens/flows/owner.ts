@@ -44,6 +44,7 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
   });
   await visitState('file-received', phone.text('Your file has arrived'));
   await visitDialog('file-add-document', phone.button(/^Add now/).first());
+  await visitDialog('file-document-origins', phone.button('Where to get documents'));
   await visitDialog('file-choose-document', phone.button('Add another document'));
   await visitDialog('file-availability', phone.button(/^Your availability/));
   await visitDialog('file-request-deletion', phone.button('Request deletion'));
@@ -115,6 +116,11 @@ export const ownerFlow: Flow = async ({newAccount, newFile, openPhone}, visitSta
     body: {id: crypto.randomUUID(), appointmentId: appointment!.id},
   });
   await visitState('file-new-time-needed', phone.button('Choose new times'));
+  await expert.call('bookVisit', {
+    params,
+    body: {id: crypto.randomUUID(), startsAt, durationMin: 60},
+  });
+  await visitState('file-appointment-unanswered', phone.button('I’ll be there'));
   await phone.button('Back').click();
 
   await openFile(phone, deletedFile);
