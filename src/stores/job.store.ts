@@ -55,6 +55,15 @@ export async function openJobStore(shelf: Shelf) {
     }
   }
 
+  /** Deletes media that no job lists. A file's unsaved scan shares its directory, and is kept. */
+  async function sweep(hasUnsentInput: (fileId: string) => boolean): Promise<void> {
+    await shelf.sweep(fileId => fileIds.includes(fileId) || hasUnsentInput(fileId));
+    for (const {fileId, items} of Object.values(store.getState().jobs)) {
+      const isListed = (name: string) => items.some(({media}) => media.path.endsWith(`/${name}`));
+      await shelf.within(fileId).sweep(name => isListed(name) || hasUnsentInput(fileId));
+    }
+  }
+
   return {
     store,
     reloadUnreadable,
@@ -65,9 +74,7 @@ export async function openJobStore(shelf: Shelf) {
     removeRecord: records.remove,
     /** Where a late document or a report waits. */
     folderOf: (fileId: string) => shelf.within(fileId).folder,
-    /** The pages of an unsaved scan are in the file's directory before it has a job. */
-    sweep: (hasUnsentInput: (fileId: string) => boolean) =>
-      shelf.sweep(fileId => fileIds.includes(fileId) || hasUnsentInput(fileId)),
+    sweep,
 
     changeItem: (
       fileId: string,

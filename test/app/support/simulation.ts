@@ -13,6 +13,7 @@ const ACTION_COUNT = 16;
 const MAX_EVENTS_BETWEEN_ACTIONS = 30;
 const MAX_FAULT_RATE = 0.4;
 const MAX_FOREGROUND_COUNT = 5;
+const MESSAGE = 'Here is the certificate';
 
 const FAULTS: Fault[] = [
   'lost_request',
@@ -32,6 +33,7 @@ interface OwnerModel {
   client: Backend;
   draft: DraftFixture;
   isSubmitted: boolean;
+  /** Queued together with MESSAGE. */
   latePdf?: LocalMedia;
 }
 
@@ -75,12 +77,13 @@ const ACTIONS = {
   },
 
   async submitOrAddDocument({app, current}) {
-    const {drafts, jobs} = app.account;
+    const {drafts, jobs, queue} = app.account;
     const {id} = current.draft;
     if (!current.isSubmitted) {
       await submitEditedDraft(app, current);
     } else if (!current.latePdf && !drafts.read(id) && !jobs.read(id)) {
       current.latePdf = await queueLateDocument(app, current.draft);
+      await app.waitFor(queue.sendText(id, 'messages', MESSAGE));
     }
   },
 
@@ -143,6 +146,7 @@ async function assertDelivered(owner: OwnerModel): Promise<string | null> {
   expect(file.situationNote).toBe(draft.content.situationNote);
   expect(await downloadHashes(client, file)).toEqual(listHashes(expectedMedia));
   expect(file.sizeBytes).toBe(expectedMedia.reduce((sum, media) => sum + media.sizeBytes, 0));
+  expect(file.messages.map(({text}) => text)).toEqual(latePdf ? [MESSAGE] : []);
   return file.fileNumber;
 }
 
