@@ -25,7 +25,6 @@ export function QueuedTextBubble({fileId, queued}: {fileId: string; queued: Send
         {text}
       </Text>
       <SendingBadge status={status} />
-      {status === 'waiting' && <Text variant="caption">{t('sending.hint.waiting')}</Text>}
       {failure && (
         <View className="max-w-full">
           <Text variant="caption" color="error">

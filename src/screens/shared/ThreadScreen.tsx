@@ -62,7 +62,13 @@ export function ThreadScreen({navigation, route}: ScreenProps<keyof typeof THREA
         onBack={navigation.goBack}
       />
       <ThreadEntries fileId={fileId} entries={entries} queuedTexts={queuedTexts}>
-        <StaleNotice query={query} />
+        {queuedTexts.some(({status}) => status === 'waiting') ? (
+          <Text variant="caption" className="text-right">
+            {t('sending.hint.waiting')}
+          </Text>
+        ) : (
+          <StaleNotice query={query} />
+        )}
         {entries.length + queuedTexts.length === 0 && (
           <EmptyState
             icon={icon}
