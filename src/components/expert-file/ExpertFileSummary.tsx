@@ -1,6 +1,6 @@
 import type {ExpertFile, Property} from '@heemfolio/contract';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {FileStatusBadge} from '../file/FileStatusBadge';
 import {Card} from '../ui/Card';
@@ -8,7 +8,8 @@ import {Divider} from '../ui/Divided';
 import {Text} from '../ui/Text';
 import {DeadlineBadge} from './DeadlineBadge';
 
-const FIGURE_ROW = 'max-w-full grow flex-row flex-wrap gap-x-3 gap-y-2';
+/** In a narrower window the four figures do not fit in one row, and form two columns. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 function Figure({
   value,
@@ -19,8 +20,9 @@ function Figure({
   label: string;
   isApproximate?: boolean;
 }) {
+  const {width, fontScale} = useWindowDimensions();
   return (
-    <View accessible className="grow">
+    <View accessible className={width / fontScale < MIN_SINGLE_ROW_WIDTH ? 'min-w-[45%]' : 'grow'}>
       <Text variant="heading">{isApproximate ? `≈${value}` : value}</Text>
       <Text variant="caption">{label}</Text>
     </View>
@@ -56,35 +58,30 @@ export function ExpertFileSummary({file, property}: {file: ExpertFile; property:
       </View>
       <DeadlineBadge deadline={file.deadline} status={file.status} />
       <Divider />
-      {/* The figures wrap in pairs, so that the fourth is not left alone on a second row. */}
-      <View className={FIGURE_ROW}>
-        <View className={FIGURE_ROW}>
-          {area !== null && (
-            <Figure
-              value={format.number(area)}
-              isApproximate={areaApproximate}
-              label={t(floorArea === null ? 'expert.figure.land' : 'expert.figure.floor')}
-            />
-          )}
-          {yearBuilt !== null && (
-            <Figure
-              value={String(yearBuilt)}
-              isApproximate={property.yearApproximate}
-              label={t('expert.figure.built')}
-            />
-          )}
-        </View>
-        <View className={FIGURE_ROW}>
-          {energyClass && energyClass !== 'unknown' && (
-            <Figure value={energyClass} label={t('expert.figure.energy')} />
-          )}
-          {facade?.cardinal && (
-            <Figure
-              value={`${t(`terms.cardinalLetter.${facade.cardinal}`)}${facade.manual ? '' : ` ${Math.floor(facade.headingDeg ?? 0)}°`}`}
-              label={t('expert.figure.facade')}
-            />
-          )}
-        </View>
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        {area !== null && (
+          <Figure
+            value={format.number(area)}
+            isApproximate={areaApproximate}
+            label={t(floorArea === null ? 'expert.figure.land' : 'expert.figure.floor')}
+          />
+        )}
+        {yearBuilt !== null && (
+          <Figure
+            value={String(yearBuilt)}
+            isApproximate={property.yearApproximate}
+            label={t('expert.figure.built')}
+          />
+        )}
+        {energyClass && energyClass !== 'unknown' && (
+          <Figure value={energyClass} label={t('expert.figure.energy')} />
+        )}
+        {facade?.cardinal && (
+          <Figure
+            value={`${t(`terms.cardinalLetter.${facade.cardinal}`)}${facade.manual ? '' : ` ${Math.floor(facade.headingDeg ?? 0)}°`}`}
+            label={t('expert.figure.facade')}
+          />
+        )}
       </View>
     </Card>
   );
