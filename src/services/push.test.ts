@@ -1,5 +1,6 @@
-import {HOUR_MS, MINUTE_MS, Refusal} from '@heemfolio/contract';
-import {beforeEach, expect, test} from 'vitest';
+import {HOUR_MS, MINUTE_MS, Refusal, type CallName} from '@heemfolio/contract';
+import {QueryObserver} from '@tanstack/react-query';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createReceivedFile, startReview} from '../../test/app/support/scenarios';
 import {startSignedInApp, type TestApp} from '../../test/app/support/testApp';
 
@@ -91,4 +92,36 @@ test('permission is requested once, across concurrent calls and a restart', asyn
   app.account.askForNotifications();
   await app.clock.advanceBy(1_000);
   expect(app.phone.permissionRequests).toBe(1);
+});
+
+describe('when a notification overtakes a response', () => {
+  /** The server executes `callName` at once, and its response arrives after the next notification. */
+  function delayResponses(callName: CallName): void {
+    app.network.getLatencyMs = ({name, sentAt}) =>
+      name === callName && app.clock.now() > sentAt ? 20_000 : 50;
+  }
+
+  async function changeStatusDuringRequest(): Promise<void> {
+    await app.clock.advanceBy(1_000);
+    await startReview(app, fileId);
+    await app.clock.advanceBy(2 * MINUTE_MS);
+  }
+
+  test('the file is read again', async () => {
+    delayResponses('getFile');
+    const {queries, reader} = app.account;
+    void queries.prefetchQuery({...reader.query(fileId), staleTime: 0});
+    await changeStatusDuringRequest();
+    expect(app.account.reader.shown(fileId)?.status).toBe('in_progress');
+  });
+
+  test('a list that is loading for the first time is read again', async () => {
+    await app.signOut();
+    await app.signIn();
+    delayResponses('listFiles');
+    const myFiles = new QueryObserver(app.account.queries, app.account.lists.ownerFiles);
+    myFiles.subscribe(() => {});
+    await changeStatusDuringRequest();
+    expect(myFiles.getCurrentResult().data).toMatchObject([{status: 'in_progress'}]);
+  });
 });

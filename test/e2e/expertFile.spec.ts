@@ -1,5 +1,5 @@
 import {PROPERTIES} from '../../dev/samples/properties';
-import {fetchExpertFile, getDialogButton, getRow, openFile} from './fileSteps';
+import {fetchExpertFile, getRow, openFile} from './fileSteps';
 import {expect, test} from './support';
 
 test('a document request reaches the owner with its note', async ({owner, expert, newFile}) => {

@@ -74,6 +74,15 @@ describe('a message', () => {
     expect(app.account.reader.shown(file.id)?.messages).toMatchObject([{text: TEXT}]);
   });
 
+  test('is not hidden by an older read that was still being stored', async () => {
+    const {queries, reader} = app.account;
+    app.network.getLatencyMs = ({name}) => (name === 'sendMessage' ? 51 : 50);
+    void queries.prefetchQuery({...reader.query(file.id), staleTime: 0});
+    await queueText();
+    await app.waitForEmptyQueue();
+    expect(reader.shown(file.id)?.messages).toMatchObject([{text: TEXT}]);
+  });
+
   test('stays queued while a late document is added and sent', async () => {
     app.network.injectFault('sendMessage', 'stalled_request');
     await queueText();
