@@ -1,17 +1,7 @@
 // JavaScript, checked by tsc: on Node 20, a worker thread cannot load TypeScript source.
 import {createCipheriv, createHash} from 'node:crypto';
-import {MessageChannel, parentPort} from 'node:worker_threads';
-
-const {port1: closedPort} = new MessageChannel();
-closedPort.close();
-
-/**
- * Transferring memory to a closed port frees it. The garbage collector would wait for 32 MB.
- * @param {Buffer<ArrayBuffer>} buffer
- */
-function freeBuffer(buffer) {
-  closedPort.postMessage(null, [buffer.buffer]);
-}
+import {parentPort} from 'node:worker_threads';
+import {freeBuffer} from './freeBuffer.js';
 
 /**
  * Replies to each batch on `port` with its ciphertext, and to the final `null` with tag and hash.

@@ -5,6 +5,7 @@ import {finished} from 'node:stream/promises';
 import {LIMITS, Refusal, parseOrRefuse} from '@heemfolio/contract';
 import busboy, {type Busboy} from 'busboy';
 import type {z} from 'zod';
+import {freeBuffer} from './freeBuffer';
 
 /** What fields, part headers and boundaries may add to the file. */
 const ENVELOPE_BYTES = 65_536;
@@ -14,7 +15,7 @@ export interface Multipart<Fields> {
   fields: Fields;
   /** The least that the file can weigh, going by Content-Length. */
   leastBytes: number;
-  /** Ends only once the whole body has proved well formed. */
+  /** Ends once the whole body has been parsed. A chunk is valid only until the next is read. */
   content: AsyncIterable<Buffer>;
 }
 
@@ -52,9 +53,12 @@ function pipeToParser(req: IncomingMessage, parser: Busboy): () => void {
   };
 }
 
-async function* contentOf(file: Readable, parsed: Promise<void>): AsyncGenerator<Buffer> {
+async function* readContent(file: Readable, parsed: Promise<void>): AsyncGenerator<Buffer> {
   try {
-    yield* file;
+    for await (const chunk of file) {
+      yield chunk;
+      freeBuffer(chunk);
+    }
     await parsed;
   } catch (error) {
     refuseMalformed(error);
@@ -84,7 +88,7 @@ export async function withMultipart<Schema extends z.ZodType, Result>(
     return await use({
       fields: parseOrRefuse(schema, Object.fromEntries(nonEmptyFields)),
       leastBytes: Number(req.headers['content-length'] ?? 0) - ENVELOPE_BYTES,
-      content: contentOf(file, parsed),
+      content: readContent(file, parsed),
     });
   } finally {
     stopParsing();
