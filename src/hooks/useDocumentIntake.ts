@@ -7,7 +7,7 @@ import {usePdfIntake, type IntakeSource} from './usePdfIntake';
 
 /** A PDF intake that persists its unsaved pages with `setScan`, and reopens `scan` on mount. */
 export function useDocumentIntake(
-  [scan, setScan]: [Scan | null, (scan: Scan | null) => void],
+  [scan, setScan]: [Scan | null, (scan: Scan | null) => Promise<void>],
   createRequest: (target: ScanTarget) => Omit<PdfRequest, 'title' | 'onPagesChange'>,
 ) {
   const intake = usePdfIntake();

@@ -22,8 +22,8 @@ export function useDraftDocuments(draftId: string) {
         {id: newId(), ...kind, pdf},
       ]);
     },
-    remove({id, pdf}: DraftDocument) {
-      setDocuments(list => list.filter(each => each.id !== id));
+    async remove({id, pdf}: DraftDocument) {
+      await setDocuments(list => list.filter(each => each.id !== id));
       if (pdf) {
         void files.remove(pdf.path);
       }

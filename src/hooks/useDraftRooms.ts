@@ -22,9 +22,9 @@ export function useDraftRooms(draftId: string) {
         setRooms(list => [...list, {id: newId(), ...details, photos: []}]),
       rename: (roomId: string, details: RoomDetails) => change(roomId, () => details),
       move: (roomId: string, by: -1 | 1) => setRooms(list => moveItem(list, roomId, by)),
-      remove(room: DraftRoom) {
-        setRooms(list => list.filter(each => each.id !== room.id));
-        void removePhotos(files, room.photos);
+      async remove(room: DraftRoom) {
+        await setRooms(list => list.filter(each => each.id !== room.id));
+        await removePhotos(files, room.photos);
       },
       addPhoto: (roomId: string, photo: DraftPhoto) =>
         change(roomId, ({photos}) => ({photos: [...photos, photo]})),
@@ -32,9 +32,9 @@ export function useDraftRooms(draftId: string) {
         change(roomId, ({photos}) => ({
           photos: photos.map(each => (each.id === photoId ? {...each, caption} : each)),
         })),
-      removePhoto(roomId: string, photo: DraftPhoto) {
-        change(roomId, ({photos}) => ({photos: photos.filter(each => each.id !== photo.id)}));
-        void removePhotos(files, [photo]);
+      async removePhoto(roomId: string, photo: DraftPhoto) {
+        await change(roomId, ({photos}) => ({photos: photos.filter(each => each.id !== photo.id)}));
+        await removePhotos(files, [photo]);
       },
     };
   }, [files, setRooms]);

@@ -34,8 +34,16 @@ export function usePdfIntake() {
   const [state, setState] = useState<IntakeState | null>(null);
   const activeIntake = useRef<Intake | null>(null);
 
+  /** Deletes dropped pages last, so that a scan resumed after a kill still has its files. */
+  async function persistPages(previous: Intake | null, next: Intake | undefined) {
+    const pages = next?.pages ?? [];
+    await (next ?? previous)?.request.onPagesChange?.(pages);
+    const droppedPages = previous?.pages.filter(({id}) => !pages.some(page => page.id === id));
+    await removePhotos(device.files, droppedPages ?? []);
+  }
+
   function updateState(next: IntakeState | null) {
-    (next?.intake ?? activeIntake.current)?.request.onPagesChange?.(next?.intake.pages ?? []);
+    void persistPages(activeIntake.current, next?.intake);
     activeIntake.current = next?.intake ?? null;
     setState(next);
   }
@@ -103,15 +111,8 @@ export function usePdfIntake() {
       void (state && runAction(action, state.intake, state.source)),
     movePage: (page: LocalPhoto, offset: -1 | 1) =>
       updatePages(pages => moveItem(pages, page.id, offset)),
-    removePage(page: LocalPhoto) {
-      updatePages(pages => pages.filter(({id}) => id !== page.id));
-      void removePhotos(device.files, [page]);
-    },
-    close() {
-      const pages = activeIntake.current?.pages ?? [];
-      updateState(null);
-      void removePhotos(device.files, pages);
-    },
+    removePage: (page: LocalPhoto) => updatePages(pages => pages.filter(({id}) => id !== page.id)),
+    close: () => updateState(null),
   };
 }
 

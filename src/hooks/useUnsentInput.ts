@@ -2,12 +2,12 @@ import {useStore} from 'zustand';
 import {EMPTY_INPUT, type UnsentInput} from '../types/unsentInput.types';
 import {useAccount} from './useRuntime';
 
-/** Like `useState`, on one field of a submitted file's unsent input; every change is stored. */
+/** Like `useState`, on one field of a submitted file's unsent input. The setter resolves once stored. */
 export function useUnsentInput<Field extends keyof UnsentInput>(
   fileId: string,
   field: Field,
-): [UnsentInput[Field], (value: UnsentInput[Field]) => void] {
+): [UnsentInput[Field], (value: UnsentInput[Field]) => Promise<void>] {
   const {unsentInputs} = useAccount();
   const value = useStore(unsentInputs.store, ({inputs}) => (inputs[fileId] ?? EMPTY_INPUT)[field]);
-  return [value, next => void unsentInputs.change(fileId, {[field]: next})];
+  return [value, next => unsentInputs.change(fileId, {[field]: next})];
 }

@@ -6,7 +6,7 @@ import type {LocalPdf, LocalPhoto} from '../types/media.types';
 import {totalBytes} from '../utils/draftMedia';
 import {mediaProblemOf, type MediaProblem} from '../utils/mediaProblem';
 import {createPdf, importPdf, splitPagesBySize} from './documents.service';
-import {removePhotos, storePhoto} from './photos.service';
+import {storePhoto} from './photos.service';
 
 const GALLERY_SELECTION_LIMIT = 50;
 
@@ -17,7 +17,7 @@ export interface PdfRequest {
   folder: string;
   onPdf(pdf: LocalPdf): void;
   /** Persists the pages that are not in a PDF yet. Without it they are deleted on unmount. */
-  onPagesChange?(pages: LocalPhoto[]): void;
+  onPagesChange?(pages: LocalPhoto[]): Promise<void>;
   /** The maximum number of PDFs; 1 by default. */
   most?: number;
   /** What the file's quota leaves for them all. */
@@ -116,7 +116,10 @@ export const intakeActions = {
     return addPages(device, intake, await device.gallery.pick(GALLERY_SELECTION_LIMIT), onProgress);
   },
 
-  /** A scan over the size limit becomes several PDFs. After a failure all pages remain, and no PDF. */
+  /**
+   * A scan over the size limit becomes several PDFs, and a failure leaves none.
+   * The caller deletes the pages' files once it has stored the result.
+   */
   async savePages({files}, intake) {
     const {request, pages, pdfs} = intake;
     const pageGroups = splitPagesBySize(pages);
@@ -133,7 +136,6 @@ export const intakeActions = {
       await Promise.allSettled(createdPdfs.map(pdf => files.remove(pdf.path)));
       throw error;
     }
-    await removePhotos(files, pages);
     return {...intake, pages: [], pdfs: [...pdfs, ...createdPdfs]};
   },
 } satisfies Record<
