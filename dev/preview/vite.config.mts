@@ -58,7 +58,6 @@ export default defineConfig({
     },
   },
   build: {
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {moduleTypes},

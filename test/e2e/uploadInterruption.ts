@@ -26,7 +26,7 @@ export async function interceptUploads(
   return {
     async reload() {
       await firstPause;
-      await phone.page.goto('about:blank');
+      await phone.kill();
       await devTools.detach();
       await phone.launch();
     },

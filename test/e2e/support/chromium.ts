@@ -7,6 +7,7 @@ const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
 const DISABLED_FEATURES = [
   // These start a renderer for every context, which costs about a second of CPU time.
   'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
   // This list replaces Playwright's, so it repeats the entries that affect the tests.

@@ -15,6 +15,8 @@ export async function createPhone(
   const saved = {name: 'heemfolio-1', value: JSON.stringify({state: conditions, version: 0})};
   const context = await browser.newContext({
     reducedMotion: 'reduce',
+    // Vite's preview server would otherwise gzip 7 MB for every context.
+    extraHTTPHeaders: {'Accept-Encoding': 'identity'},
     storageState: {cookies: [], origins: [{origin: options.baseURL!, localStorage: [saved]}]},
     ...options,
   });
@@ -31,6 +33,9 @@ export async function createPhone(
     }
   });
 
+  /** A test can kill the app within milliseconds of its last input, which no user does. */
+  const waitForWrites = () => page.waitForFunction(() => !window.phone?.hasPendingWrites());
+
   return {
     page,
     button: (name: string | RegExp) => page.getByRole('button', {name, exact: true}),
@@ -41,10 +46,13 @@ export async function createPhone(
     dialog: (name: string | RegExp) => page.getByRole('dialog', {name, exact: true}),
     text: (words: string | RegExp) => page.getByText(words).filter({visible: true}),
 
+    async kill() {
+      await waitForWrites();
+      await page.goto('about:blank');
+    },
     /** Opens the app; if it is running, kills it first. */
     async launch() {
-      // A test can follow its last input within milliseconds, which no user does.
-      await page.waitForFunction(() => !window.phone?.hasPendingWrites());
+      await waitForWrites();
       await page.goto('/preview/');
       await page.waitForFunction(() => window.phone);
     },

@@ -39,7 +39,7 @@ export const expertListsFlow: Flow = async ({newAccount, newFile, openPhone}, vi
   await visitState('calendar-empty', phone.heading('No visit planned'));
 
   // A running app would request the thumbnail of `deletedFile` just as it is withheld.
-  await phone.page.goto('about:blank');
+  await phone.kill();
   const accounts = {owner, expert};
   const [deletedFile] = await Promise.all([
     newFile({...accounts, status: 'deletion_requested'}),
