@@ -134,6 +134,23 @@ test('the photo pager goes on to the next room', async ({expert, newAccount, new
   await expect(expert.button('Next photo')).toBeDisabled();
 });
 
+test('a thumbnail that loads during a press still opens', async ({expert, newAccount, newFile}) => {
+  const file = await newFile({owner: await newAccount('owner'), status: 'received'});
+  let releaseDownloads!: () => void;
+  const release = new Promise<void>(resolve => (releaseDownloads = resolve));
+  await expert.page.route('**/media/*', route => release.then(() => route.continue()));
+  await openFile(expert, file);
+  const thumbnail = expert.button('Living room, photo 1');
+
+  await thumbnail.hover();
+  await expert.page.mouse.down();
+  releaseDownloads();
+  await thumbnail.locator('img').waitFor({state: 'attached'});
+  await expert.page.mouse.up();
+
+  await expect(expert.heading('Living room')).toBeVisible();
+});
+
 test('"Send to my desk" mails a link to the ZIP', async ({expert, newAccount, newFile, mail}) => {
   await openFile(expert, await newFile({owner: await newAccount('owner'), status: 'received'}));
   await expert.button('More actions').click();

@@ -22,7 +22,8 @@ export function MediaImage({
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden bg-panel ${className}`}>
+      // A press that started on the placeholder would be lost when the image replaces it.
+      className={`pointer-events-none items-center justify-center overflow-hidden bg-panel ${className}`}>
       {uri ? (
         <Image source={{uri}} style={StyleSheet.absoluteFill} />
       ) : (
