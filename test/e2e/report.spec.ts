@@ -28,6 +28,8 @@ test('a replaced report is also replaced in the owner’s open viewer', async ({
   newFile,
 }) => {
   const file = await newFile({owner: owner.api, expert: expert.api, status: 'report_ready'});
+  // The running app may have prefetched the file before `newFile` published its report.
+  await expert.launch();
   await openFile(owner, file);
   await owner.button('View report').click();
   await expect(owner.text('Page 1 of 2')).toBeVisible();
@@ -41,6 +43,8 @@ test('a replaced report is also replaced in the owner’s open viewer', async ({
 
 test('the report stays readable after the file is closed', async ({owner, expert, newFile}) => {
   const file = await newFile({owner: owner.api, expert: expert.api, status: 'report_ready'});
+  // The running app may have prefetched the file before `newFile` published its report.
+  await expert.launch();
   await openFile(expert, file);
   await expert.button('Close the file').click();
   await getDialogButton(expert, 'Close the file').click();
